@@ -1,0 +1,33 @@
+import type { Totals } from '../schemas/totals';
+
+/** The additive part of `Totals`. */
+export type ResultCounts = Omit<Totals, 'inspectedCount' | 'dhuPercent' | 'rightFirstTimePercent'>;
+
+/** Returns `count / totalCount` as a percentage, rounded half up to 1 decimal in integers. */
+export function calculatePercent(count: number, totalCount: number): number | null {
+  if (totalCount === 0) return null;
+  return Math.floor((count * 2000 + totalCount) / (totalCount * 2)) / 10;
+}
+
+/** Sums `rows` and derives the percentages from the summed counts. */
+export function calculateTotals(rows: readonly ResultCounts[]): Totals {
+  const sumField = (field: keyof ResultCounts): number =>
+    rows.reduce((sum, row) => sum + row[field], 0);
+  const passedCount = sumField('passedCount');
+  const defectiveCount = sumField('defectiveCount');
+  const rejectedCount = sumField('rejectedCount');
+  const defectCount = sumField('defectCount');
+  const inspectedCount = passedCount + defectiveCount + rejectedCount;
+
+  return {
+    inspectedCount,
+    passedCount,
+    defectiveCount,
+    rejectedCount,
+    defectCount,
+    dhuPercent: calculatePercent(defectCount, inspectedCount),
+    rightFirstTimePercent: calculatePercent(passedCount, inspectedCount),
+    repairedCount: sumField('repairedCount'),
+    rejectedAfterRepairCount: sumField('rejectedAfterRepairCount'),
+  };
+}
