@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { MAX_REPORT_DAYS } from '../limits';
+import { dateSchema, idSchema, inspectionTypeSchema, shortTextSchema } from '../schemas/primitives';
+import { countRangeDays } from './dateRange';
+
+/** Keeps a range and its previous range inside the dates that PostgreSQL accepts. */
+const MIN_REPORT_DATE = '1970-01-01';
+
+export const reportDateSchema = dateSchema.refine(
+  (date) => date >= MIN_REPORT_DATE,
+  `must be on or after ${MIN_REPORT_DATE}`,
+);
+
+/** The filters that both reports share. Add fields with `safeExtend`, which keeps the checks. */
+export const reportFiltersSchema = z
+  .object({
+    startDate: reportDateSchema,
+    endDate: reportDateSchema,
+    floorId: idSchema.optional(),
+    lineId: idSchema.optional(),
+    shiftId: idSchema.optional(),
+    styleId: idSchema.optional(),
+    operation: shortTextSchema.optional(),
+    type: inspectionTypeSchema.optional(),
+  })
+  .superRefine((range, context) => {
+    const dayCount = countRangeDays(range);
+    const addIssue = (message: string): void =>
+      context.addIssue({ code: 'custom', path: ['endDate'], message });
+    if (dayCount < 1) addIssue('must be on or after startDate');
+    if (dayCount > MAX_REPORT_DAYS) {
+      addIssue(`range must have at most ${MAX_REPORT_DAYS} days, received ${dayCount}`);
+    }
+  });
+export type ReportFilters = z.infer<typeof reportFiltersSchema>;
