@@ -1,0 +1,11 @@
+// Expo transpiles only this file; tsx lets it import other TypeScript files.
+import 'tsx/cjs';
+import { createAppConfig } from './config/createAppConfig';
+import { parseServerUrl } from './config/serverUrl';
+
+export default createAppConfig({
+  name: 'Topstitch',
+  applicationId: 'com.topstitch.app',
+  imageDirectory: './assets/images',
+  extra: { serverUrl: parseServerUrl(process.env.TOPSTITCH_SERVER_URL) },
+});
