@@ -1,0 +1,3 @@
+export function PrinterScreen(): null {
+  return null;
+}

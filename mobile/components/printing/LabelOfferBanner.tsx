@@ -1,0 +1,3 @@
+export function LabelOfferBanner(): null {
+  return null;
+}
