@@ -1,0 +1,77 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import { serializerCompiler, validatorCompiler } from '@fastify/type-provider-zod';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { authenticateRequest } from './auth/authenticateRequest';
+import { dashboardRoutes } from './dashboard/routes';
+import { openDatabase } from './database/openDatabase';
+import { ApiError } from './http/ApiError';
+import { handleError } from './http/handleError';
+import { healthRoutes } from './http/healthRoutes';
+import { registerOpenApi } from './http/registerOpenApi';
+import type { RouteDependencies, RoutePlugin } from './http/RouteDependencies';
+import { attachRealtime } from './realtime/attachRealtime';
+import { CatalogCache } from './reference-data/CatalogCache';
+import { reportRoutes } from './reports/routes';
+
+/** Holds a batch in which every record is at every limit. */
+const MAX_BODY_BYTES = 5 * 1024 * 1024;
+/** Longer than the app's timeout for a photo upload. */
+const REQUEST_TIMEOUT_MS = 150_000;
+
+export interface ServerOptions {
+  databaseUrl: string;
+  photoDirectory: string;
+  databasePoolSize?: number;
+  logger?: FastifyServerOptions['logger'];
+  trustProxy?: boolean | string;
+  /** PEM contents. Without them the server speaks plain HTTP. */
+  tls?: { cert: Buffer; key: Buffer };
+  getCurrentTime?: () => Date;
+  /** Registers plugins, such as CORS, whose hooks must run before authentication. */
+  registerPlugins?: (server: FastifyInstance) => PromiseLike<unknown>;
+}
+
+const authenticatedRoutes: RoutePlugin = async (server, dependencies) => {
+  server.decorateRequest('session');
+  server.addHook('onRequest', (request) => authenticateRequest(request, dependencies));
+  await server.register(dashboardRoutes, dependencies);
+  await server.register(reportRoutes, dependencies);
+};
+
+/** Connects to the database, migrates it and builds the server. `close()` releases everything. */
+export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
+  const { databaseUrl, photoDirectory, getCurrentTime = () => new Date() } = options;
+  const database = await openDatabase(databaseUrl, options.databasePoolSize);
+  const server: FastifyInstance = Fastify({
+    https: options.tls ?? null,
+    logger: options.logger,
+    trustProxy: options.trustProxy,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  });
+  server.addHook('onClose', () => database.destroy());
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler((request) => {
+    throw new ApiError('not_found', `route ${request.method} ${request.url} does not exist`);
+  });
+
+  await options.registerPlugins?.(server);
+  await server.register(helmet);
+  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await registerOpenApi(server);
+
+  const dependencies: RouteDependencies = {
+    database,
+    photoDirectory,
+    getCurrentTime,
+    catalogCache: new CatalogCache(database),
+    publishDashboardUpdate: attachRealtime(server, { database, databaseUrl, getCurrentTime }),
+  };
+  await server.register(healthRoutes, dependencies);
+  await server.register(authenticatedRoutes, dependencies);
+  return server;
+}

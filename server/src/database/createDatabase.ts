@@ -1,0 +1,24 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type LogConfig } from 'kysely';
+import Cursor from 'pg-cursor';
+import { createPool } from './createPool';
+import type { Tables } from './tables';
+
+/** A pool or a transaction. Identifiers are camelCase in TypeScript and snake_case in raw SQL. */
+export type Database = Kysely<Tables>;
+
+interface DatabaseOptions {
+  poolSize?: number;
+  log?: LogConfig;
+}
+
+/** Connects lazily. Close it with `destroy()`. */
+export function createDatabase(databaseUrl: string, options: DatabaseOptions = {}): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({
+      pool: createPool(databaseUrl, options.poolSize),
+      cursor: Cursor,
+    }),
+    plugins: [new CamelCasePlugin()],
+    log: options.log,
+  });
+}

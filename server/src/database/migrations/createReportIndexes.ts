@@ -1,0 +1,12 @@
+import { sql, type Kysely } from 'kysely';
+
+export async function createReportIndexes(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    create index inspections_date on inspections (factory_id, production_date);
+    create index inspections_rejects on inspections (factory_id, production_date)
+      where result = 'rejected' and not is_voided;
+    create index defects_date on defects (factory_id, production_date, line_id);
+    create index defects_open on defects (factory_id, production_date) where status = 'open';
+    create index repair_tickets_date on repair_tickets (factory_id, state, production_date);
+  `.execute(database);
+}

@@ -1,0 +1,19 @@
+import { sql } from 'kysely';
+import { createDatabase, type Database } from './createDatabase';
+import { DatabaseConnectionError } from './databaseErrors';
+import { migrateToLatest } from './migrateToLatest';
+
+/** Connects and migrates. Throws `DatabaseConnectionError` when it cannot connect. */
+export async function openDatabase(databaseUrl: string, poolSize?: number): Promise<Database> {
+  const database = createDatabase(databaseUrl, { poolSize });
+  try {
+    await sql`select 1`.execute(database).catch((error: unknown) => {
+      throw new DatabaseConnectionError(databaseUrl, error);
+    });
+    await migrateToLatest(database);
+    return database;
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
+}

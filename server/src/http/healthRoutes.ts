@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { ApiError } from './ApiError';
+import type { RoutePlugin } from './RouteDependencies';
+
+export const healthRoutes: RoutePlugin = async (server, { database }) => {
+  server.get(
+    '/health',
+    {
+      logLevel: 'warn',
+      schema: {
+        summary: 'Check that the server reaches its database',
+        security: [],
+        response: { 200: z.object({ status: z.literal('ok') }) },
+      },
+    },
+    async (request) => {
+      await sql`select 1`.execute(database).catch((error: unknown) => {
+        request.log.warn({ err: error }, 'health check query failed');
+        throw new ApiError('database_unavailable', 'the database is unavailable');
+      });
+      return { status: 'ok' as const };
+    },
+  );
+};
