@@ -45,3 +45,7 @@ const printingSlice = createSlice({
 export const { pairPrinter, forgetPrinter, setPrintOptions, setPermissionDenied } =
   printingSlice.actions;
 export const printingReducer = printingSlice.reducer;
+
+export function selectPrinting(state: { printing: PrintingState }): PrintingState {
+  return state.printing;
+}

@@ -18,3 +18,20 @@ export interface LabelContent {
   inspectorId: string;
   createdAt: string;
 }
+
+export interface DefectText {
+  count: number;
+  name: string;
+  location: string;
+}
+
+/** A label's content in the user's language, ready to draw. */
+export interface LabelText {
+  kind: LabelContent['kind'] | 'test';
+  code: string;
+  styleAndColor: string;
+  size: string;
+  defects: DefectText[];
+  lineAndInspector: string;
+  time: string;
+}

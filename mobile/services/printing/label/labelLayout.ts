@@ -15,8 +15,10 @@ const BOTTOM_MARGIN = 8;
 const QUIET_ZONE_MODULES = 3;
 const MIN_DOTS_PER_MODULE = 2;
 const CODE_LINE_HEIGHT_RATIO = 1.25;
+const CODE_CHARACTER_WIDTH_RATIO = 0.66;
+const MIN_CODE_FONT_SIZE = 15;
 /** Scripts that need taller lines get a smaller font, so that the rows still fit. */
-const MAX_ROW_HEIGHT_RATIO = 1.8;
+const MAX_ROW_HEIGHT_RATIO = 1.9;
 
 export interface QrCodeLayout {
   modules: BitMatrix;
@@ -32,7 +34,7 @@ export interface TextMetrics {
   lineHeight: number;
 }
 
-export interface LabelScript {
+interface LabelScript {
   isRightToLeft: boolean;
   lineHeightRatio: number;
 }
@@ -51,6 +53,13 @@ export interface LabelLayout extends DotSize {
 function calculateTextMetrics(nominalSize: number, lineHeightRatio: number): TextMetrics {
   const fontSize = Math.round(nominalSize * Math.min(1, MAX_ROW_HEIGHT_RATIO / lineHeightRatio));
   return { fontSize, lineHeight: Math.round(fontSize * lineHeightRatio) };
+}
+
+/** Shrinks a long code until it fits `maxWidth`, as far as it stays legible. */
+function calculateCodeMetrics(code: string, nominalSize: number, maxWidth: number): TextMetrics {
+  const fittingSize = maxWidth / (code.length * CODE_CHARACTER_WIDTH_RATIO);
+  const fontSize = Math.max(MIN_CODE_FONT_SIZE, Math.min(nominalSize, fittingSize));
+  return calculateTextMetrics(fontSize, CODE_LINE_HEIGHT_RATIO);
 }
 
 function calculateQrCodeLayout(
@@ -73,15 +82,16 @@ export function calculateLabelLayout(
   { isRightToLeft, lineHeightRatio }: LabelScript,
 ): LabelLayout {
   const scale = Math.max(MIN_SCALE, Math.min(width / REFERENCE_WIDTH, height / REFERENCE_HEIGHT));
+  const qrCode = calculateQrCodeLayout(code, QR_CODE_SIZE * scale, width, isRightToLeft);
+  const quietZone = QUIET_ZONE_MODULES * qrCode.dotsPerModule;
+  const headerTextWidth = width - 2 * SIDE_MARGIN - qrCode.size - quietZone;
   const text = {
     title: calculateTextMetrics(FONT_SIZES.title * scale, lineHeightRatio),
-    code: calculateTextMetrics(FONT_SIZES.code * scale, CODE_LINE_HEIGHT_RATIO),
+    code: calculateCodeMetrics(code, FONT_SIZES.code * scale, headerTextWidth),
     details: calculateTextMetrics(FONT_SIZES.details * scale, lineHeightRatio),
     defect: calculateTextMetrics(FONT_SIZES.defect * scale, lineHeightRatio),
     footer: calculateTextMetrics(FONT_SIZES.footer * scale, lineHeightRatio),
   };
-  const qrCode = calculateQrCodeLayout(code, QR_CODE_SIZE * scale, width, isRightToLeft);
-  const quietZone = QUIET_ZONE_MODULES * qrCode.dotsPerModule;
   const headerTextHeight = text.title.lineHeight + text.code.lineHeight + text.details.lineHeight;
   const headerHeight = Math.max(qrCode.size + quietZone, headerTextHeight);
   const freeHeight = height - TOP_MARGIN - headerHeight - text.footer.lineHeight - BOTTOM_MARGIN;

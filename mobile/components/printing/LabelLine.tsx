@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/ui';
+import type { FontWeight } from '@/constants/fonts';
+import { COLORS } from '@/constants/theme';
+import type { TextMetrics } from '@/services/printing/label/labelLayout';
+
+interface LabelLineProps {
+  children: string;
+  metrics: TextMetrics;
+  pointsPerDot: number;
+  weight?: FontWeight;
+  kind?: 'code' | 'figure';
+  isInverted?: boolean;
+  /** Keeps its full width when its row is too narrow. */
+  isRigid?: boolean;
+}
+
+/** One line of label text. Its size is in dots, whatever the system's text size. */
+export function LabelLine({
+  children,
+  metrics,
+  pointsPerDot,
+  weight = 'semibold',
+  kind,
+  isInverted,
+  isRigid,
+}: LabelLineProps): ReactElement {
+  return (
+    <AppText
+      weight={weight}
+      kind={kind}
+      color={isInverted ? COLORS.surface : COLORS.black}
+      allowFontScaling={false}
+      numberOfLines={1}
+      ellipsizeMode={kind === 'code' ? 'middle' : 'tail'}
+      style={{
+        flexShrink: isRigid ? 0 : 1,
+        fontSize: metrics.fontSize * pointsPerDot,
+        lineHeight: metrics.lineHeight * pointsPerDot,
+      }}
+    >
+      {children}
+    </AppText>
+  );
+}
