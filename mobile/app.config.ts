@@ -2,10 +2,13 @@
 import 'tsx/cjs';
 import { createAppConfig } from './config/createAppConfig';
 import { parseServerUrl } from './config/serverUrl';
+import { withoutDevClient } from './config/withoutDevClient';
 
-export default createAppConfig({
-  name: 'Topstitch',
-  applicationId: 'com.topstitch.app',
-  imageDirectory: './assets/images',
-  extra: { serverUrl: parseServerUrl(process.env.TOPSTITCH_SERVER_URL) },
-});
+export default withoutDevClient(
+  createAppConfig({
+    name: 'Topstitch',
+    applicationId: 'com.topstitch.app',
+    imageDirectory: './assets/images',
+    extra: { serverUrl: parseServerUrl(process.env.TOPSTITCH_SERVER_URL) },
+  }),
+);
