@@ -1,1 +1,2 @@
-export {};
+export * from './applyRecords';
+export * from './pieceState';

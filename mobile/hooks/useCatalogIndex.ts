@@ -1,0 +1,6 @@
+import { selectCatalogIndex, type CatalogIndex } from '@/store/catalog/catalogSlice';
+import { useAppSelector } from './useAppSelector';
+
+export function useCatalogIndex(): CatalogIndex {
+  return useAppSelector(selectCatalogIndex);
+}

@@ -1,0 +1,41 @@
+import type { SqlConnection } from '../device/types';
+import { selectFirstBody } from './selectRows';
+
+export interface DownloadProgress {
+  bundleCount: number;
+  totalBundleCount: number;
+}
+
+export interface DownloadState {
+  /** Null until the first page of a full download is stored. */
+  cursor: string | null;
+  syncEpoch: string;
+  utcOffsetMinutes: number;
+  /** Counts full downloads. At the end of one, bundles with a lower number are dropped. */
+  downloadNumber: number;
+  /** Null unless a full download is unfinished. */
+  progress: DownloadProgress | null;
+}
+
+export function findDownloadState(
+  sql: SqlConnection,
+  factoryId: string,
+): Promise<DownloadState | null> {
+  return selectFirstBody(sql, 'SELECT body FROM download_states WHERE factory_id = ?', [factoryId]);
+}
+
+export async function storeDownloadState(
+  sql: SqlConnection,
+  factoryId: string,
+  state: DownloadState,
+): Promise<void> {
+  await sql.runAsync('REPLACE INTO download_states VALUES (?, ?)', [
+    factoryId,
+    JSON.stringify(state),
+  ]);
+}
+
+export async function getDownloadNumber(sql: SqlConnection, factoryId: string): Promise<number> {
+  const state = await findDownloadState(sql, factoryId);
+  return state?.downloadNumber ?? 0;
+}

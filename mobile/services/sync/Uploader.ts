@@ -1,0 +1,67 @@
+import { BackgroundTask } from './BackgroundTask';
+import type { SyncContext } from './syncContext';
+import { logUnexpectedError, type SyncReporter } from './SyncReporter';
+import { uploadPendingPhotos } from './uploadPhotos';
+import { uploadQueuedRecords } from './uploadRecords';
+
+/** Uploads photos and records in separate tasks, so that a slow photo delays only its own piece. */
+export class Uploader {
+  private readonly recordTask: BackgroundTask;
+  private readonly photoTask: BackgroundTask;
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly reporter: SyncReporter,
+  ) {
+    this.recordTask = new BackgroundTask(
+      () => this.uploadRecords(),
+      context.signal,
+      (error) => {
+        reporter.reportRequestError(error);
+        reporter.reportUploadError(error);
+      },
+    );
+    this.photoTask = new BackgroundTask(
+      () => this.uploadPhotos(),
+      context.signal,
+      (error) => {
+        logUnexpectedError(error);
+        reporter.reportUploadError(error);
+      },
+    );
+  }
+
+  /** Skips any back-off. Resolves after one attempt at the photos and at their records. */
+  async uploadNow(): Promise<void> {
+    await Promise.all([this.recordTask.requestRun(), this.photoTask.requestRun()]);
+    await this.recordTask.waitUntilIdle();
+  }
+
+  /** Offline, new records wait for the next retry instead of each causing a request. */
+  handleNewRecords(): void {
+    if (this.reporter.isOnline) {
+      void this.uploadNow();
+    } else {
+      this.recordTask.requestRunUnlessBackingOff();
+      this.photoTask.requestRunUnlessBackingOff();
+    }
+  }
+
+  private async uploadRecords(): Promise<void> {
+    const { context, reporter } = this;
+    if (context.tokenHolder.token === null) return;
+
+    await uploadQueuedRecords(context, async ({ acknowledgedIds }) => {
+      if (!reporter.isOnline) void this.photoTask.requestRun();
+      reporter.reportSummary({ isOnline: true, uploadProblem: null });
+      if (acknowledgedIds.length > 0) reporter.reportSyncTime();
+      await reporter.reportCounts();
+      reporter.reportEvent({ type: 'localDataChanged' });
+    });
+  }
+
+  private async uploadPhotos(): Promise<void> {
+    if (this.context.tokenHolder.token === null) return;
+    await uploadPendingPhotos(this.context, () => void this.recordTask.requestRun());
+  }
+}

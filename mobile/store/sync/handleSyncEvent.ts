@@ -1,0 +1,25 @@
+import type { SyncEvent } from '../../services/sync/syncEvents';
+import { referenceUpdated } from '../catalog/catalogSlice';
+import { getStyleImageQueryKey, refreshLocalQueries } from '../queryClient';
+import type { AppThunk } from '../types';
+import { syncSummaryChanged } from './syncSlice';
+
+/** Carries an event of the sync engine to the store and the query cache. */
+export function handleSyncEvent(event: SyncEvent): AppThunk {
+  return (dispatch, _getState, { queryClient }) => {
+    switch (event.type) {
+      case 'summaryChanged':
+        dispatch(syncSummaryChanged(event.changes));
+        break;
+      case 'referenceUpdated':
+        dispatch(referenceUpdated(event.update));
+        break;
+      case 'localDataChanged':
+        refreshLocalQueries(queryClient);
+        break;
+      case 'imageStored':
+        void queryClient.invalidateQueries({ queryKey: getStyleImageQueryKey(event.url) });
+        break;
+    }
+  };
+}

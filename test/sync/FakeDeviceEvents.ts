@@ -1,0 +1,23 @@
+import { Emitter } from '@/services/api/Emitter';
+import type { DeviceEvents, Unsubscribe } from '@/services/device/types';
+
+export class FakeDeviceEvents implements DeviceEvents {
+  private readonly networkEvents = new Emitter<boolean>();
+  private readonly foregroundEvents = new Emitter();
+
+  subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscribe {
+    return this.networkEvents.subscribe(listener);
+  }
+
+  subscribeToForeground(listener: () => void): Unsubscribe {
+    return this.foregroundEvents.subscribe(listener);
+  }
+
+  emitNetworkChange(isConnected: boolean): void {
+    this.networkEvents.emit(isConnected);
+  }
+
+  emitForeground(): void {
+    this.foregroundEvents.emit();
+  }
+}
