@@ -1,0 +1,28 @@
+import { listFactories } from '@topstitch/server/admin/factories/findFactory';
+import type { Database } from '@topstitch/server/database/createDatabase';
+import { createDemoFactory } from './createDemoFactory';
+import { DEMO_FACTORY_CODE } from './demoLogins';
+import { importDemoUsers } from './importDemoUsers';
+import { seedDemoHistory } from './seedDemoHistory';
+
+interface DemoStorage {
+  database: Database;
+  photoDirectory: string;
+}
+
+/**
+ * Creates the demo factory, in the machine's time zone, if it is missing. Then its sign-in users are
+ * on the running shift and its history reaches the current time.
+ */
+export async function ensureDemoFactory({ database, photoDirectory }: DemoStorage): Promise<void> {
+  const options = { code: DEMO_FACTORY_CODE, photoDirectory };
+  const factories = await listFactories(database);
+
+  if (factories.some((factory) => factory.code === DEMO_FACTORY_CODE)) {
+    await importDemoUsers(database, options);
+  } else {
+    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    await createDemoFactory(database, { ...options, timeZone });
+  }
+  await seedDemoHistory(database, options);
+}
