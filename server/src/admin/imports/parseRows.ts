@@ -1,0 +1,119 @@
+import { CellError } from '../cells/CellError';
+import { formatCell, getCell, type Cell, type Sheet, type SheetRow } from '../spreadsheet/sheet';
+import type { ImportReport } from './ImportReport';
+
+export interface SheetContext {
+  sheet: Sheet;
+  report: ImportReport;
+}
+
+/** Parses one cell of a row. `cell` is undefined when the file has no such column. */
+export type FieldParser<Value> = (cell: Cell | undefined) => Value;
+
+export type ParsedRow<Parsers extends Record<string, FieldParser<unknown>>> = SheetRow & {
+  [Column in keyof Parsers]: ReturnType<Parsers[Column]>;
+};
+
+export function requireValue<Value>(parseCell: (cell: Cell) => Value): FieldParser<Value> {
+  return (cell) => {
+    if (cell === undefined || cell === '') throw new CellError('is empty');
+    return parseCell(cell);
+  };
+}
+
+/** An empty cell gives null, which clears a value. A missing column gives undefined. */
+export function allowEmpty<Value>(
+  parseCell: (cell: Cell) => Value,
+): FieldParser<Value | null | undefined> {
+  return (cell) => {
+    if (cell === undefined) return undefined;
+    return cell === '' ? null : parseCell(cell);
+  };
+}
+
+/** Returns the imported value, or the stored one when the file has no such column. */
+export function mergeValue<Value>(
+  importedValue: Value | null | undefined,
+  storedValue: Value | null | undefined,
+): Value | null {
+  return importedValue === undefined ? (storedValue ?? null) : importedValue;
+}
+
+/** `mergeValue` for a yes or no column, in which an empty cell means no. */
+export function mergeFlag(importedFlag: boolean | null | undefined, storedFlag?: boolean): boolean {
+  return mergeValue(importedFlag, storedFlag) ?? false;
+}
+
+export function reportCell(
+  { sheet, report }: SheetContext,
+  row: SheetRow,
+  columnName: string,
+  message: string,
+): void {
+  const cell = getCell(sheet, row, columnName) ?? '';
+  report.addProblem({
+    rowNumber: row.rowNumber,
+    column: formatCell(getCell(sheet, sheet.header, columnName) ?? columnName),
+    value: columnName === 'password' ? undefined : formatCell(cell),
+    message,
+  });
+}
+
+/** Returns the rows whose cells all parse, and reports every cell that does not. */
+export function parseRows<Parsers extends Record<string, FieldParser<unknown>>>(
+  context: SheetContext,
+  parsersByColumn: Parsers,
+): ParsedRow<Parsers>[] {
+  const parsers = Object.entries(parsersByColumn);
+  return context.sheet.rows.flatMap((row) => {
+    const parsedRow: Record<string, unknown> = { rowNumber: row.rowNumber, cells: row.cells };
+    let isValid = true;
+    for (const [columnName, parseField] of parsers) {
+      try {
+        parsedRow[columnName] = parseField(getCell(context.sheet, row, columnName));
+      } catch (error) {
+        if (!(error instanceof CellError)) throw error;
+        reportCell(context, row, columnName, error.message);
+        isValid = false;
+      }
+    }
+    return isValid ? [parsedRow as ParsedRow<Parsers>] : [];
+  });
+}
+
+/**
+ * Returns the first row of each key. An exact copy of it is skipped, and a copy with other values
+ * is reported in `keyColumnName`.
+ */
+export function removeDuplicateRows<Row extends SheetRow>(
+  context: SheetContext,
+  rows: readonly Row[],
+  keyColumnName: string,
+  getKey: (row: Row) => string,
+): Row[] {
+  const columnIndexes = [...context.sheet.columnIndexByName.values()];
+  const firstRowByKey = new Map<string, Row>();
+  const skippedRowNumbers = new Set<number>();
+  for (const row of rows) {
+    const key = getKey(row);
+    const firstRow = firstRowByKey.get(key);
+    if (!firstRow) {
+      firstRowByKey.set(key, row);
+    } else if (
+      columnIndexes.every(
+        (index) => `${row.cells[index] ?? ''}` === `${firstRow.cells[index] ?? ''}`,
+      )
+    ) {
+      skippedRowNumbers.add(row.rowNumber);
+    } else {
+      const message = `is a duplicate of row ${firstRow.rowNumber}, which has other values`;
+      reportCell(context, row, keyColumnName, message);
+    }
+  }
+  if (skippedRowNumbers.size > 0) {
+    context.report.addNote(
+      `Rows skipped as exact copies of earlier rows: ${skippedRowNumbers.size}.`,
+    );
+  }
+  return [...firstRowByKey.values()];
+}

@@ -1,0 +1,106 @@
+import { AdminError } from '../AdminError';
+import type { ImportReport } from '../imports/ImportReport';
+import { readInputFile } from '../readInputFile';
+import { findHeader, type HeaderMatch } from './findHeader';
+import { parseCsv } from './parseCsv';
+import { parseWorkbook } from './parseWorkbook';
+import { formatCell, type Cell, type ColumnLayout, type Sheet, type SheetRow } from './sheet';
+
+const MAX_ROW_COUNT = 500_000;
+const WORKBOOK_EXTENSION_PATTERN = /\.(xls[xmb]?|ods|numbers)$/i;
+const TOTAL_LABEL_PATTERN = /^(grand )?totals?:?$/i;
+
+export interface SheetSource {
+  /** Its extension selects the format, and image paths are relative to its directory. */
+  filePath: string;
+  /** CSV text to read instead of the file. */
+  content?: string;
+  sheetName?: string;
+}
+
+function isFilled(cell: Cell): boolean {
+  return cell !== '';
+}
+
+function assertUsableHeader(match: HeaderMatch, header: SheetRow, layout: ColumnLayout): void {
+  const requirement = `This table needs the columns ${layout.required.join(', ')}.`;
+  if (match.columnIndexByName.size === 0) {
+    throw new AdminError(`The file has no header row with this table's columns. ${requirement}`);
+  }
+  if (match.missingColumnNames.length > 0) {
+    const missingNames = match.missingColumnNames.map((name) => `"${name}"`).join(', ');
+    const headers = header.cells.filter(isFilled).map(formatCell).join(', ');
+    throw new AdminError(
+      `Missing column ${missingNames}: the header in row ${header.rowNumber} has ${headers}. ${requirement}`,
+    );
+  }
+  const [repeatedName] = match.repeatedColumnNames;
+  if (repeatedName !== undefined) {
+    throw new AdminError(
+      `The header in row ${header.rowNumber} has the column "${repeatedName}" more than once. Remove or rename one.`,
+    );
+  }
+}
+
+/** Returns the rows below the header, without empty rows, repeated headers and a final total. */
+function getDataRows(allRows: Cell[][], header: SheetRow, report: ImportReport): SheetRow[] {
+  const rows = allRows
+    .map((cells, rowIndex) => ({ rowNumber: rowIndex + 1, cells }))
+    .slice(header.rowNumber)
+    .filter(({ cells }) => cells.some(isFilled))
+    .filter(({ cells }) => header.cells.some((cell, index) => cell !== (cells[index] ?? '')));
+
+  const lastRow = rows.at(-1);
+  if (lastRow && TOTAL_LABEL_PATTERN.test(formatCell(lastRow.cells.find(isFilled) ?? ''))) {
+    report.addNote(`Row ${lastRow.rowNumber} is a total and was skipped.`);
+    rows.pop();
+  }
+  return rows;
+}
+
+/** An unquoted separator inside a value shifts the rest of its row past the last column. */
+function reportExtraCells({ header, rows }: Sheet, report: ImportReport): void {
+  const columnCount = header.cells.findLastIndex(isFilled) + 1;
+  for (const { rowNumber, cells } of rows) {
+    const lastIndex = cells.findLastIndex(isFilled);
+    if (cells.length <= header.cells.length || lastIndex < columnCount) continue;
+    report.addProblem({
+      rowNumber,
+      column: String(lastIndex + 1),
+      value: formatCell(cells[lastIndex] ?? ''),
+      message: `is beyond the header's ${columnCount} columns. Put quotes around a value that contains the separator`,
+    });
+  }
+}
+
+/** Reads a CSV or .xlsx file and matches its header to `layout`. */
+export async function readSheet(
+  source: SheetSource,
+  layout: ColumnLayout,
+  report: ImportReport,
+): Promise<Sheet> {
+  const bytes =
+    source.content === undefined
+      ? await readInputFile(source.filePath)
+      : Buffer.from(source.content);
+  const allRows: Cell[][] = WORKBOOK_EXTENSION_PATTERN.test(source.filePath)
+    ? await parseWorkbook(bytes, layout, source.sheetName)
+    : parseCsv(bytes, layout);
+  if (!allRows.some((cells) => cells.some(isFilled))) throw new AdminError('The file is empty.');
+
+  const match = findHeader(allRows, layout);
+  const header = { rowNumber: match.rowIndex + 1, cells: allRows[match.rowIndex] ?? [] };
+  assertUsableHeader(match, header, layout);
+
+  const rows = getDataRows(allRows, header, report);
+  if (rows.length > MAX_ROW_COUNT) {
+    throw new AdminError(
+      `The file has ${rows.length.toLocaleString('en')} rows, and the limit is ${MAX_ROW_COUNT.toLocaleString('en')}. Split it into several files.`,
+    );
+  }
+  if (rows.length === 0) report.addNote('The file has a header but no data rows.');
+
+  const sheet = { header, columnIndexByName: match.columnIndexByName, rows };
+  reportExtraCells(sheet, report);
+  return sheet;
+}

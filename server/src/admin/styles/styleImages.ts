@@ -1,0 +1,78 @@
+import { createHash } from 'node:crypto';
+import type { GarmentSide } from '@topstitch/domain';
+import { createCatalogId } from '../catalogKeys';
+import type { FactoryContext } from '../factories/loadFactoryContext';
+import {
+  GARMENT_TEMPLATE_NAMES,
+  loadGarmentTemplate,
+  type GarmentTemplateName,
+} from '../garment-templates/garmentTemplates';
+import { readInputFile } from '../readInputFile';
+import { convertStyleImage } from './convertStyleImage';
+
+function createTemplateImageId(
+  factoryId: string,
+  name: GarmentTemplateName,
+  side: GarmentSide,
+): string {
+  return createCatalogId(factoryId, 'template-image', name, side);
+}
+
+/** Returns the template whose front and back images the style shows, if there is one. */
+export function findStyleTemplate(style: {
+  factoryId: string;
+  imageId: string | null;
+  backImageId: string | null;
+}): GarmentTemplateName | undefined {
+  return GARMENT_TEMPLATE_NAMES.find(
+    (name) =>
+      style.imageId === createTemplateImageId(style.factoryId, name, 'front') &&
+      style.backImageId === createTemplateImageId(style.factoryId, name, 'back'),
+  );
+}
+
+async function storeImageOnce(
+  { database, factory }: FactoryContext,
+  id: string,
+  readSource: () => Promise<Buffer>,
+): Promise<string> {
+  const stored = await database
+    .selectFrom('styleImages')
+    .select('id')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!stored) {
+    const image = await convertStyleImage(await readSource());
+    await database
+      .insertInto('styleImages')
+      .values({ ...image, id, factoryId: factory.id })
+      .execute();
+  }
+  return id;
+}
+
+/** Returns the image's id, which derives from the file's bytes: the same file is converted once. */
+export async function storeImageFile(context: FactoryContext, filePath: string): Promise<string> {
+  const source = await readInputFile(filePath);
+  const digest = createHash('sha256').update(source).digest('hex');
+  return storeImageOnce(
+    context,
+    createCatalogId(context.factory.id, 'image', digest),
+    async () => source,
+  );
+}
+
+export function storeTemplateImage(
+  context: FactoryContext,
+  name: GarmentTemplateName,
+  side: GarmentSide,
+): Promise<string> {
+  return storeImageOnce(
+    context,
+    createTemplateImageId(context.factory.id, name, side),
+    async () => {
+      const { frontImage, backImage } = await loadGarmentTemplate(name);
+      return side === 'front' ? frontImage : backImage;
+    },
+  );
+}

@@ -1,0 +1,98 @@
+import { parseTimeOfDayMs } from '@topstitch/domain';
+import { millisecondsInDay } from 'date-fns/constants';
+import { indexById } from '../../collections';
+import type { Row } from '../../database/tables';
+import { createCatalogId, getNameKey } from '../catalogKeys';
+import { parseBoolean } from '../cells/parseChoice';
+import { parseText } from '../cells/parseText';
+import { parseTime } from '../cells/parseTime';
+import { loadCatalogRows, type FactoryContext } from '../factories/loadFactoryContext';
+import type { ImportContext } from '../imports/ImportContext';
+import {
+  allowEmpty,
+  mergeFlag,
+  mergeValue,
+  parseRows,
+  removeDuplicateRows,
+  reportCell,
+  requireValue,
+} from '../imports/parseRows';
+import { reportRevisions, saveCatalogRows } from '../imports/saveCatalogRows';
+import type { SheetRow } from '../spreadsheet/sheet';
+import { sortFileRows, type FileRow } from './fileRows';
+import type { TableDefinition } from './TableDefinition';
+
+function toFileRow(shift: Row<'shifts'>): FileRow {
+  return {
+    shift: shift.name,
+    start: shift.startTime,
+    end: shift.endTime,
+    break_start: shift.breakStartTime,
+    break_end: shift.breakEndTime,
+    archived: shift.isArchived,
+  };
+}
+
+function validateBreak(context: ImportContext, row: SheetRow, shift: Row<'shifts'>): void {
+  const { startTime, endTime, breakStartTime, breakEndTime } = shift;
+  if (breakStartTime === null && breakEndTime === null) return;
+  if (breakStartTime === null || breakEndTime === null) {
+    const columnName = breakStartTime === null ? 'break_start' : 'break_end';
+    return reportCell(context, row, columnName, 'is empty, and a break needs a start and an end');
+  }
+
+  const getElapsedMs = (time: string): number =>
+    (parseTimeOfDayMs(time) - parseTimeOfDayMs(startTime) + millisecondsInDay) % millisecondsInDay;
+  const durationMs = getElapsedMs(endTime) || millisecondsInDay;
+  const breakEndMs = getElapsedMs(breakEndTime);
+  if (getElapsedMs(breakStartTime) >= breakEndMs || breakEndMs > durationMs) {
+    const message = `gives a break of ${breakStartTime}-${breakEndTime}, which is not within the shift of ${startTime}-${endTime}`;
+    reportCell(context, row, 'break_end', message);
+  }
+}
+
+async function importShifts(context: ImportContext): Promise<void> {
+  const parsedRows = parseRows(context, {
+    shift: requireValue(parseText),
+    start: requireValue(parseTime),
+    end: requireValue(parseTime),
+    break_start: allowEmpty(parseTime),
+    break_end: allowEmpty(parseTime),
+    archived: allowEmpty(parseBoolean),
+  });
+  const rows = removeDuplicateRows(context, parsedRows, 'shift', (row) => getNameKey(row.shift));
+  const storedShifts = indexById(await loadCatalogRows(context, 'shifts'));
+
+  const revisions = rows.map((row) => {
+    const id = createCatalogId(context.factory.id, 'shift', getNameKey(row.shift));
+    const stored = storedShifts.get(id);
+    const imported = {
+      id,
+      factoryId: context.factory.id,
+      name: row.shift,
+      startTime: row.start,
+      endTime: row.end,
+      breakStartTime: mergeValue(row.break_start, stored?.breakStartTime),
+      breakEndTime: mergeValue(row.break_end, stored?.breakEndTime),
+      isArchived: mergeFlag(row.archived, stored?.isArchived),
+    };
+    validateBreak(context, row, imported);
+    return { stored, imported };
+  });
+
+  await saveCatalogRows(context, 'shifts', revisions);
+  reportRevisions(context, revisions, ['shift'], toFileRow);
+}
+
+async function exportShifts(context: FactoryContext): Promise<FileRow[]> {
+  const shifts = await loadCatalogRows(context, 'shifts');
+  return sortFileRows(shifts.map(toFileRow), ['start', 'shift']);
+}
+
+export const shiftsTable: TableDefinition = {
+  required: ['shift', 'start', 'end'],
+  optional: ['break_start', 'break_end', 'archived'],
+  spellings: { shift: ['name'] },
+  importRows: importShifts,
+  exportRows: exportShifts,
+};
