@@ -3,15 +3,20 @@ import helmet from '@fastify/helmet';
 import { serializerCompiler, validatorCompiler } from '@fastify/type-provider-zod';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { authenticateRequest } from './auth/authenticateRequest';
+import { loginRoutes, logoutRoutes } from './auth/routes';
 import { dashboardRoutes } from './dashboard/routes';
 import { openDatabase } from './database/openDatabase';
+import { failedRecordRoutes } from './failed-records/routes';
 import { ApiError } from './http/ApiError';
 import { handleError } from './http/handleError';
 import { healthRoutes } from './http/healthRoutes';
 import { registerOpenApi } from './http/registerOpenApi';
 import type { RouteDependencies, RoutePlugin } from './http/RouteDependencies';
+import { inspectionRoutes } from './inspections/routes';
+import { photoRoutes } from './photos/routes';
 import { attachRealtime } from './realtime/attachRealtime';
 import { CatalogCache } from './reference-data/CatalogCache';
+import { referenceDataRoutes } from './reference-data/routes';
 import { reportRoutes } from './reports/routes';
 
 /** Holds a batch in which every record is at every limit. */
@@ -35,6 +40,11 @@ export interface ServerOptions {
 const authenticatedRoutes: RoutePlugin = async (server, dependencies) => {
   server.decorateRequest('session');
   server.addHook('onRequest', (request) => authenticateRequest(request, dependencies));
+  await server.register(logoutRoutes, dependencies);
+  await server.register(referenceDataRoutes, dependencies);
+  await server.register(photoRoutes, dependencies);
+  await server.register(inspectionRoutes, dependencies);
+  await server.register(failedRecordRoutes, dependencies);
   await server.register(dashboardRoutes, dependencies);
   await server.register(reportRoutes, dependencies);
 };
@@ -72,6 +82,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     publishDashboardUpdate: attachRealtime(server, { database, databaseUrl, getCurrentTime }),
   };
   await server.register(healthRoutes, dependencies);
+  await server.register(loginRoutes, dependencies);
   await server.register(authenticatedRoutes, dependencies);
   return server;
 }

@@ -58,3 +58,9 @@ export class TestClient {
     return id;
   }
 }
+
+/** Returns `"<status>"` or `"<status> <error code>"`. */
+export function describeResponse(response: LightMyRequestResponse): string {
+  const { statusCode } = response;
+  return statusCode < 400 ? `${statusCode}` : `${statusCode} ${response.json().error.code}`;
+}

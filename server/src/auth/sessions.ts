@@ -99,3 +99,15 @@ export async function endSession(database: Database, tokenHash: string): Promise
 export async function endUserSessions(database: Database, userId: string): Promise<void> {
   await database.deleteFrom('sessions').where('userId', '=', userId).execute();
 }
+
+export async function deleteExpiredSessions(
+  database: Database,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await database
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('expiresAt', '<=', now.toISOString())
+    .execute();
+}

@@ -49,3 +49,8 @@ export async function insertRows<Table extends keyof Tables>(
 ): Promise<void> {
   if (rows.length > 0) await buildBulkInsert(database, table, rows).execute();
 }
+
+/** Returns the `doUpdateSet` assignments that overwrite `columns` with the proposed row's values. */
+export function takeExcluded(columns: string[]): Record<string, RawBuilder<never>> {
+  return Object.fromEntries(columns.map((column) => [column, sql.ref(`excluded.${column}`)]));
+}

@@ -1,6 +1,7 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { ErrorCode } from '@topstitch/domain';
 import type { FastifyInstance } from 'fastify';
+import type pg from 'pg';
 import { Server } from 'socket.io';
 import type { RouteDependencies } from '../http/RouteDependencies';
 import { scheduleTask } from '../http/scheduleTask';
@@ -17,6 +18,7 @@ import {
 
 const UPDATE_INTERVAL_MS = 1_000;
 const REVALIDATION_INTERVAL_MS = 1_000;
+const ADAPTER_CLOSE_INTERVAL_MS = 50;
 /** Clients send only the handshake. */
 const MAX_MESSAGE_BYTES = 4_096;
 
@@ -27,6 +29,14 @@ interface RealtimeOptions extends Pick<RouteDependencies, 'database' | 'getCurre
 /** The client receives `code` as the message of its `connect_error`. */
 function createHandshakeError(code: ErrorCode): Error {
   return new Error(code);
+}
+
+async function closeSocketServer(socketServer: SocketServer, adapterPool: pg.Pool): Promise<void> {
+  await socketServer.close();
+  // An adapter that is closed while it connects keeps that connection until it is closed again.
+  const timer = setInterval(() => socketServer.sockets.adapter.close(), ADAPTER_CLOSE_INTERVAL_MS);
+  await adapterPool.end();
+  clearInterval(timer);
 }
 
 /** Serves Socket.IO on the server's port until it closes. Returns the event publisher. */
@@ -62,8 +72,7 @@ export function attachRealtime(
   });
   server.addHook('onClose', async () => {
     throttle.flushActions();
-    await socketServer.close();
-    await adapterPool.end();
+    await closeSocketServer(socketServer, adapterPool);
   });
 
   return (factoryId, lineIds) => {

@@ -32,4 +32,14 @@ export class CatalogCache {
     factoryCatalog.catch(() => this.entriesByFactoryId.delete(id));
     return factoryCatalog;
   }
+
+  /** Also sees a version that was committed after the request's session was read. */
+  async getLatestCatalog(session: Session): Promise<FactoryCatalog> {
+    const { catalogVersion } = await this.database
+      .selectFrom('factories')
+      .select('catalogVersion')
+      .where('id', '=', session.factory.id)
+      .executeTakeFirstOrThrow();
+    return this.getCatalog({ ...session, factory: { ...session.factory, catalogVersion } });
+  }
 }

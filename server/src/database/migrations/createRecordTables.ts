@@ -128,6 +128,7 @@ export async function createRecordTables(database: Kysely<unknown>): Promise<voi
       deleted_by uuid,
       primary key (factory_id, id)
     );
+    create index failed_records_parent on failed_records (factory_id, parent_record_id);
 
     create table hourly_totals (
       factory_id uuid not null,

@@ -1,0 +1,52 @@
+import type { RepairTicket } from '@topstitch/domain';
+import type { InspectionEntry, PieceHistory } from './bundleHistory';
+
+export interface DerivedTicket {
+  fields: Omit<RepairTicket, 'defects'>;
+  firstInspection: InspectionEntry;
+  /** The altered inspections that share the ticket and are not voided. */
+  inspections: InspectionEntry[];
+}
+
+function deriveTicket(piece: PieceHistory, ticketId: string): DerivedTicket | undefined {
+  const allInspections = piece.inspections.filter((entry) => entry.repairTicketId === ticketId);
+  const inspections = allInspections.filter((entry) => !entry.isVoided);
+  const [firstInspection] = inspections;
+  if (!firstInspection) return undefined;
+
+  const firstOutcome = piece.reinspections.find(
+    ({ isVoided, inspectionId }) =>
+      !isVoided && allInspections.some(({ id }) => id === inspectionId),
+  );
+  return {
+    firstInspection,
+    inspections,
+    fields: {
+      id: ticketId,
+      pieceId: piece.id,
+      inspectionId: firstInspection.id,
+      lineId: firstInspection.dimensions.lineId,
+      inspectorId: firstInspection.inspectorId,
+      createdAt: firstInspection.createdAt,
+      state: firstOutcome?.outcome ?? 'open',
+      reinspectionId: firstOutcome?.id ?? null,
+      closedBy: firstOutcome?.inspectorId ?? null,
+      closedAt: firstOutcome?.createdAt ?? null,
+    },
+  };
+}
+
+/**
+ * Returns the piece's repair tickets, oldest first. Voided records do not count: a ticket exists
+ * while it has an altered inspection, and its first reinspection decides its state.
+ */
+export function deriveTickets(piece: PieceHistory): DerivedTicket[] {
+  const ticketIds = new Set(piece.inspections.flatMap((entry) => entry.repairTicketId ?? []));
+  return [...ticketIds].flatMap((ticketId) => deriveTicket(piece, ticketId) ?? []);
+}
+
+export function getOpenTicketIds(piece: PieceHistory): string[] {
+  return deriveTickets(piece)
+    .filter(({ fields }) => fields.state === 'open')
+    .map(({ fields }) => fields.id);
+}

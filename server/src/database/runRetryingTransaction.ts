@@ -1,0 +1,24 @@
+import type { Database } from './createDatabase';
+import { getErrorCode } from './databaseErrors';
+
+const DEADLOCK_DETECTED = '40P01';
+const UNIQUE_VIOLATION = '23505';
+const MAX_ATTEMPTS = 4;
+
+/**
+ * Runs `operation` in a transaction, and again when it lost a race: as a deadlock's victim, or by
+ * inserting a key that a concurrent transaction committed first.
+ */
+export async function runRetryingTransaction<Result>(
+  database: Database,
+  operation: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await database.transaction().execute(operation);
+    } catch (error) {
+      const isRace = [DEADLOCK_DETECTED, UNIQUE_VIOLATION].includes(getErrorCode(error));
+      if (!isRace || attempt === MAX_ATTEMPTS) throw error;
+    }
+  }
+}

@@ -1,0 +1,56 @@
+import type { QualityRecord, UploadResult } from '@topstitch/domain';
+import type { BundleHistory } from '../bundles/bundleHistory';
+import type { Database } from '../database/createDatabase';
+import { runRetryingTransaction } from '../database/runRetryingTransaction';
+import type { ApiError } from '../http/ApiError';
+import type { UploadContext } from './ingestTypes';
+import { BatchEvaluator, type BatchEvaluation } from './rules/BatchEvaluator';
+import { loadStoredState } from './storage/loadStoredState';
+import { writeBatchChanges } from './storage/writeBatchChanges';
+
+export interface IngestOutcome extends Pick<BatchEvaluation, 'errors'> {
+  /** In the order of the records. */
+  results: UploadResult[];
+  /** The bundles of the accepted records. */
+  bundles: BundleHistory[];
+  changedLineIds: Set<string>;
+}
+
+export function toUploadResult(id: string | null, error?: ApiError): UploadResult {
+  return error ? { id, status: error.status, error: error.toBody() } : { id, status: 200 };
+}
+
+/** A change concerns the bundle's line and every line on which the piece was inspected. */
+function getChangedLineIds({ bundles, changes }: BatchEvaluation): Set<string> {
+  const pieces = changes.pieceChanges.map(({ after }) => after);
+  const bundleIds = new Set(pieces.map(({ bundleId }) => bundleId));
+  return new Set([
+    ...bundles.filter(({ id }) => bundleIds.has(id)).map(({ lineId }) => lineId),
+    ...pieces.flatMap((piece) => piece.inspections.map(({ dimensions }) => dimensions.lineId)),
+  ]);
+}
+
+/**
+ * The one path by which records are stored. In one transaction it locks and reads what the records
+ * refer to, decides each in memory, and writes the rows and roll-ups. A refused record fails alone.
+ */
+export async function ingestRecords(
+  database: Database,
+  { records, ...context }: UploadContext & { records: QualityRecord[] },
+): Promise<IngestOutcome> {
+  const factoryId = context.factoryCatalog.catalog.factory.id;
+  const evaluation = await runRetryingTransaction(database, async (transaction) => {
+    const state = await loadStoredState(transaction, factoryId, records);
+    const batch = new BatchEvaluator(context, state).evaluateRecords(records);
+    await writeBatchChanges(transaction, context, batch.changes);
+    return batch;
+  });
+
+  const { errors, bundles } = evaluation;
+  return {
+    errors,
+    bundles,
+    results: records.map((record) => toUploadResult(record.id, errors.get(record))),
+    changedLineIds: getChangedLineIds(evaluation),
+  };
+}

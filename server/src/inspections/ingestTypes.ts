@@ -1,0 +1,50 @@
+import type { QualityRecord } from '@topstitch/domain';
+import type { BundleHistory, PieceHistory } from '../bundles/bundleHistory';
+import type { Row } from '../database/tables';
+import type { FactoryCatalog } from '../reference-data/loadFactoryCatalog';
+
+/** Who uploads a batch, when, and to which factory. */
+export interface UploadContext {
+  factoryCatalog: FactoryCatalog;
+  uploaderId: string;
+  deviceId: string | null;
+  allowedInspectorIds: readonly string[];
+  receivedAt: Date;
+}
+
+export type FailedRecordEntry = Pick<
+  Row<'failedRecords'>,
+  'id' | 'lineId' | 'parentRecordId' | 'record' | 'state' | 'errorCode' | 'errorMessage'
+>;
+
+/** What the database holds about a batch, read while the batch's bundles are locked. */
+export interface StoredState {
+  bundles: BundleHistory[];
+  /** The stored records that have the id of a record of the batch. */
+  records: { id: string; contentHash: string; pieceId: string }[];
+  failedRecords: FailedRecordEntry[];
+  photoIds: string[];
+  usedTicketIds: string[];
+  /** The batch's piece ids that belong to another factory. */
+  foreignPieceIds: string[];
+}
+
+export interface NewRecord {
+  record: QualityRecord;
+  pieceId: string;
+  contentHash: string;
+}
+
+export interface PieceChange {
+  before: PieceHistory;
+  after: PieceHistory;
+}
+
+/** Everything that a batch writes. */
+export interface BatchChanges {
+  /** In order of arrival. */
+  newRecords: NewRecord[];
+  pieceChanges: PieceChange[];
+  changedFailedRecords: FailedRecordEntry[];
+  resolvedFailedRecordIds: string[];
+}

@@ -1,0 +1,82 @@
+import type {
+  InspectionRecord,
+  QualityRecord,
+  ReinspectionRecord,
+  VoidRecord,
+} from '@topstitch/domain';
+import { ApiError } from '../../http/ApiError';
+import type { UploadContext } from '../ingestTypes';
+import { deriveInspection } from './deriveInspection';
+import type { PieceRegistry, TrackedPiece } from './PieceRegistry';
+import { addInspection, addReinspection, voidRecord } from './pieceTransitions';
+import { getEffectiveTime } from './recordFields';
+import { authorizeVoid } from './validateRecord';
+
+function applyInspection(
+  record: InspectionRecord,
+  pieces: PieceRegistry,
+  context: UploadContext,
+): TrackedPiece {
+  const piece = pieces.resolvePiece(record);
+  const defaults = { styleId: piece.bundle.styleId, operation: piece.after.operation };
+  const inspection = deriveInspection(record, defaults, context);
+  piece.after = addInspection(piece.after, inspection, () => pieces.allocateTicketId(record));
+  return piece;
+}
+
+function applyReinspection(
+  record: ReinspectionRecord,
+  pieces: PieceRegistry,
+  { receivedAt }: UploadContext,
+): TrackedPiece {
+  const { id, inspectionId, inspectorId, outcome } = record;
+  const piece = pieces.findPieceOfRecord(inspectionId);
+  const inspection = piece?.after.inspections.find((entry) => entry.id === inspectionId);
+  if (!piece || inspection?.result !== 'altered') {
+    const message = `inspectionId ${inspectionId} is not a stored altered inspection`;
+    throw new ApiError('record_not_found', message);
+  }
+
+  const createdAt = getEffectiveTime(record, receivedAt);
+  const reinspection = { id, inspectionId, inspectorId, outcome, createdAt, isVoided: false };
+  piece.after = addReinspection(piece.after, reinspection);
+  return piece;
+}
+
+function applyVoid(
+  record: VoidRecord,
+  pieces: PieceRegistry,
+  { factoryCatalog }: UploadContext,
+): TrackedPiece {
+  const { voidedRecordId } = record;
+  const piece = pieces.findPieceOfRecord(voidedRecordId);
+  const entries = piece ? [...piece.after.inspections, ...piece.after.reinspections] : [];
+  const target = entries.find(({ id }) => id === voidedRecordId);
+  if (!piece || !target) {
+    const message = `voidedRecordId ${voidedRecordId} is not a stored inspection or reinspection`;
+    throw new ApiError('record_not_found', message);
+  }
+
+  if (!target.isVoided) {
+    const isReject = ('result' in target ? target.result : target.outcome) === 'rejected';
+    authorizeVoid(record, { inspectorId: target.inspectorId, isReject }, factoryCatalog);
+    piece.after = voidRecord(piece.after, voidedRecordId);
+  }
+  return piece;
+}
+
+/** Applies a new, valid record to its piece and returns the piece. A throw changes nothing. */
+export function applyRecord(
+  record: QualityRecord,
+  pieces: PieceRegistry,
+  context: UploadContext,
+): TrackedPiece {
+  switch (record.recordType) {
+    case 'inspection':
+      return applyInspection(record, pieces, context);
+    case 'reinspection':
+      return applyReinspection(record, pieces, context);
+    case 'void':
+      return applyVoid(record, pieces, context);
+  }
+}

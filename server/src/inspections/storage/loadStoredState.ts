@@ -1,0 +1,117 @@
+import { getLookupKeys, getRecordPhotoIds, type QualityRecord } from '@topstitch/domain';
+import { sql } from 'kysely';
+import { selectCodeMatches } from '../../bundles/findBundleIdByCode';
+import { loadBundleHistories } from '../../bundles/loadBundleHistories';
+import type { Database } from '../../database/createDatabase';
+import type { StoredState } from '../ingestTypes';
+import { getParentRecordId } from '../rules/recordFields';
+
+/** The keys by which a batch refers to stored rows. */
+interface BatchKeys {
+  factoryId: string;
+  recordIds: string[];
+  parentIds: string[];
+  pieceIds: string[];
+  codeKeys: string[];
+  ticketIds: string[];
+  photoIds: string[];
+}
+
+function getBatchKeys(factoryId: string, records: QualityRecord[]): BatchKeys {
+  const inspections = records.filter((record) => record.recordType === 'inspection');
+  return {
+    factoryId,
+    recordIds: records.map(({ id }) => id),
+    parentIds: records.flatMap((record) => getParentRecordId(record) ?? []),
+    pieceIds: records.flatMap(({ pieceId }) => pieceId ?? []),
+    codeKeys: inspections.flatMap(({ pieceCode }) => getLookupKeys(pieceCode)),
+    ticketIds: inspections
+      .filter(({ result }) => result === 'altered')
+      .map(({ id, repairTicketId }) => repairTicketId ?? id),
+    photoIds: records.flatMap(getRecordPhotoIds),
+  };
+}
+
+/**
+ * Locks every bundle that the batch can change, which serializes all writes to a piece. Locking in
+ * id order prevents deadlocks between batches.
+ */
+async function lockBundles(transaction: Database, keys: BatchKeys): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id
+    from bundles
+    where factory_id = ${keys.factoryId} and id = any(array(
+      select bundle_id from (${selectCodeMatches(keys.factoryId, keys.codeKeys)}) as matches
+      union all
+      select bundle_id from pieces where id = any(${keys.pieceIds}::uuid[] || array(
+        select piece_id from inspections where id = any(${[...keys.recordIds, ...keys.parentIds]})
+        union all
+        select piece_id from reinspections where id = any(${keys.parentIds})
+      ))
+    ))
+    order by id
+    for no key update
+  `.execute(transaction);
+  return rows.map(({ id }) => id);
+}
+
+async function loadReferencedRows(
+  transaction: Database,
+  { factoryId, recordIds, parentIds, pieceIds, ticketIds, photoIds }: BatchKeys,
+): Promise<Omit<StoredState, 'bundles'>> {
+  // Record, ticket and piece ids are unique across factories, so those lookups are not scoped.
+  // Nothing that they find is sent to the client.
+  const records = sql<StoredState['records']>`(
+    select coalesce(json_agg(records), '[]')
+    from (
+      select id, content_hash, piece_id from inspections
+      union all select id, content_hash, piece_id from reinspections
+      union all select id, content_hash, piece_id from voids
+    ) as records
+    where id = any(${recordIds})
+  )`;
+  const failedRecords = sql<StoredState['failedRecords']>`(
+    select coalesce(json_agg(failures), '[]')
+    from (
+      select id, line_id, parent_record_id, record, state, error_code, error_message
+      from failed_records
+      where factory_id = ${factoryId}
+        and (id = any(${[...recordIds, ...parentIds]}) or parent_record_id = any(${parentIds}))
+      order by id
+      for update
+    ) as failures
+  )`;
+  const storedPhotoIds = sql<string[]>`array(
+    select id from photos where factory_id = ${factoryId} and id = any(${photoIds})
+  )`;
+  const usedTicketIds = sql<string[]>`array(
+    select id from repair_tickets where id = any(${ticketIds})
+  )`;
+  const foreignPieceIds = sql<string[]>`array(
+    select id from pieces where id = any(${pieceIds}) and factory_id <> ${factoryId}
+  )`;
+
+  return transaction
+    .selectNoFrom([
+      records.as('records'),
+      failedRecords.as('failedRecords'),
+      storedPhotoIds.as('photoIds'),
+      usedTicketIds.as('usedTicketIds'),
+      foreignPieceIds.as('foreignPieceIds'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** Locks first and reads in later statements, which see whatever the previous lock holder wrote. */
+export async function loadStoredState(
+  transaction: Database,
+  factoryId: string,
+  records: QualityRecord[],
+): Promise<StoredState> {
+  const keys = getBatchKeys(factoryId, records);
+  const bundleIds = await lockBundles(transaction, keys);
+  return {
+    bundles: await loadBundleHistories(transaction, factoryId, bundleIds),
+    ...(await loadReferencedRows(transaction, keys)),
+  };
+}
