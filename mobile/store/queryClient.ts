@@ -9,6 +9,8 @@ export const LOCAL_QUERY_KEYS = {
   unsyncedRecords: ['local', 'unsyncedRecords'],
 } as const;
 
+export const FAILED_RECORDS_QUERY_KEY = ['failedRecords'];
+
 export function getStyleImageQueryKey(url: string | null): unknown[] {
   return ['styleImage', url];
 }

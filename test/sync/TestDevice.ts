@@ -57,8 +57,8 @@ export class TestDevice<Services extends DataServices = DataServices> {
     return this.dispatch(saveRecords(records));
   }
 
-  syncNow(): Promise<void> {
-    return this.dispatch(syncNow());
+  async syncNow(): Promise<void> {
+    await this.dispatch(syncNow());
   }
 
   lookUpCode(scannedText: string): Promise<LookupResult> {

@@ -92,8 +92,9 @@ export function selectLastUser({ session }: RootState): User {
   return session.lastUser;
 }
 
-export function selectSessionStatus({ session }: RootState): SessionState['status'] {
-  return session.status;
+/** Returns the user whose session ended without a sign-out, or null. */
+export function selectExpiredUser({ session }: RootState): User | null {
+  return session.status === 'expired' ? session.lastUser : null;
 }
 
 export function selectIsPasswordPromptOpen({ session }: RootState): boolean {

@@ -2,10 +2,8 @@ import { authenticateUser } from '../../services/session/authenticate';
 import type { Credentials, SignInFailure } from '../../services/session/authenticationTypes';
 import { storeSession } from '../../services/session/credentialStore';
 import { logUnexpectedError } from '../../services/sync/SyncReporter';
-import { selectCatalog } from '../catalog/catalogSlice';
 import type { AppThunk } from '../types';
 import { endSession, loadRecentAccounts, startSession } from './sessionLifecycle';
-import { selectLastUser } from './sessionSlice';
 
 /** Resolves to null once the session has started, or to the reason why it has not. */
 export function signIn(
@@ -30,13 +28,9 @@ export function signIn(
 }
 
 /** Gets a token for a session that was started offline. The screens and the draft stay as they are. */
-export function reauthenticate(password: string): AppThunk<Promise<SignInFailure | null>> {
-  return async (dispatch, getState) => {
-    const factoryCode = selectCatalog(getState()).factory.code;
-    const userId = selectLastUser(getState()).displayCode;
-    const failure = await dispatch(
-      signIn({ factoryCode, userId, password }, { allowsOffline: false }),
-    );
+export function reauthenticate(credentials: Credentials): AppThunk<Promise<SignInFailure | null>> {
+  return async (dispatch) => {
+    const failure = await dispatch(signIn(credentials, { allowsOffline: false }));
     if (failure === 'accountDisabled') await dispatch(endSession('expired'));
     return failure;
   };

@@ -1,6 +1,10 @@
 import type { SyncEvent } from '../../services/sync/syncEvents';
 import { referenceUpdated } from '../catalog/catalogSlice';
-import { getStyleImageQueryKey, refreshLocalQueries } from '../queryClient';
+import {
+  FAILED_RECORDS_QUERY_KEY,
+  getStyleImageQueryKey,
+  refreshLocalQueries,
+} from '../queryClient';
 import type { AppThunk } from '../types';
 import { syncSummaryChanged } from './syncSlice';
 
@@ -16,6 +20,7 @@ export function handleSyncEvent(event: SyncEvent): AppThunk {
         break;
       case 'localDataChanged':
         refreshLocalQueries(queryClient);
+        void queryClient.invalidateQueries({ queryKey: FAILED_RECORDS_QUERY_KEY });
         break;
       case 'imageStored':
         void queryClient.invalidateQueries({ queryKey: getStyleImageQueryKey(event.url) });

@@ -41,3 +41,25 @@ export const syncReducer = syncSlice.reducer;
 export function selectSyncSummary(state: RootState): SyncSummary {
   return state.sync;
 }
+
+export function selectUnsyncedCount({ sync }: RootState): number {
+  return sync.pendingCount + sync.failedCount;
+}
+
+export type SyncStateName =
+  | 'offline'
+  | 'needsPassword'
+  | 'serverProblem'
+  | 'deviceProblem'
+  | 'failed'
+  | 'uploading'
+  | 'synced';
+
+/** Returns the most urgent condition. */
+export function selectSyncStateName({ sync, session }: RootState): SyncStateName {
+  if (!sync.isOnline) return 'offline';
+  if (session.status === 'needsPassword') return 'needsPassword';
+  if (sync.pendingCount > 0 && sync.uploadProblem) return `${sync.uploadProblem}Problem`;
+  if (sync.failedCount > 0) return 'failed';
+  return sync.pendingCount > 0 ? 'uploading' : 'synced';
+}

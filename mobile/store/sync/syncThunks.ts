@@ -4,7 +4,7 @@ import { deleteFailedRecordEverywhere } from '../../services/sync/deleteFailedRe
 import { findBundleState } from '../../services/sync/loadPieceStates';
 import type { LookupResult } from '../../services/sync/lookUpCode';
 import type { SyncEngine } from '../../services/sync/SyncEngine';
-import { LOCAL_QUERY_KEYS, refreshLocalQueries } from '../queryClient';
+import { FAILED_RECORDS_QUERY_KEY, LOCAL_QUERY_KEYS, refreshLocalQueries } from '../queryClient';
 import { selectLastUser } from '../session/sessionSlice';
 import type { AppRuntime, AppThunk } from '../types';
 
@@ -48,8 +48,11 @@ export function loadBundleState(bundleId: string): AppThunk<Promise<BundleState 
 }
 
 /** Pulls and uploads at once. Resolves after one attempt, whatever its outcome. */
-export function syncNow(): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, runtime) => runtime.syncEngine?.syncNow();
+export function syncNow(): AppThunk<Promise<{ isOnline: boolean }>> {
+  return async (_dispatch, getState, { syncEngine }) => {
+    await syncEngine?.syncNow();
+    return { isOnline: getState().sync.isOnline };
+  };
 }
 
 /** For supervisors. Rejects when the server is unreachable or refuses. */
@@ -61,6 +64,7 @@ export function deleteFailedRecord(recordId: string): AppThunk<Promise<void>> {
     } finally {
       // Records that depended on it now answer 410, as does one that another supervisor deleted.
       void dispatch(syncNow());
+      await queryClient.invalidateQueries({ queryKey: FAILED_RECORDS_QUERY_KEY });
     }
   };
 }

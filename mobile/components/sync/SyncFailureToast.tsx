@@ -1,0 +1,27 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/components/ui';
+import { useSyncSummary } from '@/hooks/useSyncSummary';
+
+/** Announces, on any screen, that the server has refused a record or that storage has run low. */
+export function SyncFailureToast(): null {
+  const { t } = useTranslation('sync');
+  const { failedCount, isStorageLow } = useSyncSummary();
+  const announced = useRef({ failedCount, isStorageLow: false });
+
+  useEffect(() => {
+    const count = failedCount - announced.current.failedCount;
+    if (count > 0) {
+      showToast({
+        tone: 'reject',
+        title: t('failureToast.title', { count }),
+        message: t('failureToast.message'),
+      });
+    } else if (isStorageLow && !announced.current.isStorageLow) {
+      showToast({ tone: 'alter', title: t('lowStorage.title'), message: t('lowStorage.message') });
+    }
+    announced.current = { failedCount, isStorageLow };
+  }, [failedCount, isStorageLow, t]);
+
+  return null;
+}

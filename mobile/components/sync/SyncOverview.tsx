@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Card,
+  CardHeader,
+  Divider,
+  IconCircle,
+  Notice,
+  ProgressBar,
+} from '@/components/ui';
+import { COLORS, SPACING } from '@/constants/theme';
+import { useSyncState } from '@/hooks/sync/useSyncState';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSyncSummary } from '@/hooks/useSyncSummary';
+
+/** The state of sync and its figures, then the storage warning and the download, when they apply. */
+export function SyncOverview(): ReactElement {
+  const { t } = useTranslation('sync');
+  const { formatCount, formatTime } = useFormatters();
+  const { pendingCount, failedCount, lastSyncAt, download, isStorageLow } = useSyncSummary();
+  const { name, icon, tone } = useSyncState();
+  const figures = [
+    { label: t('figures.pending'), value: formatCount(pendingCount) },
+    { label: t('figures.failed'), value: formatCount(failedCount), isAlert: failedCount > 0 },
+    { label: t('figures.lastSync'), value: lastSyncAt ? formatTime(lastSyncAt) : '–' },
+  ];
+
+  return (
+    <View style={styles.column}>
+      <Card style={styles.column}>
+        <View style={styles.state}>
+          <IconCircle icon={icon} tone={tone} size={48} />
+          <View aria-live="polite" style={styles.stateTexts}>
+            <AppText size="title" weight="bold">
+              {t(`states.${name}.title`)}
+            </AppText>
+            <AppText size="label" color={COLORS.textSecondary}>
+              {t(`states.${name}.message`)}
+            </AppText>
+          </View>
+        </View>
+        <Divider />
+        <View style={styles.figures}>
+          {figures.map(({ label, value, isAlert }) => (
+            <View key={label} accessible style={styles.figure}>
+              <AppText size="heading" weight="bold" color={isAlert ? COLORS.reject : COLORS.text}>
+                {value}
+              </AppText>
+              <AppText size="label" color={COLORS.textSecondary}>
+                {label}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      </Card>
+      {isStorageLow && <Notice title={t('lowStorage.title')} message={t('lowStorage.message')} />}
+      {download && (
+        <Card style={styles.column}>
+          <CardHeader
+            title={t('download.title')}
+            detail={t('download.progress', {
+              done: formatCount(download.bundleCount),
+              total: formatCount(download.totalBundleCount),
+            })}
+          />
+          <ProgressBar fraction={download.bundleCount / Math.max(download.totalBundleCount, 1)} />
+          <AppText size="label" color={COLORS.textSecondary}>
+            {t('download.message')}
+          </AppText>
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: SPACING.md },
+  state: { flexDirection: 'row', gap: SPACING.md },
+  stateTexts: { flex: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  figure: { flexGrow: 1 },
+});

@@ -1,0 +1,87 @@
+import type { QualityRecord } from '@topstitch/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { EmptyState, ErrorState, Notice, SectionTitle, Skeleton } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
+import type { UnsyncedSection, UnsyncedSections } from '@/hooks/sync/useUnsyncedSections';
+import { useContentStyle } from '@/hooks/useContentStyle';
+import { useUser } from '@/hooks/useUser';
+import type { UnsyncedRecord } from '@/services/database/recordQueries';
+import { DeleteRecordDialog } from './DeleteRecordDialog';
+import { UnsyncedRecordCard } from './UnsyncedRecordCard';
+
+const SKELETON_HEIGHT = 72;
+
+interface UnsyncedRecordListProps {
+  records: UnsyncedSections;
+  header: ReactElement | null;
+  onRefresh: () => Promise<void>;
+}
+
+export function UnsyncedRecordList({
+  records,
+  header,
+  onRefresh,
+}: UnsyncedRecordListProps): ReactElement {
+  const { t } = useTranslation('sync');
+  const contentStyle = useContentStyle();
+  const canDelete = useUser().role === 'supervisor';
+  const [recordToDelete, setRecordToDelete] = useState<QualityRecord | null>(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const emptyStates = {
+    pending: (
+      <View style={styles.skeletons}>
+        <Skeleton height={SKELETON_HEIGHT} />
+        <Skeleton height={SKELETON_HEIGHT} />
+      </View>
+    ),
+    error: <ErrorState onRetry={() => void records.refetch()} />,
+    success: (
+      <EmptyState icon="cloud-done-outline" title={t('empty.title')} message={t('empty.message')} />
+    ),
+  };
+
+  return (
+    <>
+      <SectionList<UnsyncedRecord, UnsyncedSection>
+        sections={records.sections}
+        keyExtractor={({ record }) => record.id}
+        renderSectionHeader={({ section }) => <SectionTitle title={t(`sections.${section.key}`)} />}
+        renderItem={({ item }) => (
+          <UnsyncedRecordCard
+            {...item}
+            onDelete={
+              canDelete && item.errorCode ? () => setRecordToDelete(item.record) : undefined
+            }
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyStates[records.status]}
+        ListFooterComponent={
+          records.hasOtherDevicesError ? (
+            <Notice icon="cloud-offline" message={t('otherDevicesUnavailable')} />
+          ) : null
+        }
+        stickySectionHeadersEnabled={false}
+        onEndReached={records.loadMore}
+        refreshing={isRefreshing}
+        onRefresh={() => {
+          setIsRefreshing(true);
+          void onRefresh().finally(() => setIsRefreshing(false));
+        }}
+        style={styles.list}
+        contentContainerStyle={contentStyle}
+      />
+      {recordToDelete && (
+        <DeleteRecordDialog record={recordToDelete} onClose={() => setRecordToDelete(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  skeletons: { gap: SPACING.md },
+});

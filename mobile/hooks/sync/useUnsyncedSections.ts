@@ -1,0 +1,67 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { listUnsyncedRecords, type UnsyncedRecord } from '@/services/database/recordQueries';
+import { FAILED_RECORDS_QUERY_KEY, LOCAL_QUERY_KEYS } from '@/store/queryClient';
+import { useLocalQuery } from '../useLocalQuery';
+import { useServices } from '../useServices';
+import { useUser } from '../useUser';
+
+const PAGE_SIZE = 50;
+const SERVER_REFETCH_INTERVAL_MS = 30_000;
+
+export interface UnsyncedSection {
+  key: 'failed' | 'otherDevices' | 'pending';
+  data: UnsyncedRecord[];
+}
+
+export interface UnsyncedSections {
+  /** Only those that have records. */
+  sections: UnsyncedSection[];
+  status: 'pending' | 'error' | 'success';
+  hasOtherDevicesError: boolean;
+  loadMore: () => void;
+  refetch: () => Promise<unknown>;
+}
+
+/** Lists this device's failed and pending records and, for a supervisor, their lines' failed ones. */
+export function useUnsyncedSections(): UnsyncedSections {
+  const { syncApi } = useServices();
+  const isSupervisor = useUser().role === 'supervisor';
+  const [limit, setLimit] = useState(PAGE_SIZE);
+
+  const localQuery = useLocalQuery(
+    [...LOCAL_QUERY_KEYS.unsyncedRecords, limit],
+    async (sql, { factoryId }) => ({
+      failed: await listUnsyncedRecords(sql, factoryId, { state: 'failed', limit }),
+      pending: await listUnsyncedRecords(sql, factoryId, { state: 'pending', limit }),
+    }),
+    { placeholderData: keepPreviousData },
+  );
+  const serverQuery = useQuery({
+    queryKey: FAILED_RECORDS_QUERY_KEY,
+    queryFn: () => syncApi.fetchFailedRecords(),
+    enabled: isSupervisor,
+    refetchInterval: SERVER_REFETCH_INTERVAL_MS,
+  });
+
+  const { failed = [], pending = [] } = localQuery.data ?? {};
+  const localIds = new Set([...failed, ...pending].map(({ record }) => record.id));
+  const otherDeviceRecords = (serverQuery.data ?? [])
+    .filter(({ id }) => !localIds.has(id))
+    .map(({ record, error }) => ({ record, errorCode: error.code, pendingPhotoCount: 0 }));
+  const sections: UnsyncedSection[] = [
+    { key: 'failed', data: failed },
+    { key: 'otherDevices', data: otherDeviceRecords },
+    { key: 'pending', data: pending },
+  ];
+
+  return {
+    sections: sections.filter(({ data }) => data.length > 0),
+    status: localQuery.status,
+    hasOtherDevicesError: serverQuery.isError,
+    loadMore: () => {
+      if (failed.length === limit || pending.length === limit) setLimit(limit + PAGE_SIZE);
+    },
+    refetch: () => Promise.all([localQuery.refetch(), isSupervisor && serverQuery.refetch()]),
+  };
+}
