@@ -1,18 +1,8 @@
-import readExcelFile, { type CellValue, type Sheet as Worksheet } from 'read-excel-file/node';
+import type { CellValue } from 'read-excel-file/node';
 import { AdminError } from '../AdminError';
 import { compareHeaderMatches, findHeader } from './findHeader';
+import { readWorksheets } from './readWorksheets';
 import { trimPadding, type Cell, type ColumnLayout } from './sheet';
-
-async function readWorksheets(bytes: Buffer): Promise<Worksheet[]> {
-  try {
-    return await readExcelFile(bytes);
-  } catch (error) {
-    throw new AdminError(
-      'The file is not a readable .xlsx workbook. Open it in a spreadsheet program and save it as "Excel Workbook (.xlsx)", without a password.',
-      { cause: error },
-    );
-  }
-}
 
 function convertCell(value: CellValue | null): Cell {
   if (typeof value === 'number' || value instanceof Date) return value;

@@ -4,12 +4,12 @@ import sharp from 'sharp';
 const { resolve: resolveModulePath } = createRequire(import.meta.url);
 
 export const LATIN_FONT_PATH = resolveModulePath(
-  '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf',
+  '@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf',
 );
 
 /** In fallback order. Together they cover the scripts of the app's nine languages. */
 const FONT_PATH_BY_FAMILY = {
-  Inter: LATIN_FONT_PATH,
+  'Noto Sans': LATIN_FONT_PATH,
   'Noto Sans Arabic': resolveModulePath(
     '@expo-google-fonts/noto-sans-arabic/700Bold/NotoSansArabic_700Bold.ttf',
   ),
