@@ -4,6 +4,9 @@ import type { Database } from '../database/createDatabase';
 import type { Tables } from '../database/tables';
 import { buildScopeCondition, type ReportScope } from './reportScope';
 
+/** False for a roll-up row whose inspections are all voided. */
+const hasInspections = sql<boolean>`passed_count + defective_count + rejected_count > 0`;
+
 function sumColumn<Column extends keyof ResultCounts>(
   column: Column,
 ): AliasedRawBuilder<number, Column> {
@@ -25,5 +28,6 @@ export function selectResultCounts(
       sumColumn('repairedCount'),
       sumColumn('rejectedAfterRepairCount'),
     ])
-    .where(buildScopeCondition('hourlyTotals', scope));
+    .where(buildScopeCondition('hourlyTotals', scope))
+    .where(hasInspections);
 }

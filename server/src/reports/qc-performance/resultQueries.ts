@@ -20,11 +20,6 @@ function calculateDhuFigures(counts: ResultCounts): DhuFigures {
   return { inspectedCount, defectCount, dhuPercent };
 }
 
-/** False for a roll-up row whose inspections are all voided. */
-function hasInspections(figures: DhuFigures): boolean {
-  return figures.inspectedCount > 0;
-}
-
 /** Returns the totals, and the lines with the highest DHU first. */
 export async function getLineFigures(
   database: Database,
@@ -40,7 +35,6 @@ export async function getLineFigures(
       lineName: getCatalogRow(scope.factoryCatalog.linesById, row.lineId).name,
       ...calculateDhuFigures(row),
     }))
-    .filter(hasInspections)
     .sort(
       (first, second) =>
         Number(second.dhuPercent) - Number(first.dhuPercent) ||
@@ -67,5 +61,5 @@ export async function getDhuTrend(database: Database, scope: ReportScope): Promi
     label: isHourly ? format(row.intervalStart, 'HH:mm', { in: timeZone }) : row.intervalStart,
     ...calculateDhuFigures(row),
   }));
-  return { interval: isHourly ? 'hour' : 'day', points: points.filter(hasInspections) };
+  return { interval: isHourly ? 'hour' : 'day', points };
 }
