@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { reportDateSchema } from '../reports/reportFilters';
 import {
   dateSchema,
   idSchema,
@@ -13,20 +14,27 @@ import { totalsSchema } from '../schemas/totals';
  * Without `date`, each shift has the production date that a record made now would get.
  */
 export const dashboardQuerySchema = z
-  .object({ date: dateSchema, shiftId: idSchema, lineId: idSchema, type: inspectionTypeSchema })
+  .object({
+    date: reportDateSchema,
+    shiftId: idSchema,
+    lineId: idSchema,
+    type: inspectionTypeSchema,
+  })
   .partial();
 export type DashboardQuery = z.infer<typeof dashboardQuerySchema>;
 
-/** Both counts are null when there is no target. */
+/** Every field is null when there is no target. */
 const targetProgressSchema = z.object({
   targetCount: z.int().nullable(),
   /** The part of `targetCount` that is due by now, with breaks excluded. */
   expectedCount: z.int().nullable(),
+  /** Pieces inspected minus `expectedCount`, over the lines and shifts that have a target. */
+  paceDifference: z.int().nullable(),
 });
 export type TargetProgress = z.infer<typeof targetProgressSchema>;
 
 const hourTotalsSchema = totalsSchema.extend({
-  hourStart: timestampSchema,
+  hourStart: z.string(),
   /** `hourStart` in the factory's time zone. It repeats when daylight saving ends. */
   label: timeOfDaySchema,
   /** The hour's share of the target: 0 in a break or in overtime, null with no target. */
@@ -50,6 +58,7 @@ const repeatingDefectSchema = z.object({
   lineId: z.string(),
   defectTypeId: z.string(),
   markerId: z.string().nullable(),
+  /** One of the specs of the measurement point, which covers every size. */
   measurementSpecId: z.string().nullable(),
   pieceCount: z.int(),
 });
@@ -69,8 +78,6 @@ export const dashboardSchema = targetProgressSchema.extend({
   generatedAt: timestampSchema,
   shiftStatus: z.enum(['upcoming', 'running', 'ended']),
   totals: totalsSchema,
-  /** Pieces inspected minus `expectedCount`, over the lines and shifts that have a target. */
-  paceDifference: z.int().nullable(),
   /** The target for one full working hour. */
   hourlyTargetCount: z.int().nullable(),
   openRepairCount: z.int(),

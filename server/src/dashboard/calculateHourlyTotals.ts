@@ -1,0 +1,40 @@
+import { calculateTotals, type HourTotals } from '@topstitch/domain';
+import { millisecondsInHour } from 'date-fns/constants';
+import { calculateExpectedCount, sumTargetPieces, type ShiftPlan } from './calculateTargetProgress';
+import type { HourCounts } from './figureQueries';
+import { formatLocalTime } from './formatLocalTime';
+import { calculateWorkingMs, listScheduledHourStartsMs } from './shiftSchedule';
+
+/** Returns the target for one full working hour, or null without a target or working time. */
+export function calculateHourlyTargetCount(plan: ShiftPlan): number | null {
+  const workingHours = calculateWorkingMs(plan) / millisecondsInHour;
+  if (plan.targets.length === 0 || workingHours === 0) return null;
+  return Math.round(sumTargetPieces(plan.targets) / workingHours);
+}
+
+/** The hours' targets are differences of a running total, so they sum to the shift's target. */
+export function calculateHourlyTotals(
+  plans: readonly ShiftPlan[],
+  rows: readonly HourCounts[],
+  timeZone: string,
+): HourTotals[] {
+  const scheduledStartsMs = plans.flatMap((plan) => listScheduledHourStartsMs(plan, timeZone));
+  const workedStartsMs = rows.map((row) => Date.parse(row.hourStart));
+  const hasTarget = plans.some((plan) => plan.targets.length > 0);
+  const calculateHourTarget = (startMs: number): number =>
+    calculateExpectedCount(plans, startMs + millisecondsInHour) -
+    calculateExpectedCount(plans, startMs);
+
+  return [...new Set([...scheduledStartsMs, ...workedStartsMs])]
+    .sort((firstMs, secondMs) => firstMs - secondMs)
+    .map((startMs) => {
+      const hourStart = new Date(startMs).toISOString();
+      return {
+        ...calculateTotals(rows.filter((row) => row.hourStart === hourStart)),
+        hourStart,
+        label: formatLocalTime(startMs, 'HH:mm', timeZone),
+        targetCount: hasTarget ? calculateHourTarget(startMs) : null,
+        isOvertime: !scheduledStartsMs.includes(startMs),
+      };
+    });
+}

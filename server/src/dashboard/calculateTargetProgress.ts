@@ -1,0 +1,41 @@
+import { calculateTotals, type Target, type TargetProgress } from '@topstitch/domain';
+import type { LineShiftCounts } from './figureQueries';
+import { calculateWorkedFraction, type ShiftSchedule } from './shiftSchedule';
+
+/** A shift's schedule with the target of each line that has one. */
+export interface ShiftPlan extends ShiftSchedule {
+  targets: Target[];
+}
+
+export function sumTargetPieces(targets: readonly Target[]): number {
+  return targets.reduce((sum, target) => sum + target.pieces, 0);
+}
+
+/** Returns the number of pieces that `plans` expect by `timeMs`. */
+export function calculateExpectedCount(plans: readonly ShiftPlan[], timeMs: number): number {
+  const expectedCount = plans.reduce(
+    (sum, plan) => sum + sumTargetPieces(plan.targets) * calculateWorkedFraction(plan, timeMs),
+    0,
+  );
+  return Math.round(expectedCount);
+}
+
+/** A line or shift without a target is left out of the pace, so it cannot hide another's deficit. */
+export function calculateTargetProgress(
+  plans: readonly ShiftPlan[],
+  rows: readonly LineShiftCounts[],
+  nowMs: number,
+): TargetProgress {
+  const targets = plans.flatMap((plan) => plan.targets);
+  if (targets.length === 0) return { targetCount: null, expectedCount: null, paceDifference: null };
+
+  const rowsWithTarget = rows.filter((row) =>
+    targets.some((target) => target.lineId === row.lineId && target.shiftId === row.shiftId),
+  );
+  const expectedCount = calculateExpectedCount(plans, nowMs);
+  return {
+    targetCount: sumTargetPieces(targets),
+    expectedCount,
+    paceDifference: calculateTotals(rowsWithTarget).inspectedCount - expectedCount,
+  };
+}

@@ -1,0 +1,53 @@
+import type { DashboardQuery } from '@topstitch/domain';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Session } from '../auth/sessions';
+import type { CatalogCache } from '../reference-data/CatalogCache';
+import { resolveReportScope, type ReportScope } from '../reports/reportScope';
+import { formatLocalTime } from './formatLocalTime';
+import {
+  calculateDistanceMs,
+  createShiftSchedule,
+  getCurrentProductionDate,
+  type ShiftSchedule,
+} from './shiftSchedule';
+
+/** A report scope in which each shift has one production date. */
+export interface DashboardScope extends ReportScope {
+  nowMs: number;
+  /** The one nearest to `nowMs` is first. */
+  schedules: ShiftSchedule[];
+}
+
+export async function resolveDashboardScope(
+  catalogCache: CatalogCache,
+  session: Session,
+  { date, ...filters }: DashboardQuery,
+  nowMs: number,
+): Promise<DashboardScope> {
+  const { timeZone } = session.factory;
+  const { catalog } = await catalogCache.getCatalog(session);
+  const schedules = catalog.shifts
+    .filter((shift) => !filters.shiftId || shift.id === filters.shiftId)
+    .map((shift) => {
+      const productionDate = date ?? getCurrentProductionDate(shift, nowMs, timeZone);
+      return createShiftSchedule(shift, productionDate, timeZone);
+    })
+    .sort(
+      (first, second) => calculateDistanceMs(first, nowMs) - calculateDistanceMs(second, nowMs),
+    );
+
+  const dates = schedules.map((schedule) => schedule.productionDate).sort();
+  const startDate = dates[0] ?? date ?? formatLocalTime(nowMs, 'yyyy-MM-dd', timeZone);
+  const endDate = dates.at(-1) ?? startDate;
+  const scope = await resolveReportScope(catalogCache, session, { ...filters, startDate, endDate });
+  return { ...scope, nowMs, schedules };
+}
+
+/** Narrows `buildScopeCondition` to each shift's own production date. */
+export function buildScheduleCondition({ schedules }: DashboardScope): RawBuilder<SqlBool> {
+  const conditions = schedules.map(
+    ({ shiftId, productionDate }) =>
+      sql`shift_id = ${shiftId} and production_date = ${productionDate}`,
+  );
+  return sql`(${sql.join([sql`false`, ...conditions], sql` or `)})`;
+}
