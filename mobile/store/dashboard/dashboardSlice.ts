@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Dashboard, DashboardQuery, InspectionType } from '@topstitch/domain';
 
-/** Across all users. A 60-line dashboard is about 20 KB, far below AsyncStorage's value limit. */
-const MAX_CACHE_ENTRY_COUNT = 12;
+/** Across all users. A 60-line entry is about 20 KB, and each state write includes every entry. */
+const MAX_CACHE_ENTRY_COUNT = 8;
 
 export interface DashboardFilters {
   /** Null selects all of the user's lines. */
@@ -17,7 +17,7 @@ interface FilterSelection {
   defaultsKey: string;
 }
 
-export interface DashboardCacheEntry {
+interface DashboardCacheEntry {
   cacheKey: string;
   dashboard: Dashboard;
 }

@@ -1,14 +1,11 @@
 import type { ResultCounts, TopDefect } from '@topstitch/domain';
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../database/createDatabase';
 import { buildScopeCondition } from '../reports/reportScope';
 import { selectResultCounts } from '../reports/selectResultCounts';
 import { buildScheduleCondition, type DashboardScope } from './dashboardScope';
 
 const TOP_DEFECT_COUNT = 3;
-
-/** False for a roll-up row whose inspections are all voided. */
-export const HAS_INSPECTIONS = sql<SqlBool>`passed_count + defective_count + rejected_count > 0`;
 
 export type LineShiftCounts = ResultCounts & { lineId: string; shiftId: string };
 export type HourCounts = ResultCounts & { hourStart: string };
@@ -20,7 +17,6 @@ export function loadLineShiftCounts(
   return selectResultCounts(database, scope)
     .select(['lineId', 'shiftId'])
     .where(buildScheduleCondition(scope))
-    .where(HAS_INSPECTIONS)
     .groupBy(['lineId', 'shiftId'])
     .execute();
 }
@@ -29,7 +25,6 @@ export function loadHourCounts(database: Database, scope: DashboardScope): Promi
   return selectResultCounts(database, scope)
     .select('hourStart')
     .where(buildScheduleCondition(scope))
-    .where(HAS_INSPECTIONS)
     .groupBy('hourStart')
     .execute();
 }

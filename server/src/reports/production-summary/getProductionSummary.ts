@@ -9,7 +9,6 @@ import {
   type SummaryRow,
 } from '@topstitch/domain';
 import { indexById } from '../../collections';
-import { HAS_INSPECTIONS } from '../../dashboard/figureQueries';
 import type { Database } from '../../database/createDatabase';
 import { ApiError } from '../../http/ApiError';
 import type { ReportScope } from '../reportScope';
@@ -39,7 +38,6 @@ async function loadGroupCounts(
   const groups = await selectResultCounts(database, scope)
     .innerJoin('lines', 'lines.id', 'hourlyTotals.lineId')
     .select(columns)
-    .where(HAS_INSPECTIONS)
     .groupBy(columns)
     .limit(MAX_SUMMARY_ROWS + 1)
     .execute();

@@ -1,0 +1,48 @@
+import type { Dashboard } from '@topstitch/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { EmptyShiftState } from './EmptyShiftState';
+import { FigureTiles } from './FigureTiles';
+import { HourlyCard } from './HourlyCard';
+import { LineRankingCard } from './LineRankingCard';
+import { ProgressCard } from './ProgressCard';
+import { RepeatingDefectNotices } from './RepeatingDefectNotices';
+import { SectionPair } from './SectionPair';
+import { SilentDeviceNotices } from './SilentDeviceNotices';
+import { TopDefectTypesCard } from './TopDefectTypesCard';
+
+interface DashboardSectionsProps {
+  dashboard: Dashboard;
+  /** Absent for a user who cannot set targets. */
+  targetControl: ReactNode;
+  onLinePress: (lineId: string) => void;
+}
+
+export function DashboardSections({
+  dashboard,
+  targetControl,
+  onLinePress,
+}: DashboardSectionsProps): ReactElement {
+  const hasInspections = dashboard.totals.inspectedCount > 0;
+
+  return (
+    <>
+      <SectionPair>
+        <ProgressCard dashboard={dashboard} targetControl={targetControl} />
+        <FigureTiles dashboard={dashboard} />
+      </SectionPair>
+      <RepeatingDefectNotices repeatingDefects={dashboard.repeatingDefects} />
+      <SilentDeviceNotices silentDevices={dashboard.silentDevices} />
+      {hasInspections ? (
+        <SectionPair>
+          <HourlyCard dashboard={dashboard} />
+          <TopDefectTypesCard dashboard={dashboard} />
+        </SectionPair>
+      ) : (
+        <EmptyShiftState shiftStatus={dashboard.shiftStatus} />
+      )}
+      {hasInspections && dashboard.lineTotals.length > 1 && (
+        <LineRankingCard dashboard={dashboard} onLinePress={onLinePress} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Icon, Touchable } from '@/components/ui';
+import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import type { SummaryColumns } from '@/hooks/reports/production-summary/useSummaryColumns';
+import type {
+  SummaryColumnKey,
+  SummarySort,
+} from '@/services/reports/production-summary/sortSummaryRows';
+import { FixedCell } from './FixedColumnScrollView';
+
+interface SummaryHeaderRowProps {
+  columns: SummaryColumns;
+  sort: SummarySort;
+  onSort: (columnKey: SummaryColumnKey) => void;
+}
+
+export function SummaryHeaderRow({
+  columns: { labelColumn, figureColumns },
+  sort,
+  onSort,
+}: SummaryHeaderRowProps): ReactElement {
+  const { t } = useTranslation('summary');
+
+  function renderSortButton(columnKey: SummaryColumnKey, heading: string): ReactElement {
+    const isSorted = columnKey === sort.columnKey;
+    const isFigure = columnKey !== 'label';
+    return (
+      <Touchable
+        aria-label={t(`sort.${isSorted ? sort.direction : 'none'}`, { name: heading })}
+        onPress={() => onSort(columnKey)}
+        style={[styles.button, isFigure ? styles.figureButton : styles.labelButton]}
+      >
+        <AppText
+          size="caption"
+          weight="semibold"
+          numberOfLines={3}
+          color={isSorted ? COLORS.text : COLORS.textSecondary}
+          style={[styles.heading, isFigure && styles.figureHeading]}
+        >
+          {heading}
+        </AppText>
+        {isSorted && (
+          <Icon
+            name={sort.direction === 'ascending' ? 'arrow-up' : 'arrow-down'}
+            size={13}
+            color={COLORS.accentText}
+          />
+        )}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View role="row" style={styles.row}>
+      <FixedCell role="columnheader" style={[styles.labelCell, { width: labelColumn.width }]}>
+        {renderSortButton('label', labelColumn.heading)}
+      </FixedCell>
+      {figureColumns.map(({ key, heading, width }) => (
+        <View key={key} role="columnheader" style={[styles.figureCell, { width }]}>
+          {renderSortButton(key, heading)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: COLORS.border },
+  labelCell: { borderEndWidth: 1, borderColor: COLORS.divider, backgroundColor: COLORS.surface },
+  figureCell: { flexGrow: 1 },
+  button: { flexGrow: 1, minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
+  labelButton: { paddingStart: SPACING.md, paddingEnd: SPACING.xs },
+  figureButton: { justifyContent: 'flex-end', paddingEnd: SPACING.md },
+  heading: { flexShrink: 1 },
+  // React Native reads `right` as the end edge.
+  figureHeading: { textAlign: 'right' },
+});
