@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { DEFAULT_PHOTO_DIRECTORY } from '@topstitch/server/config';
 import { DatabaseConnectionError } from '@topstitch/server/database/databaseErrors';
 import { getDevelopmentDatabaseUrl } from './server/databaseUrl';
 import { findLanAddress } from './server/findLanAddress';
@@ -16,10 +17,12 @@ async function startDevelopment(): Promise<void> {
   const { values } = parseArgs({ options: { 'fake-printer': { type: 'boolean' } } });
   const ports = await resolvePorts();
   const databaseUrl = getDevelopmentDatabaseUrl();
-  const photoDirectory = path.resolve(readVariable('PHOTO_DIRECTORY') ?? 'data/photos');
+  const photoDirectory = path.resolve(readVariable('PHOTO_DIRECTORY') ?? DEFAULT_PHOTO_DIRECTORY);
 
   const database = await openDevelopmentDatabase(databaseUrl);
-  console.log('Preparing the development database...');
+  console.log(
+    'Preparing the development database. The first run also generates two weeks of history.',
+  );
   const isSeeded = await seedDevelopmentDatabase(database, photoDirectory).finally(() =>
     database.destroy(),
   );

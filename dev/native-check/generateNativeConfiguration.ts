@@ -11,7 +11,7 @@ interface NativeConfiguration {
   infoPlistXml: string;
 }
 
-/** Runs `expo prebuild` on a temporary copy of mobile/, because it also rewrites package.json. */
+/** Runs `expo prebuild` on a temporary copy of mobile/, to leave its native projects untouched. */
 export function generateNativeConfiguration(): NativeConfiguration {
   const directory = mkdtempSync(path.join(tmpdir(), 'topstitch-prebuild-'));
   const readOutput = (filePath: string): string =>

@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { App } from '@/app/App';
-import { createDeviceServices } from '@/services/device/createDeviceServices';
+import { createDeviceServices } from '@/createDeviceServices';
 import { FakeLabelPrinter } from '../printing/FakeLabelPrinter';
 import { FakePrinterPanel } from '../printing/FakePrinterPanel';
 import { getApiUrl } from './getApiUrl';
