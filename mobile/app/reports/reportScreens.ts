@@ -1,0 +1,16 @@
+import type { RejectReason, ReportFilters, UnresolvedGroup } from '@topstitch/domain';
+import { MeasurementPointsScreen } from './MeasurementPointsScreen';
+import { RejectsScreen } from './RejectsScreen';
+import { UnresolvedGroupScreen } from './UnresolvedGroupScreen';
+
+export type ReportParamList = {
+  UnresolvedGroup: { filters: ReportFilters; group: UnresolvedGroup };
+  Rejects: { filters: ReportFilters; reason?: RejectReason };
+  MeasurementPoints: { filters: ReportFilters };
+};
+
+export const REPORT_SCREENS = {
+  UnresolvedGroup: UnresolvedGroupScreen,
+  Rejects: RejectsScreen,
+  MeasurementPoints: MeasurementPointsScreen,
+};

@@ -1,0 +1,114 @@
+import type { GarmentSide, MarkerDefectCount } from '@topstitch/domain';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GarmentMap } from '@/components/defects/GarmentMap';
+import { GarmentSideControl } from '@/components/defects/GarmentSideControl';
+import { AppText, Chip, OptionSheet } from '@/components/ui';
+import { COLORS, SPACING } from '@/constants/theme';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
+import {
+  rankMarkersByDefectCount,
+  rankStylesByDefectCount,
+} from '@/services/reports/heatMapRanking';
+import { ReportCard } from '../ReportCard';
+
+interface DefectHeatMapCardProps {
+  counts: MarkerDefectCount[];
+  defectTypeChip: ReactNode;
+}
+
+/** What the user picked. Each unset part follows the highest count. */
+interface HeatMapSelection {
+  styleId?: string;
+  side?: GarmentSide;
+  markerId?: string;
+}
+
+export function DefectHeatMapCard({
+  counts,
+  defectTypeChip,
+}: DefectHeatMapCardProps): ReactElement {
+  const { t } = useTranslation(['reports', 'common']);
+  const { formatName, joinDetails } = useFormatters();
+  const { isNarrow } = useLayout();
+  const [selection, setSelection] = useState<HeatMapSelection>({});
+  const [isStyleSheetOpen, setIsStyleSheetOpen] = useState(false);
+  const rankedStyles = rankStylesByDefectCount(useCatalog().styles, counts);
+  const garmentStyle = rankedStyles.find(({ id }) => id === selection.styleId) ?? rankedStyles[0];
+
+  if (!garmentStyle) {
+    return (
+      <ReportCard title={t('heatMap.title')}>
+        {defectTypeChip}
+        <AppText size="label" color={COLORS.textSecondary}>
+          {t('heatMap.empty')}
+        </AppText>
+      </ReportCard>
+    );
+  }
+
+  const styleCounts = counts.filter(({ styleId }) => styleId === garmentStyle.id);
+  const rankedMarkers = rankMarkersByDefectCount(garmentStyle.markers, styleCounts);
+  const side =
+    (garmentStyle.backImageUrl ? selection.side : undefined) ?? rankedMarkers[0]?.side ?? 'front';
+  const sideMarkers = rankedMarkers.filter((marker) => marker.side === side);
+  const captionMarker = sideMarkers.find(({ id }) => id === selection.markerId) ?? sideMarkers[0];
+  const garmentProps = { garmentStyle, side, counts: styleCounts };
+
+  return (
+    <ReportCard
+      title={t('heatMap.title')}
+      control={
+        <GarmentSideControl
+          {...garmentProps}
+          onChange={(value) => setSelection({ ...selection, side: value })}
+        />
+      }
+    >
+      <View style={styles.chips}>
+        <Chip
+          icon="shirt-outline"
+          label={garmentStyle.code}
+          trailingIcon="chevron-down"
+          accessibilityLabel={t('heatMap.style', { code: garmentStyle.code })}
+          onPress={() => setIsStyleSheetOpen(true)}
+        />
+        {defectTypeChip}
+      </View>
+      <GarmentMap
+        {...garmentProps}
+        variant="heat"
+        minHeight={isNarrow ? 250 : 290}
+        onMarkerPress={(marker) => setSelection({ ...selection, markerId: marker.id })}
+      />
+      <AppText size="label" weight="semibold" isCentered aria-live="polite">
+        {captionMarker
+          ? joinDetails(
+              formatName(captionMarker),
+              t('common:defectCount', { count: captionMarker.defectCount }),
+            )
+          : t('heatMap.emptySide')}
+      </AppText>
+      {isStyleSheetOpen && (
+        <OptionSheet
+          title={t('common:fields.style')}
+          options={rankedStyles.map(({ id, code, name, defectCount }) => ({
+            value: id,
+            label: code,
+            detail: joinDetails(name, t('common:defectCount', { count: defectCount })),
+          }))}
+          value={garmentStyle.id}
+          onSelect={(styleId) => setSelection({ styleId })}
+          onClose={() => setIsStyleSheetOpen(false)}
+        />
+      )}
+    </ReportCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', gap: SPACING.sm },
+});

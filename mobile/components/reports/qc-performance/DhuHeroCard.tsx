@@ -1,0 +1,56 @@
+import type { QcPerformance } from '@topstitch/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, HeroCard } from '@/components/ui';
+import { COLORS, SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { DhuTrendChart } from './DhuTrendChart';
+import { FigureChange } from './FigureChange';
+
+interface DhuHeroCardProps {
+  report: QcPerformance;
+  dayCount: number;
+}
+
+export function DhuHeroCard({ report, dayCount }: DhuHeroCardProps): ReactElement {
+  const { t } = useTranslation(['reports', 'common']);
+  const { formatPercent } = useFormatters();
+  const { totals, previousTotals, dhuTrend } = report;
+  const comparisonLabel =
+    dayCount === 1
+      ? t('headline.versusPreviousDay')
+      : t('headline.versusPreviousDays', { count: dayCount });
+
+  return (
+    <HeroCard style={styles.card}>
+      <View accessible style={styles.figure}>
+        <AppText size="label" weight="semibold" color={COLORS.textOnDarkSecondary}>
+          {t('common:figures.dhu')}
+        </AppText>
+        <AppText size="display" weight="bold" kind="figure" color={COLORS.textOnDark}>
+          {formatPercent(totals.dhuPercent)}
+        </AppText>
+        <FigureChange
+          isBadge
+          isPercent
+          goal="decrease"
+          value={totals.dhuPercent}
+          previousValue={previousTotals.dhuPercent}
+        />
+        {previousTotals.inspectedCount > 0 && (
+          <AppText size="caption" color={COLORS.textOnDarkSecondary} style={styles.comparison}>
+            {comparisonLabel}
+          </AppText>
+        )}
+      </View>
+      {dhuTrend.points.length > 1 && <DhuTrendChart trend={dhuTrend} />}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACING.lg },
+  figure: { alignItems: 'flex-start' },
+  comparison: { marginTop: SPACING.xs },
+});

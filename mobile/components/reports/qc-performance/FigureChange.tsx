@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Badge, Icon } from '@/components/ui';
+import { TONES, type Tone } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+
+const DIRECTION_ICONS = {
+  increase: 'arrow-up',
+  decrease: 'arrow-down',
+  noChange: undefined,
+} as const;
+type Direction = keyof typeof DIRECTION_ICONS;
+
+interface FigureChangeProps {
+  value: number | null;
+  /** Null when the previous period has nothing to compare with. */
+  previousValue: number | null;
+  isPercent?: boolean;
+  /** The direction that is an improvement. Without it the change is shown as neutral. */
+  goal?: 'increase' | 'decrease';
+  /** Draws the change on a light badge, for a dark background. */
+  isBadge?: boolean;
+}
+
+function getDirection(difference: number): Direction {
+  if (difference === 0) return 'noChange';
+  return difference > 0 ? 'increase' : 'decrease';
+}
+
+function getTone(direction: Direction, goal: FigureChangeProps['goal']): Tone {
+  if (!goal || direction === 'noChange') return 'neutral';
+  return direction === goal ? 'pass' : 'reject';
+}
+
+export function FigureChange({
+  value,
+  previousValue,
+  isPercent,
+  goal,
+  isBadge,
+}: FigureChangeProps): ReactElement | null {
+  const { t } = useTranslation('reports');
+  const { formatCount } = useFormatters();
+  if (value === null || previousValue === null) return null;
+
+  const direction = getDirection(value - previousValue);
+  const magnitude = formatCount(Math.abs(value - previousValue));
+  const amount = isPercent ? t('headline.percentagePoints', { value: magnitude }) : magnitude;
+  const description = t(`headline.${direction}`, { amount });
+  const icon = DIRECTION_ICONS[direction];
+  const label = icon ? amount : description;
+  const tone = getTone(direction, goal);
+
+  return (
+    <View accessible role="img" aria-label={description} style={styles.change}>
+      {isBadge ? (
+        <Badge label={label} icon={icon} tone={tone} />
+      ) : (
+        <>
+          {icon && <Icon name={icon} size={14} color={TONES[tone].text} />}
+          <AppText size="caption" weight="semibold" color={TONES[tone].text}>
+            {label}
+          </AppText>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  change: { flexDirection: 'row', alignItems: 'center' },
+});

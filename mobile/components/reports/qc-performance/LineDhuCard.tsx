@@ -1,0 +1,29 @@
+import type { LineDhu } from '@topstitch/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '@/hooks/useFormatters';
+import { RankedBarList } from '../RankedBarList';
+import { ReportCard } from '../ReportCard';
+
+interface LineDhuCardProps {
+  lines: LineDhu[];
+  onLinePress: (lineId: string) => void;
+}
+
+export function LineDhuCard({ lines, onLinePress }: LineDhuCardProps): ReactElement {
+  const { t } = useTranslation('reports');
+  const { formatCount, formatPercent } = useFormatters();
+  const rows = lines.map((line) => ({
+    id: line.lineId,
+    label: line.lineName,
+    value: line.dhuPercent ?? 0,
+    figure: formatPercent(line.dhuPercent),
+    caption: t('lines.inspected', { value: formatCount(line.inspectedCount) }),
+  }));
+
+  return (
+    <ReportCard title={t('lines.title')} detail={t('lines.detail')}>
+      <RankedBarList rows={rows} collapsedRowCount={3} onPress={onLinePress} />
+    </ReportCard>
+  );
+}
