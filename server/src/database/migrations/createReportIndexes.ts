@@ -7,6 +7,8 @@ export async function createReportIndexes(database: Kysely<unknown>): Promise<vo
       where result = 'rejected' and not is_voided;
     create index defects_date on defects (factory_id, production_date, line_id);
     create index defects_open on defects (factory_id, production_date) where status = 'open';
+    create index defects_rejected on defects (factory_id, production_date)
+      where status = 'rejected';
     create index repair_tickets_date on repair_tickets (factory_id, state, production_date);
   `.execute(database);
 }

@@ -6,7 +6,7 @@ import { getMeasurementPoints } from './getMeasurementPoints';
 import { getUnresolvedTotals } from './getUnresolvedTotals';
 import { listUnresolvedGroups, type GroupListOptions } from './listUnresolvedGroups';
 import { getMedianRepairSeconds, getRejectReasons } from './repairQueries';
-import { getDhuTrend, getLineFigures, getPreviousTotals } from './resultQueries';
+import { getPreviousTotals, getResultFigures } from './resultQueries';
 
 type RollUpField = 'totals' | 'lines' | 'previousTotals' | 'dhuTrend' | 'measurementPoints';
 type DefectField = 'topDefectTypes' | 'defectCategories' | 'markerDefectCounts' | 'rejectReasons';
@@ -16,9 +16,8 @@ async function loadRollUpSections(
   scope: ReportScope,
 ): Promise<Pick<QcPerformance, RollUpField>> {
   return {
-    ...(await getLineFigures(database, scope)),
+    ...(await getResultFigures(database, scope)),
     previousTotals: await getPreviousTotals(database, scope),
-    dhuTrend: await getDhuTrend(database, scope),
     measurementPoints: await getMeasurementPoints(database, scope),
   };
 }
