@@ -7,7 +7,7 @@ export const GARMENT_TEMPLATE_NAMES = ['polo', 't-shirt', 'shirt', 'trousers'] a
 export type GarmentTemplateName = (typeof GARMENT_TEMPLATE_NAMES)[number];
 
 /** The images are square SVG documents. "Left" and "Right" in a label are the wearer's. */
-export interface GarmentTemplate {
+interface GarmentTemplate {
   frontImage: Buffer;
   backImage: Buffer;
   markers: Omit<Marker, 'id' | 'isArchived'>[];
