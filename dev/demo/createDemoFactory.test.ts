@@ -9,11 +9,9 @@ let testServer;
 beforeAll(async () => {
   vi.setSystemTime('2027-03-10T21:00:00+06:00');
   testServer = await createTestServer();
-  const { database, photoDirectory } = testServer;
-  await createDemoFactory(database, {
+  await createDemoFactory(testServer.database, {
     code: DEMO_FACTORY_CODE,
     timeZone: 'Asia/Dhaka',
-    photoDirectory,
   });
 });
 afterAll(() => testServer.close());

@@ -2,7 +2,7 @@ import { createFactory } from '@topstitch/server/admin/factories/createFactory';
 import type { Database } from '@topstitch/server/database/createDatabase';
 import { getLineName, LINE_PROFILES, SHIFT_NAMES } from './history/lineProfiles';
 import { END_LINE_OPERATION, FIRST_PRODUCTION_DATE } from './history/scheduleShift';
-import { importDemoTable, type DemoFactoryOptions } from './importDemoTable';
+import { importDemoTable } from './importDemoTable';
 import { importDemoUsers } from './importDemoUsers';
 
 const CSV_TABLES = [
@@ -14,7 +14,7 @@ const CSV_TABLES = [
   'bundles',
 ] as const;
 
-async function importTargets(database: Database, options: DemoFactoryOptions): Promise<void> {
+async function importTargets(database: Database, code: string): Promise<void> {
   const rows = LINE_PROFILES.flatMap((line) =>
     SHIFT_NAMES.map((shift) => ({
       line: getLineName(line),
@@ -23,25 +23,25 @@ async function importTargets(database: Database, options: DemoFactoryOptions): P
       pieces: line.targetPieces[shift],
     })),
   );
-  await importDemoTable(database, options, 'targets', rows);
+  await importDemoTable(database, code, 'targets', rows);
 }
 
 /** Creates a factory with the demo's reference data and no inspections. */
 export async function createDemoFactory(
   database: Database,
-  options: DemoFactoryOptions & { timeZone: string },
+  { code, timeZone }: { code: string; timeZone: string },
 ): Promise<void> {
   const inlineOperations = new Set(LINE_PROFILES.flatMap((line) => line.style.inlineOperations));
   await createFactory(database, {
-    code: options.code,
+    code,
     name: 'Demo Apparel',
-    timeZone: options.timeZone,
+    timeZone,
     photoRequiredOnReject: true,
     labelPrintingEnabled: true,
     enabledModules: ['cut-plan', 'audits', 'packaging'],
     operations: [...inlineOperations, END_LINE_OPERATION],
   });
-  for (const table of CSV_TABLES) await importDemoTable(database, options, table);
-  await importTargets(database, options);
-  await importDemoUsers(database, options);
+  for (const table of CSV_TABLES) await importDemoTable(database, code, table);
+  await importTargets(database, code);
+  await importDemoUsers(database, code);
 }

@@ -11,18 +11,17 @@ interface DemoStorage {
 }
 
 /**
- * Creates the demo factory, in the machine's time zone, if it is missing. Then its sign-in users are
- * on the running shift and its history reaches the current time.
+ * Creates the demo factory in the machine's time zone if it is missing, assigns the running shift
+ * to its sign-in users, and extends its history to the current time.
  */
 export async function ensureDemoFactory({ database, photoDirectory }: DemoStorage): Promise<void> {
-  const options = { code: DEMO_FACTORY_CODE, photoDirectory };
   const factories = await listFactories(database);
 
   if (factories.some((factory) => factory.code === DEMO_FACTORY_CODE)) {
-    await importDemoUsers(database, options);
+    await importDemoUsers(database, DEMO_FACTORY_CODE);
   } else {
     const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-    await createDemoFactory(database, { ...options, timeZone });
+    await createDemoFactory(database, { code: DEMO_FACTORY_CODE, timeZone });
   }
-  await seedDemoHistory(database, options);
+  await seedDemoHistory(database, { code: DEMO_FACTORY_CODE, photoDirectory });
 }

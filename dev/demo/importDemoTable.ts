@@ -4,11 +4,6 @@ import { formatCsvRows } from '@topstitch/server/admin/spreadsheet/writeCsv';
 import type { TableName } from '@topstitch/server/admin/tables/index';
 import type { Database } from '@topstitch/server/database/createDatabase';
 
-export interface DemoFactoryOptions {
-  code: string;
-  photoDirectory: string;
-}
-
 export function getTablePath(table: TableName): string {
   return fileURLToPath(new URL(`tables/${table}.csv`, import.meta.url));
 }
@@ -16,7 +11,7 @@ export function getTablePath(table: TableName): string {
 /** Imports `rows`, whose keys are the column names, or else the table's CSV file. */
 export async function importDemoTable(
   database: Database,
-  { code, photoDirectory }: DemoFactoryOptions,
+  factoryCode: string,
   table: TableName,
   rows?: Record<string, string | number>[],
 ): Promise<void> {
@@ -24,5 +19,5 @@ export async function importDemoTable(
   const content =
     rows && formatCsvRows([Object.keys(rows[0] ?? {}), ...rows.map((row) => Object.values(row))]);
   const filePath = getTablePath(table);
-  await importTable(database, { factoryCode: code, table, filePath, content, photoDirectory });
+  await importTable(database, { factoryCode, table, filePath, content });
 }

@@ -17,8 +17,7 @@ function seedHistory(code, time) {
 }
 
 async function createSeededFactory(code) {
-  const { database, photoDirectory } = testServer;
-  await createDemoFactory(database, { code, timeZone: 'Asia/Yangon', photoDirectory });
+  await createDemoFactory(testServer.database, { code, timeZone: 'Asia/Yangon' });
   await seedHistory(code, FIRST_RUN_TIME);
 }
 

@@ -7,10 +7,12 @@ import { getLineName } from './history/lineProfiles';
 import { scheduleHistory } from './history/scheduleHistory';
 import { BUNDLE_QUANTITY, type ScheduledInspection } from './history/scheduleShift';
 import { uploadRecords } from './history/uploadRecords';
-import { importDemoTable, type DemoFactoryOptions } from './importDemoTable';
+import { importDemoTable } from './importDemoTable';
 import { loadDemoCatalog } from './loadDemoCatalog';
 
-interface HistoryOptions extends DemoFactoryOptions {
+interface HistoryOptions {
+  code: string;
+  photoDirectory: string;
   /** Number of days before today. */
   dayCount?: number;
   /** Unix time at which the history ends. */
@@ -35,7 +37,7 @@ async function listMissingInspections(
 
 async function importBundles(
   database: Database,
-  options: DemoFactoryOptions,
+  code: string,
   schedule: ScheduledInspection[],
 ): Promise<void> {
   const bundles = new Set(schedule.map((scheduled) => scheduled.bundle));
@@ -49,7 +51,7 @@ async function importBundles(
     quantity: BUNDLE_QUANTITY,
     operation,
   }));
-  await importDemoTable(database, options, 'bundles', rows);
+  await importDemoTable(database, code, 'bundles', rows);
 }
 
 /** Adds the bundles, inspections, photos and repairs that the factory lacks up to `nowMs`. */
@@ -60,7 +62,7 @@ export async function seedDemoHistory(database: Database, options: HistoryOption
   const context: HistoryContext = { catalog, nowMs, pictures: new Map() };
 
   const schedule = await listMissingInspections(database, context, dayCount);
-  await importBundles(database, options, schedule);
+  await importBundles(database, code, schedule);
   const inspections = schedule.map((scheduled) => buildInspection(context, scheduled));
   await uploadRecords(storage, context, inspections);
 

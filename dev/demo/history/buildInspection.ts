@@ -19,7 +19,7 @@ export function getPieceCode({ bundle, pieceNumber }: ScheduledInspection): stri
 }
 
 function pickResult(scheduled: ScheduledInspection): InspectionResult {
-  if (scheduled.forcedDefect) return 'altered';
+  if (scheduled.fixedOutcome) return scheduled.fixedOutcome.result;
   const random = new SeededRandom(`${getPieceCode(scheduled)}/result`);
   const failureProbability = scheduled.bundle.line.baseDhuPercent / 100 / MEAN_DEFECT_COUNT;
   if (!random.nextBoolean(failureProbability)) return 'passed';
@@ -33,14 +33,15 @@ function buildDefects(
   result: 'altered' | 'rejected',
 ): Defect[] {
   const { catalog, nowMs } = context;
-  const { bundle, forcedDefect, timeMs } = scheduled;
+  const { bundle, fixedOutcome, timeMs } = scheduled;
   const pieceCode = getPieceCode(scheduled);
   const { markers } = getRow(catalog.styles, 'code', bundle.line.style.code);
   const random = new SeededRandom(`${pieceCode}/defects`);
 
-  const firstDefect = forcedDefect ?? pickDefect(result, markers, random);
+  const firstDefect = fixedOutcome?.defect ?? pickDefect(result, markers, random);
   const secondDefect = pickDefect(result, markers, random);
   const hasSecondDefect =
+    !fixedOutcome &&
     random.nextBoolean(SECOND_DEFECT_PROBABILITY) &&
     secondDefect.defectName !== firstDefect.defectName;
 
@@ -61,7 +62,7 @@ function buildDefects(
   }));
 }
 
-/** Builds the record that a device would upload. A bundle's first piece is measured if it passes. */
+/** Builds the record that a device uploads. A bundle's first piece is measured if it passes. */
 export function buildInspection(
   context: HistoryContext,
   scheduled: ScheduledInspection,

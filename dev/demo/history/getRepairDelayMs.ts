@@ -4,7 +4,7 @@ import type { LineProfile, LocatedDefect } from './lineProfiles';
 
 const MEDIAN_REPAIR_MINUTES = 35;
 
-/** Returns the time from a piece's alter to its reinspection. Equal arguments give equal results. */
+/** Returns the time from a piece's alter to its reinspection. It is deterministic. */
 export function getRepairDelayMs(
   pieceCode: string,
   { backlog }: LineProfile,

@@ -55,7 +55,7 @@ export const SIGN_IN_LINE: LineProfile = {
   lineNumber: 4,
   style: POLO,
   targetPieces: { Day: 460, Night: 230 },
-  baseDhuPercent: 5,
+  baseDhuPercent: 5.4,
   backlog: { defectName: 'Puckering', markerLabel: 'Placket', piecesPerShift: 1 },
 };
 

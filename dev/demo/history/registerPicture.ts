@@ -15,7 +15,7 @@ const FABRICS: (Fabric & { name: string })[] = [
 interface PictureRequest {
   defectName: string;
   color: string;
-  /** Requests with the same defect, color and variant share one photo, which saves rendering time. */
+  /** Equal requests share one photo, which saves rendering time. */
   variant: string;
 }
 

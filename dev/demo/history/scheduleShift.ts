@@ -1,5 +1,6 @@
 import {
   parseTimeOfDayMs,
+  type InspectionResult,
   type InspectionType,
   type Shift,
   type ShiftOccurrence,
@@ -38,8 +39,8 @@ export interface ScheduledInspection {
   shiftName: ShiftName;
   type: InspectionType;
   timeMs: number;
-  /** Replaces the random result with an alter for this defect. */
-  forcedDefect?: LocatedDefect;
+  /** Replaces the random result and, with `defect`, the random first defect. */
+  fixedOutcome?: { result: InspectionResult; defect?: LocatedDefect };
 }
 
 interface LineShift {
@@ -124,7 +125,7 @@ export function scheduleShift(lineShift: LineShift): ScheduledInspection[] {
 
   const endLineInspections = assignPieces(lineShift, 'endline', times);
   for (let count = 0; count < (line.backlog?.piecesPerShift ?? 0); count++) {
-    random.pickItem(endLineInspections).forcedDefect = line.backlog;
+    random.pickItem(endLineInspections).fixedOutcome = { result: 'altered', defect: line.backlog };
   }
   return [...endLineInspections, ...assignPieces(lineShift, 'inline', inlineTimes)];
 }

@@ -8,7 +8,7 @@ import { renderDefectPicture } from '../pictures/renderDefectPicture';
 import { getRow, type HistoryContext } from './historyContext';
 import { splitIntoChunks } from './splitIntoChunks';
 
-const BATCH_SIZE = 2_000;
+const BATCH_SIZE = 400;
 
 interface Storage {
   database: Database;
