@@ -14,6 +14,7 @@ import { parseText } from './parseText';
 
 const UNIT_SUFFIX_PATTERN = /(?<=\p{N}) ?(cm|inches|inch|in|["”″])(?!\p{L})/giu;
 const SIGNED_PAIR_PATTERN = /^([+-]) ?([^+-]*\p{N})[ /,;]*([+-]) ?([^+-]+)$/u;
+const EXPONENT_PATTERN = /^\d(\.\d+)?e[+-]?\d+$/i;
 const SINGLE_SIGN_PATTERN = /^[+-] ?[\p{N}.,]/u;
 
 const MESSAGE_BY_REASON: Record<MeasurementErrorReason, string> = {
@@ -37,7 +38,9 @@ export function findStatedUnit(cell: Cell): MeasurementUnit | undefined {
 }
 
 function getLengthText(cell: Cell): string {
-  return parseText(cell).replace(UNIT_SUFFIX_PATTERN, '').replace(/[−–]/g, '-');
+  const text = parseText(cell);
+  if (EXPONENT_PATTERN.test(text)) return formatCell(Number(text));
+  return text.replace(UNIT_SUFFIX_PATTERN, '').replace(/[−–]/g, '-');
 }
 
 function getValidLength(parsed: ParsedMeasurement): string {

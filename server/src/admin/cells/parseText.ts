@@ -5,6 +5,7 @@ import { CellError } from './CellError';
 const SPREADSHEET_ERROR_PATTERN =
   /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL)!|ERROR.*|#{3,})$/;
 const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
+const LETTER_SIZE_PATTERN = /^\d?x*[sml]$/i;
 const MONTH_NAMES = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
 const SHORT_DATE_PATTERN = new RegExp(`^(\\d{1,2}-${MONTH_NAMES}|${MONTH_NAMES}-\\d{1,2})$`);
 /** A spreadsheet keeps 15 significant digits of a number. */
@@ -55,5 +56,5 @@ export function parseCode(cell: Cell): string {
 export function parseSize(cell: Cell): string {
   const size = parseText(cell);
   if (SHORT_DATE_PATTERN.test(size)) throw new CellError(DATE_CONVERSION_MESSAGE);
-  return size;
+  return LETTER_SIZE_PATTERN.test(size) ? size.toUpperCase() : size;
 }

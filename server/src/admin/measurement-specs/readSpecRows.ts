@@ -50,6 +50,9 @@ function selectSizeColumn(chart: Sheet, column: SizeColumn): Sheet {
 
 function readChartRows(context: ImportContext): SpecRow[] {
   const { sheet, report } = context;
+  // In a chart, "Size" or "Spec" is a heading above the size columns.
+  sheet.columnIndexByName.delete('size');
+  sheet.columnIndexByName.delete('target');
   const columns = findSizeColumns(context);
   for (const { size, columnIndex } of columns)
     sheet.columnIndexByName.set(`size ${size}`, columnIndex);

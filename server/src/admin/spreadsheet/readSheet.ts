@@ -58,19 +58,25 @@ function getDataRows(allRows: Cell[][], header: SheetRow, report: ImportReport):
   return rows;
 }
 
-/** An unquoted separator inside a value shifts the rest of its row past the last column. */
-function reportExtraCells({ header, rows }: Sheet, report: ImportReport): void {
+/**
+ * Reports and removes the rows in which an unquoted separator has shifted values past the last
+ * column. A shifted value can be a password, so it is not shown if the file has passwords.
+ */
+function removeShiftedRows(sheet: Sheet, report: ImportReport): Sheet {
+  const { header, columnIndexByName } = sheet;
   const columnCount = header.cells.findLastIndex(isFilled) + 1;
-  for (const { rowNumber, cells } of rows) {
+  const rows = sheet.rows.filter(({ rowNumber, cells }) => {
     const lastIndex = cells.findLastIndex(isFilled);
-    if (cells.length <= header.cells.length || lastIndex < columnCount) continue;
+    if (cells.length <= header.cells.length || lastIndex < columnCount) return true;
     report.addProblem({
       rowNumber,
       column: String(lastIndex + 1),
-      value: formatCell(cells[lastIndex] ?? ''),
+      value: columnIndexByName.has('password') ? undefined : formatCell(cells[lastIndex] ?? ''),
       message: `is beyond the header's ${columnCount} columns. Put quotes around a value that contains the separator`,
     });
-  }
+    return false;
+  });
+  return { ...sheet, rows };
 }
 
 /** Reads a CSV or .xlsx file and matches its header to `layout`. */
@@ -100,7 +106,5 @@ export async function readSheet(
   }
   if (rows.length === 0) report.addNote('The file has a header but no data rows.');
 
-  const sheet = { header, columnIndexByName: match.columnIndexByName, rows };
-  reportExtraCells(sheet, report);
-  return sheet;
+  return removeShiftedRows({ header, columnIndexByName: match.columnIndexByName, rows }, report);
 }

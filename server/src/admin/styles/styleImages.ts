@@ -8,7 +8,10 @@ import {
   type GarmentTemplateName,
 } from '../garment-templates/garmentTemplates';
 import { readInputFile } from '../readInputFile';
-import { convertStyleImage } from './convertStyleImage';
+import { convertStyleImage, type StyleImage } from './convertStyleImage';
+
+/** Templates are the same for every factory, so a process converts each of their images once. */
+const templateImagesByKey = new Map<string, StyleImage>();
 
 function createTemplateImageId(
   factoryId: string,
@@ -34,7 +37,7 @@ export function findStyleTemplate(style: {
 async function storeImageOnce(
   { database, factory }: FactoryContext,
   id: string,
-  readSource: () => Promise<Buffer>,
+  createImage: () => Promise<StyleImage>,
 ): Promise<string> {
   const stored = await database
     .selectFrom('styleImages')
@@ -42,7 +45,7 @@ async function storeImageOnce(
     .where('id', '=', id)
     .executeTakeFirst();
   if (!stored) {
-    const image = await convertStyleImage(await readSource());
+    const image = await createImage();
     await database
       .insertInto('styleImages')
       .values({ ...image, id, factoryId: factory.id })
@@ -55,11 +58,21 @@ async function storeImageOnce(
 export async function storeImageFile(context: FactoryContext, filePath: string): Promise<string> {
   const source = await readInputFile(filePath);
   const digest = createHash('sha256').update(source).digest('hex');
-  return storeImageOnce(
-    context,
-    createCatalogId(context.factory.id, 'image', digest),
-    async () => source,
+  return storeImageOnce(context, createCatalogId(context.factory.id, 'image', digest), () =>
+    convertStyleImage(source),
   );
+}
+
+async function convertTemplateImage(
+  name: GarmentTemplateName,
+  side: GarmentSide,
+): Promise<StyleImage> {
+  const key = `${name} ${side}`;
+  const image =
+    templateImagesByKey.get(key) ??
+    (await convertStyleImage((await loadGarmentTemplate(name))[`${side}Image`]));
+  templateImagesByKey.set(key, image);
+  return image;
 }
 
 export function storeTemplateImage(
@@ -67,12 +80,6 @@ export function storeTemplateImage(
   name: GarmentTemplateName,
   side: GarmentSide,
 ): Promise<string> {
-  return storeImageOnce(
-    context,
-    createTemplateImageId(context.factory.id, name, side),
-    async () => {
-      const { frontImage, backImage } = await loadGarmentTemplate(name);
-      return side === 'front' ? frontImage : backImage;
-    },
-  );
+  const id = createTemplateImageId(context.factory.id, name, side);
+  return storeImageOnce(context, id, () => convertTemplateImage(name, side));
 }

@@ -4,6 +4,7 @@ import { indexById } from '../../collections';
 import type { Row } from '../../database/tables';
 import { createCatalogId, getNameKey } from '../catalogKeys';
 import { parseBoolean } from '../cells/parseChoice';
+import { normalizeNumerals } from '../cells/parseNumber';
 import { parseText } from '../cells/parseText';
 import { parseTime } from '../cells/parseTime';
 import { loadCatalogRows, type FactoryContext } from '../factories/loadFactoryContext';
@@ -18,7 +19,7 @@ import {
   requireValue,
 } from '../imports/parseRows';
 import { reportRevisions, saveCatalogRows } from '../imports/saveCatalogRows';
-import type { SheetRow } from '../spreadsheet/sheet';
+import { getCell, type SheetRow } from '../spreadsheet/sheet';
 import { sortFileRows, type FileRow } from './fileRows';
 import type { TableDefinition } from './TableDefinition';
 
@@ -31,6 +32,16 @@ function toFileRow(shift: Row<'shifts'>): FileRow {
     break_end: shift.breakEndTime,
     archived: shift.isArchived,
   };
+}
+
+/** "8:00 to 5:00" is an afternoon without its PM far more often than a 21-hour shift. */
+function validateEnd(context: ImportContext, row: SheetRow, shift: Row<'shifts'>): void {
+  const endText = normalizeNumerals(getCell(context.sheet, row, 'end') ?? '');
+  const hasOneDigitHour = /^[1-9]([:.]\d\d)*$/.test(endText);
+  if (hasOneDigitHour && shift.endTime <= shift.startTime && shift.startTime < '13:00') {
+    const message = `is ambiguous after a start at ${shift.startTime}. Add AM or PM, or use the 24-hour form HH:mm`;
+    reportCell(context, row, 'end', message);
+  }
 }
 
 function validateBreak(context: ImportContext, row: SheetRow, shift: Row<'shifts'>): void {
@@ -76,6 +87,7 @@ async function importShifts(context: ImportContext): Promise<void> {
       breakEndTime: mergeValue(row.break_end, stored?.breakEndTime),
       isArchived: mergeFlag(row.archived, stored?.isArchived),
     };
+    validateEnd(context, row, imported);
     validateBreak(context, row, imported);
     return { stored, imported };
   });

@@ -1,0 +1,167 @@
+import { setUpAdminTests } from '@test/admin/setUpAdminTests';
+import { expect, it } from 'vitest';
+import { formatImportReport } from './formatImportReport';
+
+const { createAdmin } = setUpAdminTests();
+
+it('counts created, updated and unchanged rows', async () => {
+  const admin = await createAdmin();
+
+  const report = await admin.importCsv('lines', ['floor,line', 'F1,L1', 'F2,L2', 'F2,L10']);
+
+  expect(formatImportReport('lines', report, false)).toBe(
+    'lines: 1 created, 1 updated, 1 unchanged',
+  );
+  expect(await admin.exportLines('lines')).toEqual(['F1,L1,false', 'F2,L2,false', 'F2,L10,false']);
+});
+
+it('lists every problem with its row, column and value, and stores no row', async () => {
+  const admin = await createAdmin();
+
+  const error = await admin
+    .importCsv('bundles', [
+      'Cutting report',
+      'Bundle No,Style No,Colour,Size,Group,Line,Qty,Operation',
+      'B1,S1,Navy,M,G1,L1,20,Final',
+      'B2,S9,Navy,M,G1,L1,1000,Final',
+      'B3,S1,,M,G1,L1,20,Final',
+      'b1,S1,Red,M,G1,L1,20,Final',
+    ])
+    .catch((thrownError) => thrownError);
+
+  expect(error.message.split('\n')).toEqual([
+    expect.stringContaining('Row 4, column Style No: "S9" is not a style of this factory'),
+    'Row 4, column Qty: "1000" must be a whole number from 1 to 999.',
+    'Row 5, column Colour: the cell is empty.',
+    'Row 6, column Bundle No: "b1" is a duplicate of row 3, which has other values.',
+    'The file has 4 problems. Nothing was imported.',
+  ]);
+  expect(await admin.exportLines('bundles')).toEqual([]);
+});
+
+it('describes the changes of a dry run and stores none', async () => {
+  const admin = await createAdmin();
+  const catalog = await admin.loadCatalog();
+
+  const report = await admin.importCsv('lines', ['floor,line', 'F2,L2', 'F2,L3'], {
+    isDryRun: true,
+  });
+
+  expect(formatImportReport('lines', report, true).split('\n')).toEqual([
+    'Would update L2: floor "F1" -> "F2"',
+    'Would create L3',
+    'lines: 1 created, 1 updated, 0 unchanged (dry run: nothing was stored)',
+  ]);
+  expect(await admin.loadCatalog()).toEqual(catalog);
+});
+
+it('raises the catalog version on a change', async () => {
+  const admin = await createAdmin();
+  const { catalogVersion } = await admin.loadCatalog();
+
+  await admin.importCsv('targets', ['line,shift,date,pieces', 'l1,DAY,2027-01-04,900']);
+
+  expect((await admin.loadCatalog()).catalogVersion).toBeGreaterThan(catalogVersion);
+});
+
+it('names the ignored columns and counts exact copies once', async () => {
+  const admin = await createAdmin();
+
+  const report = await admin.importCsv('lines', ['floor,line,Remarks', 'F1,L3,a', 'F1,L3,b']);
+
+  expect(report.createdCount).toBe(1);
+  expect(report.notes).toEqual([
+    'Rows skipped as exact copies of earlier rows: 1.',
+    'Ignored columns: Remarks.',
+  ]);
+});
+
+it('keeps the value of a missing column and clears that of an empty cell', async () => {
+  const admin = await createAdmin();
+  await admin.importCsv('defect-types', [
+    'code,name,category,Name (Bengali),name_vi',
+    'D1,Hole,fabric,ছিদ্র,Lỗ',
+  ]);
+
+  await admin.importCsv('defect-types', ['code,name,category,name_vi', 'D1,Hole,fabric,']);
+
+  expect((await admin.loadCatalog()).defectTypes[0].translations).toEqual({ bn: 'ছিদ্র' });
+});
+
+it('keeps an archived row in the catalog until a file restores it', async () => {
+  const admin = await createAdmin();
+  await admin.importCsv('lines', ['floor,line,archived', 'F1,L2,yes']);
+
+  const report = await admin.importCsv('lines', ['floor,line', 'F1,L2']);
+
+  expect(report.notes).toEqual([expect.stringContaining('L2 stays archived')]);
+  expect((await admin.loadCatalog()).lines[1]).toMatchObject({ name: 'L2', isArchived: true });
+});
+
+it('gives a row the same id when it is imported again after a restore', async () => {
+  const admin = await createAdmin();
+  const { lines } = await admin.loadCatalog();
+  await admin.database.deleteFrom('lines').where('id', '=', lines[1].id).execute();
+
+  await admin.importCsv('lines', ['floor,line', 'F1,L2']);
+
+  expect((await admin.loadCatalog()).lines).toEqual(lines);
+});
+
+it('stores a file once when two imports of it run together', async () => {
+  const admin = await createAdmin();
+  const line = 'B1,S1,Navy,M,G1,L1,20,Final';
+
+  const reports = await Promise.all([admin.importBundles(line), admin.importBundles(line)]);
+
+  expect(reports.map(({ createdCount }) => createdCount).sort()).toEqual([0, 1]);
+});
+
+it('keeps the same code in two factories apart', async () => {
+  const [admin, otherAdmin] = [await createAdmin(), await createAdmin()];
+  await admin.importBundles('B1,S1,Navy,M,G1,L1,20,Final');
+
+  await otherAdmin.importBundles('B1,S2,Red,L,G2,L2,5,Final');
+
+  expect(await admin.exportLines('bundles')).toEqual(['B1,S1,Navy,M,G1,L1,20,Final,false']);
+});
+
+it('accepts a night shift whose break is after midnight', async () => {
+  const admin = await createAdmin();
+
+  await admin.importCsv('shifts', [
+    'Shift,Start time,End time,Break start,Break end',
+    'Night,8 PM,5 AM,0:30,1:00',
+  ]);
+
+  expect(await admin.exportLines('shifts')).toContain('Night,20:00,05:00,00:30,01:00,false');
+});
+
+it.each([
+  [
+    'shifts',
+    'shift,start,end,break_start,break_end',
+    'Day,8:00,17:00,1:00,2:00',
+    'not within the shift',
+  ],
+  ['shifts', 'shift,start,end,break_start', 'Day,8:00,17:00,13:00', 'needs a start and an end'],
+  ['shifts', 'shift,start,end', 'Day,8:00,5:00', '"5:00" is ambiguous'],
+  ['lines', 'floor,line', 'F1,A|B', 'must not contain |'],
+  [
+    'defect-types',
+    'code,name,category,archived',
+    'out-of-tolerance,Off,measurement,yes',
+    'flagged measurements',
+  ],
+  ['targets', 'line,shift,date,pieces', 'L1,Day,03/04/2027,900', '"03/04/2027" is ambiguous'],
+  [
+    'users',
+    'user_id,name,role,lines',
+    'QC1,Rina,inspector,L1|L7',
+    'names "L7", which is not a line',
+  ],
+])('refuses the %s file %j %j', async (table, header, line, expectedMessage) => {
+  const admin = await createAdmin();
+
+  await expect(admin.importCsv(table, [header, line])).rejects.toThrow(expectedMessage);
+});
