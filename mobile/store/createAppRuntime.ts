@@ -4,7 +4,7 @@ import type { AppServices } from '../services/AppServices';
 import type { Unsubscribe } from '../services/device/types';
 import { openDeviceContext } from '../services/sync/openDeviceContext';
 import { deleteOrphanPhotos } from '../services/sync/pruneStorage';
-import { logUnexpectedError } from '../services/sync/SyncReporter';
+import { logUnexpectedError } from '../services/sync/logUnexpectedError';
 import { selectDraftPhotoIds } from './draft/draftSlice';
 import { createPersistence } from './persistence';
 import { createQueryClient } from './queryClient';

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../device/types';
+import { logUnexpectedError } from '../sync/logUnexpectedError';
 import type { PasswordVerifier } from './passwordVerifier';
 
 const SESSION_KEY = 'session';
@@ -64,7 +65,8 @@ function getVerifierKey(userId: string): string {
   return `verifier.${userId}`;
 }
 
+/** An entry that the keystore cannot decrypt counts as absent, so that a sign-in replaces it. */
 async function readJson<Value>(storage: KeyValueStorage, key: string): Promise<Value | null> {
-  const text = await storage.getItem(key);
-  return text === null ? null : (JSON.parse(text) as Value);
+  const text = await storage.getItem(key).catch(logUnexpectedError);
+  return text ? (JSON.parse(text) as Value) : null;
 }

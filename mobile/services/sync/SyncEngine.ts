@@ -2,13 +2,14 @@ import { qualityRecordSchema, type Catalog, type QualityRecord } from '@topstitc
 import { insertRecords, requeueFailedRecords } from '../database/outbox';
 import { countRecords, type RecordCounts } from '../database/recordQueries';
 import { BackgroundTask } from './BackgroundTask';
+import { logUnexpectedError } from './logUnexpectedError';
 import { resolveScannedText, type LookupResult } from './lookUpCode';
 import { pruneAcknowledgedRecords, reclaimStorage } from './pruneStorage';
 import { pullChanges, type PulledPage } from './pullChanges';
 import { downloadMissingImages } from './styleImages';
 import type { DeviceContext, SyncContext } from './syncContext';
 import type { SyncEvent } from './syncEvents';
-import { logUnexpectedError, SyncReporter } from './SyncReporter';
+import { SyncReporter } from './SyncReporter';
 import { subscribeToSyncTriggers } from './syncTriggers';
 import { Uploader } from './Uploader';
 
@@ -104,11 +105,9 @@ export class SyncEngine {
   }
 
   private async runTasks(): Promise<void> {
-    await Promise.all([
-      this.pullTask.requestRun(),
-      this.uploader.uploadNow(),
-      this.storageTask.requestRun(),
-    ]);
+    this.uploader.uploadNow();
+    await Promise.all([this.pullTask.requestRun(), this.storageTask.requestRun()]);
+    await this.uploader.waitUntilIdle();
   }
 
   /** The pull, and then its retries, find out when the server answers again. */
@@ -136,7 +135,7 @@ export class SyncEngine {
 
     const { pendingCount } = await reporter.reportCounts();
     if (pendingCount === 0) reporter.reportSyncTime();
-    if (wasOffline || page.startsFullDownload) void this.uploader.uploadNow();
+    if (wasOffline || page.startsFullDownload) this.uploader.uploadNow();
     if (wasOffline || page.hasBundleChanges || page.update.catalog)
       void this.imageTask.requestRun();
   }

@@ -1,5 +1,6 @@
 import { isApiError, ServerError } from '../api/apiErrors';
 import { countRecords, type RecordCounts } from '../database/recordQueries';
+import { logUnexpectedError } from './logUnexpectedError';
 import type { SyncContext } from './syncContext';
 import type { SyncEvent, SyncSummary } from './syncEvents';
 
@@ -45,9 +46,4 @@ export class SyncReporter {
     if (!isApiError(error)) this.reportSummary({ uploadProblem: 'device' });
     else if (error instanceof ServerError) this.reportSummary({ uploadProblem: 'server' });
   }
-}
-
-/** Logs a failure that the network does not explain, such as a full disk. */
-export function logUnexpectedError(error: unknown): void {
-  if (!isApiError(error)) console.warn('A device operation failed', error);
 }

@@ -1,6 +1,7 @@
 import { BackgroundTask } from './BackgroundTask';
+import { logUnexpectedError } from './logUnexpectedError';
 import type { SyncContext } from './syncContext';
-import { logUnexpectedError, type SyncReporter } from './SyncReporter';
+import type { SyncReporter } from './SyncReporter';
 import { uploadPendingPhotos } from './uploadPhotos';
 import { uploadQueuedRecords } from './uploadRecords';
 
@@ -31,16 +32,21 @@ export class Uploader {
     );
   }
 
-  /** Skips any back-off. Resolves after one attempt at the photos and at their records. */
-  async uploadNow(): Promise<void> {
-    await Promise.all([this.recordTask.requestRun(), this.photoTask.requestRun()]);
+  /** Skips any back-off. */
+  uploadNow(): void {
+    void this.recordTask.requestRun();
+    void this.photoTask.requestRun();
+  }
+
+  async waitUntilIdle(): Promise<void> {
+    await this.photoTask.waitUntilIdle();
     await this.recordTask.waitUntilIdle();
   }
 
   /** Offline, new records wait for the next retry instead of each causing a request. */
   handleNewRecords(): void {
     if (this.reporter.isOnline) {
-      void this.uploadNow();
+      this.uploadNow();
     } else {
       this.recordTask.requestRunUnlessBackingOff();
       this.photoTask.requestRunUnlessBackingOff();

@@ -47,6 +47,7 @@ export async function storeReferencePage(
     return database.runTransaction(step);
   }
 
+  if (catalog) await runStep((sql) => storeCatalog(sql, catalog));
   const state = await runStep((sql) => prepareDownloadState(sql, page));
   for (const chunk of splitBundles(buildBundleStates(page))) {
     await runStep((sql) => storeBundles(sql, factoryId, chunk, 'pull'));
@@ -63,7 +64,6 @@ export async function storeReferencePage(
   const { cursor, utcOffsetMinutes } = page;
   const progress = advanceProgress(state.progress, page);
   await runStep(async (sql) => {
-    if (catalog) await storeCatalog(sql, catalog);
     await updateAccountUser(sql, page.user);
     await storeDeviceValue(sql, 'clockCorrection', clock.getCorrection());
     await storeDownloadState(sql, factoryId, { ...state, cursor, utcOffsetMinutes, progress });

@@ -10,7 +10,7 @@ import {
   type StoredSession,
 } from '../../services/session/credentialStore';
 import { SyncEngine } from '../../services/sync/SyncEngine';
-import { logUnexpectedError } from '../../services/sync/SyncReporter';
+import { logUnexpectedError } from '../../services/sync/logUnexpectedError';
 import { referenceUpdated } from '../catalog/catalogSlice';
 import { handleSyncEvent } from '../sync/handleSyncEvent';
 import { outboxLoaded } from '../sync/syncSlice';

@@ -1,7 +1,7 @@
 import { authenticateUser } from '../../services/session/authenticate';
 import type { Credentials, SignInFailure } from '../../services/session/authenticationTypes';
 import { storeSession } from '../../services/session/credentialStore';
-import { logUnexpectedError } from '../../services/sync/SyncReporter';
+import { logUnexpectedError } from '../../services/sync/logUnexpectedError';
 import type { AppThunk } from '../types';
 import { endSession, loadRecentAccounts, startSession } from './sessionLifecycle';
 

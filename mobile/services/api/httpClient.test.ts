@@ -1,0 +1,106 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createSyncTestServices } from '@test/sync/createSyncTestServices';
+import { buildInspection } from '@test/sync/recordBuilders';
+import { getTestCredentials } from '@test/sync/testCatalog';
+import { TestDevice } from '@test/sync/TestDevice';
+import { expect, it, onTestFinished } from 'vitest';
+import { z } from 'zod';
+import { ServerError, UnreachableError } from './apiErrors';
+import { createServerServices } from './createServerServices';
+
+async function connectToServer(handleRequest) {
+  const server = createServer(handleRequest).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => server.close().closeAllConnections());
+  return createServerServices(`http://127.0.0.1:${server.address().port}/`);
+}
+
+function answerWithHtml(status) {
+  return (_request, response) =>
+    response.writeHead(status, { 'Content-Type': 'text/html' }).end('<h1>Wi-Fi</h1>');
+}
+
+function answerWithError(status, code) {
+  return (_request, response) =>
+    response.writeHead(status).end(JSON.stringify({ error: { code, message: code } }));
+}
+
+it('sends the token and keeps query text intact', async () => {
+  const { httpClient, tokenHolder } = await connectToServer((request, response) => {
+    const code = new URL(request.url, 'http://localhost').searchParams.get('code');
+    response.end(JSON.stringify([request.headers.authorization, code]));
+  });
+  tokenHolder.token = 'token-1';
+
+  const echo = await httpClient.getJson('/echo', z.array(z.string()), {
+    params: { code: 'A&B +#১' },
+  });
+
+  expect(echo).toEqual(['Bearer token-1', 'A&B +#১']);
+});
+
+it.each([200, 401, 403, 413, 502])(
+  'keeps a record pending when a captive portal or proxy answers %i with HTML',
+  async (status) => {
+    const portal = await connectToServer(answerWithHtml(status));
+    const services = createSyncTestServices();
+    services.syncApi.uploadRecords = portal.syncApi.uploadRecords;
+    const device = await TestDevice.start(services);
+    onTestFinished(() => device.close());
+    await device.signIn(getTestCredentials());
+
+    await device.saveRecords(buildInspection());
+    await device.syncNow();
+
+    expect(device.summary).toMatchObject({ pendingCount: 1, failedCount: 0 });
+  },
+);
+
+it("does not take a portal's page for an image, a deletion or an unregistered code", async () => {
+  const { syncApi } = await connectToServer(answerWithHtml(200));
+  const proxy = await connectToServer(answerWithHtml(404));
+
+  await expect(syncApi.fetchImageDataUri('/image')).rejects.toThrow(UnreachableError);
+  await expect(syncApi.deleteFailedRecord('record-1')).rejects.toThrow(UnreachableError);
+  await expect(proxy.syncApi.fetchBundleByCode('B1')).rejects.toThrow(UnreachableError);
+});
+
+it('returns an image as a data URI', async () => {
+  const { syncApi } = await connectToServer((_request, response) =>
+    response.writeHead(200, { 'Content-Type': 'image/png' }).end(Buffer.from([0, 255, 128])),
+  );
+
+  expect(await syncApi.fetchImageDataUri('/image')).toBe('data:image/png;base64,AP+A');
+});
+
+it('reads the error code of a refused download', async () => {
+  const { httpClient } = await connectToServer(answerWithError(403, 'forbidden'));
+
+  await expect(httpClient.getBytes('/export', 'application/')).rejects.toMatchObject({
+    status: 403,
+    code: 'forbidden',
+  });
+});
+
+it('reports a timeout as unreachable', async () => {
+  const { httpClient } = await connectToServer(() => undefined);
+
+  await expect(httpClient.getJson('/slow', z.unknown(), { timeoutMs: 20 })).rejects.toThrow(
+    UnreachableError,
+  );
+});
+
+it("reports a 401 for the current token, but not for the previous user's", async () => {
+  const { syncApi, tokenHolder } = await connectToServer(answerWithError(401, 'unauthenticated'));
+  let rejectionCount = 0;
+  tokenHolder.subscribeToRejection(() => (rejectionCount += 1));
+
+  tokenHolder.token = 'previous';
+  const lateRequest = syncApi.fetchFailedRecords();
+  tokenHolder.token = 'current';
+  await expect(lateRequest).rejects.toThrow(ServerError);
+  await expect(syncApi.fetchFailedRecords()).rejects.toThrow(ServerError);
+
+  expect(rejectionCount).toBe(1);
+});

@@ -1,0 +1,175 @@
+import { createTestDevice } from '@test/sync/createTestDevice';
+import { buildInspection } from '@test/sync/recordBuilders';
+import {
+  buildBundle,
+  getTestCredentials,
+  TEST_BUNDLES,
+  TEST_LINES,
+  TEST_STYLES,
+  TEST_USERS,
+} from '@test/sync/testCatalog';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { selectCatalog } from '@/store/catalog/catalogSlice';
+import { loadBundleState } from '@/store/sync/syncThunks';
+import { storeReferencePage } from './storeReferencePage';
+import { loadStyleImage } from './styleImages';
+
+const HOUR_MS = 3_600_000;
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+describe('downloading', () => {
+  it('receives a catalog change and a profile change within a minute', async () => {
+    const { device, server } = await createTestDevice();
+
+    server.updateFactory({ photoRequiredOnReject: true });
+    server.updateUser(TEST_USERS.inspector.id, { role: 'supervisor' });
+    await vi.advanceTimersByTimeAsync(60_000);
+
+    expect(selectCatalog(device.state).factory.photoRequiredOnReject).toBe(true);
+    expect(device.user.role).toBe('supervisor');
+  });
+
+  it('answers a burst of socket events with a first and a last pull', async () => {
+    const { syncApi, realtimeClient } = await createTestDevice();
+    await vi.advanceTimersByTimeAsync(20_000);
+    syncApi.requestLog.length = 0;
+
+    for (let count = 0; count < 30; count += 1) {
+      realtimeClient.emitEvent({ type: 'dashboard:update', lineId: TEST_LINES.line4.id });
+      await vi.advanceTimersByTimeAsync(100);
+    }
+    await vi.advanceTimersByTimeAsync(20_000);
+
+    expect(syncApi.countRequests('fetchReferenceData')).toBe(2);
+  });
+
+  it('signs in after the first page, and resumes the download after a restart', async () => {
+    const { device, server, syncApi } = await createTestDevice({ user: null });
+    server.bundlesPerPage = 1;
+    const stopFailing = syncApi.failRequests('fetchReferenceData', 'internal_error');
+    await device.signIn(getTestCredentials());
+    expect(device.summary.download).toEqual({ bundleCount: 1, totalBundleCount: 2 });
+
+    await device.restart(stopFailing);
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(device.summary.download).toBeNull();
+    expect(await device.dispatch(loadBundleState(TEST_BUNDLES.B2.bundle.id))).not.toBeNull();
+  });
+
+  it('finishes a scan and a save while a large page is still being stored', async () => {
+    const { device, server } = await createTestDevice();
+    server.storeBundles(
+      ...Array.from({ length: 20 }, (_, index) => buildBundle(`L${index}`, { quantity: 200 })),
+    );
+    const completions = [];
+
+    const download = storeReferencePage(
+      device.runtime.device,
+      server.getReferenceData(device.user, null),
+    ).then(() => completions.push('page'));
+    await device.lookUpCode('B1-001');
+    await device.saveRecords(buildInspection());
+    completions.push('save');
+    await download;
+
+    expect(completions).toEqual(['save', 'page']);
+  });
+
+  it('ignores an older version of a bundle', async () => {
+    const { device, server } = await createTestDevice();
+    const oldPage = server.getReferenceData(device.user, null);
+    await device.saveRecords(buildInspection());
+    await device.syncNow();
+
+    await storeReferencePage(device.runtime.device, oldPage);
+
+    expect((await device.lookUpPiece('B1-001')).latestInspections).toHaveLength(1);
+  });
+
+  it("drops the previous user's bundles at sign-in, except those with unsynced records", async () => {
+    const { device, syncApi } = await createTestDevice();
+    syncApi.failRequests('uploadRecords', 'internal_error');
+    await device.saveRecords(buildInspection());
+    await device.signOut();
+
+    await device.signIn(getTestCredentials(TEST_USERS.manager));
+
+    expect(await device.dispatch(loadBundleState(TEST_BUNDLES.B1.bundle.id))).not.toBeNull();
+    expect(await device.dispatch(loadBundleState(TEST_BUNDLES.B2.bundle.id))).toBeNull();
+  });
+
+  it('has the style images offline after a sign-in', async () => {
+    const { device, syncApi } = await createTestDevice();
+    await vi.advanceTimersByTimeAsync(0);
+    syncApi.isOffline = true;
+
+    const dataUri = await loadStyleImage(
+      device.runtime.device,
+      device.user.factoryId,
+      TEST_STYLES.inch.backImageUrl,
+    );
+
+    expect(dataUri).toMatch(/^data:image/);
+  });
+});
+
+describe('after a server restore', () => {
+  it('resends the acknowledged records with their photos', async () => {
+    const { device, server, syncApi } = await createTestDevice();
+    const reject = buildInspection({ result: 'rejected', photoIds: [await device.takePhoto()] });
+    await device.saveRecords(reject);
+    await device.syncNow();
+
+    server.restoreEmptyBackup();
+    await vi.advanceTimersByTimeAsync(60_000);
+
+    expect(syncApi.storedRecords).toEqual([reject]);
+  });
+
+  it('accepts bundles whose versions went backwards', async () => {
+    const { device, server } = await createTestDevice();
+    server.storeRecords(buildInspection());
+    await device.syncNow();
+
+    server.restoreEmptyBackup();
+    await device.syncNow();
+
+    expect((await device.lookUpPiece('B1-001')).latestInspections).toEqual([]);
+  });
+});
+
+describe('the clock', () => {
+  it("follows the server's time, also after an offline restart", async () => {
+    const { device, server, syncApi } = await createTestDevice({ user: null });
+    server.clockOffsetMs = -30 * HOUR_MS;
+    await device.signIn(getTestCredentials());
+    syncApi.isOffline = true;
+
+    await device.restart(() => vi.setSystemTime(Date.now() + HOUR_MS));
+
+    expect(device.runtime.clock.getTimeMs()).toBe(server.getTimeMs());
+    expect(device.user).not.toBeNull();
+  });
+
+  it('never goes back to before the last contact', async () => {
+    const { device } = await createTestDevice();
+    const lastContactMs = Date.now();
+
+    vi.setSystemTime(0);
+
+    expect(device.runtime.clock.getTimeMs()).toBe(lastContactMs);
+  });
+
+  it('is not moved by a slow response', async () => {
+    const { device } = await createTestDevice();
+    const sentAtMs = Date.now();
+    vi.setSystemTime(sentAtMs + 9_000);
+
+    device.runtime.clock.recordContact(new Date(sentAtMs + 100).toISOString(), sentAtMs);
+
+    expect(device.runtime.clock.getTimeMs()).toBe(Date.now());
+  });
+});

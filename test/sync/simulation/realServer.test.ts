@@ -1,0 +1,148 @@
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
+import { deleteFailedRecord } from '@/store/sync/syncThunks';
+import { createTestBundle } from '../../server/createTestBundle';
+import { createTestFactory } from '../../server/createTestFactory';
+import { buildDefect } from '../../server/recordBuilders';
+import { buildInspection, buildReinspection, buildVoid } from '../recordBuilders';
+import { createConnectedDevice, getFactoryCredentials } from './createConnectedDevice';
+import { findDeviceViolations } from './findViolations';
+import { RestartableServer } from './RestartableServer';
+
+let server;
+beforeAll(async () => void (server = await RestartableServer.start()));
+afterAll(() => server.close());
+
+async function signInOnNewDevice(factory, user = factory.inspector) {
+  const device = await createConnectedDevice(server.url);
+  onTestFinished(() => device.close());
+  await device.signIn(getFactoryCredentials(factory, user));
+  await device.syncNow();
+  return device;
+}
+
+function buildAlter(factory, piece, overrides = {}) {
+  return buildInspection({
+    pieceCode: piece.code,
+    pieceId: piece.id ?? null,
+    inspectorId: factory.inspector.id,
+    lineId: factory.lines[0].id,
+    shiftId: factory.dayShift.id,
+    result: 'altered',
+    defects: [buildDefect(factory)],
+    ...overrides,
+  });
+}
+
+function listRows(factory, table) {
+  return server.queryDatabase((database) =>
+    database.selectFrom(table).selectAll().where('factoryId', '=', factory.id).execute(),
+  );
+}
+
+function importBundle(factory, code) {
+  const options = {
+    factoryId: factory.id,
+    styleId: factory.style.id,
+    lineId: factory.lines[0].id,
+    code,
+  };
+  return server.queryDatabase((database) => createTestBundle(database, options));
+}
+
+it('brings back every record and photo made since a restored backup', async () => {
+  const factory = await server.queryDatabase(createTestFactory);
+  const firstDevice = await signInOnNewDevice(factory);
+  const secondDevice = await signInOnNewDevice(factory);
+  await server.createBackup();
+  const alter = buildAlter(factory, factory.bundle.pieces[0], {
+    photoIds: [await firstDevice.takePhoto()],
+  });
+  await firstDevice.saveRecords(alter);
+  await firstDevice.syncNow();
+  await secondDevice.saveRecords(buildReinspection(alter));
+  await secondDevice.syncNow();
+  const expectedTotals = await listRows(factory, 'hourlyTotals');
+  firstDevice.services.network.isOffline = true;
+
+  await server.restoreBackup();
+  await secondDevice.syncNow();
+  firstDevice.services.network.isOffline = false;
+  await firstDevice.syncNow();
+  await secondDevice.syncNow();
+
+  expect(await listRows(factory, 'hourlyTotals')).toEqual(expectedTotals);
+  expect(await listRows(factory, 'repairTickets')).toMatchObject([{ state: 'closed' }]);
+  expect(await listRows(factory, 'photos')).toMatchObject([{ id: alter.photoIds[0] }]);
+  expect(await findDeviceViolations(secondDevice)).toEqual([]);
+});
+
+it('brings back a record whose bundle is imported again after a restore', async () => {
+  const factory = await server.queryDatabase(createTestFactory);
+  const device = await signInOnNewDevice(factory);
+  await server.createBackup();
+  const bundle = await importBundle(factory, 'B7');
+  await device.saveRecords(buildAlter(factory, bundle.pieces[0]));
+  await device.syncNow();
+
+  await server.restoreBackup();
+  await device.syncNow();
+  await importBundle(factory, 'B7');
+  await device.syncNow();
+
+  expect(await listRows(factory, 'inspections')).toMatchObject([{ pieceCode: 'B7-001' }]);
+  expect((await device.lookUpPiece('B7-001')).openRepairTicket).not.toBeNull();
+});
+
+it("shows another device's ticket after a socket event", async () => {
+  const factory = await server.queryDatabase(createTestFactory);
+  const firstDevice = await signInOnNewDevice(factory);
+  const secondDevice = await signInOnNewDevice(factory, factory.secondInspector);
+
+  await firstDevice.saveRecords(buildAlter(factory, factory.bundle.pieces[0]));
+
+  await vi.waitFor(
+    async () => expect((await secondDevice.lookUpPiece('B1-001')).openRepairTicket).not.toBeNull(),
+    30_000,
+  );
+});
+
+it('clears a failed record that its inspector undoes', async () => {
+  const factory = await server.queryDatabase(createTestFactory);
+  const device = await signInOnNewDevice(factory);
+  const alter = buildAlter(factory, { code: 'TYPO' });
+  await device.saveRecords(alter);
+  await device.syncNow();
+
+  await device.saveRecords(buildVoid(alter));
+  await device.syncNow();
+
+  expect(device.summary).toMatchObject({ pendingCount: 0, failedCount: 0 });
+});
+
+it('drops a failed alter and its Close once a supervisor deletes the alter', async () => {
+  const factory = await server.queryDatabase(createTestFactory);
+  const device = await signInOnNewDevice(factory);
+  const supervisorDevice = await signInOnNewDevice(factory, factory.supervisor);
+  const alter = buildAlter(factory, { code: 'TYPO' });
+  await device.saveRecords(alter, buildReinspection(alter));
+  await device.syncNow();
+  expect(device.summary.failedCount).toBe(2);
+
+  await supervisorDevice.dispatch(deleteFailedRecord(alter.id));
+  await device.syncNow();
+
+  expect(device.summary).toMatchObject({ pendingCount: 0, failedCount: 0 });
+});
+
+it("ends the server's session at sign-out", async () => {
+  const factory = await server.queryDatabase(createTestFactory);
+  const device = await signInOnNewDevice(factory);
+  const headers = { Authorization: `Bearer ${device.services.tokenHolder.token}` };
+
+  await device.signOut();
+
+  await vi.waitFor(
+    async () => expect((await fetch(`${server.url}/reference-data`, { headers })).status).toBe(401),
+    30_000,
+  );
+});

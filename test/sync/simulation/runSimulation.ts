@@ -1,0 +1,145 @@
+import { setImmediate } from 'node:timers/promises';
+import type { TestPiece } from '../../server/createTestBundle';
+import type { TestFactory } from '../../server/createTestFactory';
+import { createConnectedDevice, getFactoryCredentials } from './createConnectedDevice';
+import { createFactoryWithPieces } from './createFactoryWithPieces';
+import { findDeviceViolations, findServerViolations } from './findViolations';
+import { registerFaults } from './registerFaults';
+import { RestartableServer } from './RestartableServer';
+import { SeededRandom } from './SeededRandom';
+import { SimulatedInspector } from './SimulatedInspector';
+
+const DEVICE_COUNT = 4;
+const FAULT_PROBABILITY = 0.08;
+/** All devices pick from this many consecutive pieces, so that they often conflict. */
+const ACTIVE_PIECE_COUNT = 60;
+/** The run has this many rounds, each followed by one disruption. */
+const ROUND_COUNT = 100;
+const BACKUP_ROUND = 30;
+const RESTORE_ROUND = 60;
+const MAX_FINAL_SYNC_COUNT = 20;
+
+interface Simulation {
+  server: RestartableServer;
+  factory: TestFactory;
+  pieces: TestPiece[];
+  inspectors: SimulatedInspector[];
+  random: SeededRandom;
+  recordCount: number;
+}
+
+/**
+ * Drives the app's data layer against the real server until `recordCount` records are saved, and
+ * returns the broken invariants. `seed` fixes the random choices, but not the timing of requests.
+ */
+export async function runSimulation({
+  seed,
+  recordCount,
+}: {
+  seed: number;
+  recordCount: number;
+}): Promise<{ savedCount: number; violations: string[] }> {
+  const random = new SeededRandom(seed);
+  const faultRandom = new SeededRandom(seed + 1);
+  let faultProbability = 0;
+  const server = await RestartableServer.start(async (instance) =>
+    registerFaults(instance, faultRandom, () => faultProbability),
+  );
+  const inspectors: SimulatedInspector[] = [];
+
+  try {
+    const { factory, pieces } = await server.queryDatabase((database) =>
+      createFactoryWithPieces(database, {
+        pieceCount: recordCount / 4 + ACTIVE_PIECE_COUNT,
+        otherLineInterval: 4,
+      }),
+    );
+    while (inspectors.length < DEVICE_COUNT) {
+      const device = await createConnectedDevice(server.url);
+      inspectors.push(new SimulatedInspector(device, factory, random));
+      await device.signIn(getFactoryCredentials(factory, factory.secondInspector));
+      await device.signOut();
+      await device.signIn(getFactoryCredentials(factory));
+    }
+    const simulation = { server, factory, pieces, inspectors, random, recordCount };
+
+    faultProbability = FAULT_PROBABILITY;
+    for (let round = 1; round <= ROUND_COUNT; round += 1) await runRound(simulation, round);
+    faultProbability = 0;
+    await syncUntilSettled(simulation);
+
+    const savedRecords = inspectors.flatMap((inspector) => inspector.savedRecords);
+    const violationLists = await Promise.all([
+      server.queryDatabase((database) => findServerViolations(database, savedRecords)),
+      ...inspectors.map(({ device }) => findDeviceViolations(device)),
+    ]);
+    return { savedCount: savedRecords.length, violations: violationLists.flat() };
+  } finally {
+    for (const { device } of inspectors) device.close();
+    await server.close();
+  }
+}
+
+async function runRound(simulation: Simulation, round: number): Promise<void> {
+  const { server, inspectors, random } = simulation;
+  while (getProgress(simulation) < round / ROUND_COUNT) {
+    await random.pickElement(inspectors).inspectPiece(pickPieceCode(simulation));
+    await setImmediate();
+  }
+  // One device catches up, while the others meet the disruption with requests in flight.
+  await random.pickElement(inspectors).device.syncNow();
+  for (const { device } of inspectors) device.services.deviceEvents.emitForeground();
+
+  if (round === BACKUP_ROUND) await server.createBackup();
+  else if (round === RESTORE_ROUND) await server.restoreBackup();
+  else await causeDisruption(simulation);
+}
+
+async function causeDisruption(simulation: Simulation): Promise<void> {
+  const { server, inspectors, random } = simulation;
+  const inspector = random.pickElement(inspectors);
+  const disruptions: (() => unknown)[] = [
+    () => inspector.setOffline(true),
+    () => inspectors.forEach((entry) => entry.setOffline(false)),
+    () => inspector.killAppWhileSaving(pickPieceCode(simulation), { wipesState: false }),
+    () => inspector.killAppWhileSaving(pickPieceCode(simulation), { wipesState: true }),
+    () => inspector.device.signOut(),
+    () => (random.pickBoolean(0.3) ? server.restart() : expireSessions(server)),
+  ];
+  await random.pickElement(disruptions)();
+}
+
+async function expireSessions(server: RestartableServer): Promise<void> {
+  const expiresAt = new Date(0).toISOString();
+  await server.queryDatabase((database) =>
+    database.updateTable('sessions').set({ expiresAt }).execute(),
+  );
+}
+
+function getProgress({ inspectors, recordCount }: Simulation): number {
+  return inspectors.reduce((sum, { savedRecords }) => sum + savedRecords.length, 0) / recordCount;
+}
+
+function pickPieceCode(simulation: Simulation): string {
+  const { pieces, random } = simulation;
+  const firstIndex = Math.floor(getProgress(simulation) * (pieces.length - ACTIVE_PIECE_COUNT));
+  return random.pickElement(pieces.slice(firstIndex, firstIndex + ACTIVE_PIECE_COUNT)).code;
+}
+
+/** After a restore, a record can wait for one of another device, so this takes several passes. */
+async function syncUntilSettled({ inspectors, factory }: Simulation): Promise<void> {
+  for (const inspector of inspectors) {
+    const { device } = inspector;
+    inspector.setOffline(false);
+    await device.syncNow();
+    if (device.state.session.status !== 'authenticated')
+      await device.signIn(getFactoryCredentials(factory));
+  }
+  for (let syncCount = 0; syncCount < MAX_FINAL_SYNC_COUNT; syncCount += 1) {
+    const isSettled = inspectors.every(
+      ({ device: { summary } }) => summary.pendingCount + summary.failedCount === 0,
+    );
+    await Promise.all(inspectors.map(({ device }) => device.syncNow()));
+    if (isSettled) return;
+  }
+}
