@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import type { Tone } from '@/constants/theme';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
+import { useFormatters } from '@/hooks/useFormatters';
+import { Badge } from './Badge';
+
+const HOUR_MS = 3_600_000;
+
+function getAgeTone(ageMs: number): Tone {
+  if (ageMs >= 2 * HOUR_MS) return 'reject';
+  return ageMs >= HOUR_MS ? 'alter' : 'neutral';
+}
+
+/** Shows the time since the ISO timestamp `since`: amber after one hour, red after two. */
+export function AgeBadge({ since }: { since: string }): ReactElement {
+  const { formatDuration } = useFormatters();
+  const ageMs = useCurrentTimeMs() - Date.parse(since);
+  return <Badge icon="time-outline" label={formatDuration(ageMs)} tone={getAgeTone(ageMs)} />;
+}

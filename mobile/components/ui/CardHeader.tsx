@@ -1,0 +1,38 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLORS, SPACING } from '@/constants/theme';
+import { AppText } from './AppText';
+
+interface CardHeaderProps extends PropsWithChildren {
+  title: string;
+  detail?: string;
+}
+
+/** A card's title, with a detail or a control at the end that wraps below when it does not fit. */
+export function CardHeader({ title, detail, children }: CardHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" weight="semibold" style={styles.text}>
+        {title}
+      </AppText>
+      {detail ? (
+        <AppText size="label" color={COLORS.textSecondary} style={styles.text}>
+          {detail}
+        </AppText>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  text: { flexShrink: 1 },
+});

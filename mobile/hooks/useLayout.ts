@@ -1,0 +1,21 @@
+import { useWindowDimensions } from 'react-native';
+import { TABLET_MIN_WIDTH } from '@/constants/theme';
+
+const NARROW_MAX_WIDTH = 359;
+const SHORT_MAX_HEIGHT = 699;
+
+interface Layout {
+  /** Two panes fit: a tablet, or any device in landscape. */
+  isTablet: boolean;
+  isNarrow: boolean;
+  isShort: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width, height } = useWindowDimensions();
+  return {
+    isTablet: width >= TABLET_MIN_WIDTH || width > height * 1.5,
+    isNarrow: width <= NARROW_MAX_WIDTH,
+    isShort: height <= SHORT_MAX_HEIGHT,
+  };
+}

@@ -1,0 +1,19 @@
+import type {
+  InspectionRecord,
+  InspectionResult,
+  LatestInspection,
+  ReinspectionRecord,
+} from '@topstitch/domain';
+
+/** What became of a piece, as the floor sees it. */
+export type Outcome = InspectionResult | 'repaired';
+
+export function getRecordOutcome(record: InspectionRecord | ReinspectionRecord): Outcome {
+  if (record.recordType === 'inspection') return record.result;
+  return record.outcome === 'closed' ? 'repaired' : 'rejected';
+}
+
+export function getInspectionOutcome({ result, endedRepairTicket }: LatestInspection): Outcome {
+  if (!endedRepairTicket) return result;
+  return endedRepairTicket.state === 'closed' ? 'repaired' : 'rejected';
+}
