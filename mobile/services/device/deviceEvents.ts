@@ -1,0 +1,17 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import type { DeviceEvents } from './types';
+
+export const deviceEvents: DeviceEvents = {
+  subscribeToNetwork(listener) {
+    const subscription = addNetworkStateListener((state) => listener(state.isConnected !== false));
+    return () => subscription.remove();
+  },
+
+  subscribeToForeground(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') listener();
+    });
+    return () => subscription.remove();
+  },
+};
