@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { cleanScannedCode } from '@topstitch/domain';
+import { useEffect, useState } from 'react';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useRuntime } from '@/hooks/useRuntime';
+import { playHaptic } from '@/services/device/playHaptic';
+import type { DraftSubject } from '@/store/draft/draft';
+import { selectDraft } from '@/store/draft/draftSlice';
+import { closeDraft, openDraft } from '@/store/draft/draftThunks';
+import { saveDraft } from '@/store/draft/saveThunks';
+import { buildLookupSubject, getOpenDraftAction } from '@/store/draft/scanRules';
+import { selectWorkContext } from '@/store/settings/settingsSelectors';
+import { getShiftStatus, type ShiftStatus } from '@/store/settings/settingsThunks';
+import { lookUpCode } from '@/store/sync/syncThunks';
+import { DuplicateScanFilter, type ScanSource } from '@/utils/DuplicateScanFilter';
+import { useResultFeedback } from './useResultFeedback';
+import type { EnqueueTask } from './useTaskQueue';
+
+/** What a scan has to tell or ask before a piece opens. */
+type ScanPrompt =
+  | { kind: 'notAssigned' }
+  | { kind: 'notRegistered'; code: string }
+  | { kind: 'unknownOffline'; subject: DraftSubject }
+  | { kind: 'unfinished'; subject: DraftSubject; openPieceCode: string }
+  | { kind: 'shiftChange'; subject: DraftSubject; shiftStatus: ShiftStatus };
+
+export interface ScanActions {
+  prompt: ScanPrompt | null;
+  dismissPrompt: () => void;
+  submitScan: (scannedText: string, source: ScanSource) => void;
+  /** Closes the open draft and opens `subject`, after asking about an unknown code. */
+  switchToSubject: (subject: DraftSubject) => void;
+  /** Opens `subject`, after asking about a shift that has ended. */
+  openSubject: (subject: DraftSubject) => void;
+  allowRescan: () => void;
+}
+
+export function useScanActions(enqueueTask: EnqueueTask): ScanActions {
+  const dispatch = useAppDispatch();
+  const { store } = useRuntime();
+  const navigation = useNavigation();
+  const { confirmRecord } = useResultFeedback();
+  const [prompt, setPrompt] = useState<ScanPrompt | null>(null);
+  const [duplicateFilter] = useState(() => new DuplicateScanFilter());
+  const hasDraft = useAppSelector((state) => selectDraft(state) !== undefined);
+
+  useEffect(() => {
+    if (!hasDraft) duplicateFilter.restartWindow();
+  }, [duplicateFilter, hasDraft]);
+
+  function showPrompt(nextPrompt: ScanPrompt): void {
+    playHaptic(nextPrompt.kind === 'notRegistered' ? 'error' : 'warning');
+    setPrompt(nextPrompt);
+  }
+
+  function openSubject(subject: DraftSubject): void {
+    const shiftStatus = dispatch(getShiftStatus());
+    if (!shiftStatus || !selectWorkContext(store.getState()).lineId) {
+      showPrompt({ kind: 'notAssigned' });
+    } else if (shiftStatus.needsConfirmation) {
+      showPrompt({ kind: 'shiftChange', subject, shiftStatus });
+    } else {
+      setPrompt(null);
+      dispatch(openDraft(subject));
+      navigation.navigate('Inspection');
+      playHaptic('found');
+    }
+  }
+
+  function switchToSubject(subject: DraftSubject): void {
+    dispatch(closeDraft());
+    const isNewUnknownCode = !subject.piece && subject.pieceState.latestInspections.length === 0;
+    if (isNewUnknownCode) showPrompt({ kind: 'unknownOffline', subject });
+    else openSubject(subject);
+  }
+
+  async function findSubject(scannedText: string): Promise<DraftSubject | null> {
+    const lookup = await dispatch(lookUpCode(scannedText));
+    return buildLookupSubject(lookup, selectWorkContext(store.getState()));
+  }
+
+  async function handleScan(scannedText: string, source: ScanSource): Promise<void> {
+    // The camera may report a second label before the first one's screen has replaced it.
+    if (source === 'camera' && selectDraft(store.getState())) return;
+    const subject = await findSubject(scannedText);
+    if (!subject) return showPrompt({ kind: 'notRegistered', code: cleanScannedCode(scannedText) });
+
+    const draft = selectDraft(store.getState());
+    if (!draft) return switchToSubject(subject);
+
+    switch (getOpenDraftAction(draft, subject, selectWorkContext(store.getState()))) {
+      case 'ignore':
+        return setPrompt(null);
+      case 'ask':
+        return showPrompt({ kind: 'unfinished', subject, openPieceCode: draft.pieceCode });
+      case 'replace':
+        return switchToSubject(subject);
+      case 'savePass':
+        confirmRecord(await dispatch(saveDraft(draft, 'passed')), draft);
+        if (!subject.isBundleScan) return switchToSubject(subject);
+        // The pass may have changed which piece of the scanned bundle is next.
+        dispatch(closeDraft());
+        return handleScan(scannedText, source);
+    }
+  }
+
+  return {
+    prompt,
+    dismissPrompt: () => setPrompt(null),
+    submitScan(scannedText, source) {
+      if (duplicateFilter.acceptScan(scannedText, source))
+        enqueueTask('lookup', () => handleScan(scannedText, source));
+    },
+    switchToSubject,
+    openSubject,
+    allowRescan: () => duplicateFilter.clearWindows(),
+  };
+}

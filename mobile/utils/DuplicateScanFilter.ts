@@ -1,0 +1,34 @@
+import { cleanScannedCode, getCodeKey } from '@topstitch/domain';
+
+const DUPLICATE_WINDOW_MS = 3000;
+
+export type ScanSource = 'camera' | 'keyboard';
+
+/** Ignores a code that was read within the last 3 seconds. */
+export class DuplicateScanFilter {
+  private readonly windowStartByKey = new Map<string, number>();
+  private lastAcceptedKey: string | null = null;
+
+  /** A camera sighting restarts the window, so a label held under the camera is one scan. */
+  acceptScan(scannedText: string, source: ScanSource): boolean {
+    const timeMs = performance.now();
+    for (const [key, startMs] of this.windowStartByKey) {
+      if (timeMs - startMs >= DUPLICATE_WINDOW_MS) this.windowStartByKey.delete(key);
+    }
+
+    const key = getCodeKey(cleanScannedCode(scannedText));
+    const isAccepted = key !== '' && !this.windowStartByKey.has(key);
+    if (isAccepted || source === 'camera') this.windowStartByKey.set(key, timeMs);
+    if (isAccepted) this.lastAcceptedKey = key;
+    return isAccepted;
+  }
+
+  /** Restarts the last code's window, because its garment is still in front of the camera. */
+  restartWindow(): void {
+    if (this.lastAcceptedKey) this.windowStartByKey.set(this.lastAcceptedKey, performance.now());
+  }
+
+  clearWindows(): void {
+    this.windowStartByKey.clear();
+  }
+}
