@@ -1,0 +1,89 @@
+import type { InspectionResult } from '@topstitch/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DefectEditor } from '@/components/defects/DefectEditor';
+import { DefectSaveButton } from '@/components/defects/DefectSaveButton';
+import { ActionPane } from '@/components/inspection/ActionPane';
+import { BundleSection } from '@/components/inspection/BundleSection';
+import { OutcomeButtons } from '@/components/inspection/OutcomeButtons';
+import { PieceCard } from '@/components/inspection/PieceCard';
+import { PieceNotices } from '@/components/inspection/PieceNotices';
+import { PreviousResultCard } from '@/components/inspection/PreviousResultCard';
+import { LabelOfferBanner } from '@/components/printing/LabelOfferBanner';
+import { Screen } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
+import { useDiscardConfirmation } from '@/hooks/inspection/useDiscardConfirmation';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useCatalogIndex } from '@/hooks/useCatalogIndex';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
+import { useWorkContext } from '@/hooks/useWorkContext';
+import { getCurrentStep, hasDefectsOrPhotos, type Draft } from '@/store/draft/draft';
+import { startDefectEntry, startMeasurement } from '@/store/draft/draftEdits';
+import { editDraft } from '@/store/draft/draftThunks';
+import { findStageInspection } from '@/utils/pieceProgress';
+
+/** The piece and its three outcomes. A tablet shows Defect Entry beside them. */
+export function InspectionScreen({ draft }: { draft: Draft }): ReactElement {
+  const { t } = useTranslation(['inspection', 'common']);
+  const dispatch = useAppDispatch();
+  const { joinDetails } = useFormatters();
+  const { isTablet } = useLayout();
+  const { confirmDiscard, discardDialog } = useDiscardConfirmation();
+  const workContext = useWorkContext();
+  const line = useCatalogIndex().lines.get(workContext.lineId ?? '');
+  const previousInspection = findStageInspection(
+    draft.pieceState,
+    draft.piece?.operation,
+    workContext,
+  );
+  const hasDefectPane = isTablet && !previousInspection;
+
+  function chooseResult(result: InspectionResult): void {
+    if (result === 'passed')
+      confirmDiscard(hasDefectsOrPhotos(draft), () => dispatch(editDraft(startMeasurement)));
+    else dispatch(editDraft(startDefectEntry(result)));
+  }
+
+  const actions = previousInspection ? (
+    <PreviousResultCard inspection={previousInspection} />
+  ) : (
+    <OutcomeButtons
+      labels={{
+        passed: t('actions.passed'),
+        altered: t('actions.altered'),
+        rejected: t('actions.rejected'),
+      }}
+      selectedResult={getCurrentStep(draft) === 'defects' ? draft.defectResult : undefined}
+      onPress={chooseResult}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={joinDetails(line?.name, t(`common:inspectionTypes.${workContext.type}`))}
+    >
+      <View style={styles.panes}>
+        <ActionPane actions={actions} style={hasDefectPane && styles.piecePane}>
+          <PieceCard subject={draft} />
+          {!previousInspection && <PieceNotices draft={draft} />}
+          {draft.bundle && <BundleSection draft={draft} bundle={draft.bundle} />}
+          <LabelOfferBanner />
+        </ActionPane>
+        {hasDefectPane && (
+          <ActionPane actions={<DefectSaveButton draft={draft} />}>
+            <DefectEditor draft={draft} />
+          </ActionPane>
+        )}
+      </View>
+      {discardDialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  piecePane: { maxWidth: 400, marginEnd: -SPACING.lg },
+});

@@ -1,0 +1,124 @@
+import type { InspectionResult } from '@topstitch/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ImplausibleValuesDialog } from '@/components/measurement/ImplausibleValuesDialog';
+import { MeasurementActions } from '@/components/measurement/MeasurementActions';
+import { MeasurementKeypad } from '@/components/measurement/MeasurementKeypad';
+import { MeasurementList } from '@/components/measurement/MeasurementList';
+import { EmptyState, Screen, ScrollContent } from '@/components/ui';
+import { COLORS, SPACING } from '@/constants/theme';
+import { useInspectionFlow } from '@/contexts/InspectionFlowContext';
+import { useMeasurementForm } from '@/hooks/inspection/useMeasurementForm';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
+import type { Draft } from '@/store/draft/draft';
+import { startDefectEntry } from '@/store/draft/draftEdits';
+import { editDraft } from '@/store/draft/draftThunks';
+
+export function MeasurementScreen({ draft }: { draft: Draft }): ReactElement {
+  const { t } = useTranslation('measurement');
+  const dispatch = useAppDispatch();
+  const { joinDetails } = useFormatters();
+  const { isTablet, isShort } = useLayout();
+  const { saveResult } = useInspectionFlow();
+  const form = useMeasurementForm(draft.measurementEntries);
+  const [resultToConfirm, setResultToConfirm] = useState<InspectionResult | null>(null);
+  const { points, activeIndex, implausiblePoints } = form;
+  const activePoint = points[activeIndex];
+
+  function applyResult(result: InspectionResult): void {
+    setResultToConfirm(null);
+    if (result === 'passed') saveResult(result);
+    else dispatch(editDraft(startDefectEntry(result)));
+  }
+
+  function submitResult(result: InspectionResult): void {
+    form.submitPoints(() =>
+      implausiblePoints.length > 0 ? setResultToConfirm(result) : applyResult(result),
+    );
+  }
+
+  const measuredCount = points.filter(({ text }) => text !== '').length;
+  const subtitle = joinDetails(
+    draft.pieceCode,
+    draft.bundle?.size,
+    activePoint && t('progress', { measured: measuredCount, total: points.length }),
+  );
+  const actions = (
+    <MeasurementActions
+      hasRedPoint={points.some(({ evaluation }) => evaluation.state === 'outside')}
+      onPress={submitResult}
+    />
+  );
+
+  if (!activePoint) {
+    const title = draft.bundle ? t('noSpecs', { size: draft.bundle.size }) : t('unknownStyle');
+    return (
+      <Screen title={t('title')} subtitle={subtitle} footer={actions}>
+        <ScrollContent>
+          <EmptyState icon="resize-outline" title={title} message={t('noSpecsMessage')} />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={t('title')} subtitle={subtitle}>
+      <View style={[styles.panes, isTablet && styles.tabletPanes]}>
+        <MeasurementList
+          points={points}
+          activeIndex={activeIndex}
+          onSelect={form.selectPoint}
+          onFlagChange={form.setFlag}
+        />
+        <View
+          style={[
+            styles.keypadPane,
+            isShort && styles.shortKeypadPane,
+            isTablet && styles.sideKeypadPane,
+          ]}
+        >
+          <MeasurementKeypad
+            unit={activePoint.spec.unit}
+            onKeyPress={form.pressKey}
+            onEnterTarget={form.enterTarget}
+            onNext={form.selectNextPoint}
+          />
+          {actions}
+        </View>
+      </View>
+      {resultToConfirm && (
+        <ImplausibleValuesDialog
+          points={implausiblePoints}
+          onConfirm={() => applyResult(resultToConfirm)}
+          onClose={() => {
+            setResultToConfirm(null);
+            form.selectPoint(points.findIndex((point) => implausiblePoints.includes(point)));
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1 },
+  tabletPanes: { flexDirection: 'row' },
+  keypadPane: {
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: COLORS.divider,
+    backgroundColor: COLORS.surface,
+  },
+  shortKeypadPane: { gap: SPACING.sm, padding: SPACING.sm },
+  sideKeypadPane: {
+    flex: 1,
+    maxWidth: 460,
+    justifyContent: 'flex-end',
+    borderTopWidth: 0,
+    borderStartWidth: 1,
+  },
+});

@@ -1,0 +1,67 @@
+import type { Defect, GarmentSide, Style } from '@topstitch/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, IconButton } from '@/components/ui';
+import { COLORS, SPACING } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+import { GarmentMap } from './GarmentMap';
+import { GarmentSideControl } from './GarmentSideControl';
+
+interface MarkerPickerCardProps {
+  garmentStyle: Style;
+  defects: readonly Defect[];
+  onSelect: (markerId: string) => void;
+  onOpenList: () => void;
+}
+
+export function MarkerPickerCard({
+  garmentStyle,
+  defects,
+  onSelect,
+  onOpenList,
+}: MarkerPickerCardProps): ReactElement {
+  const { t } = useTranslation('defects');
+  const { isShort } = useLayout();
+  const [side, setSide] = useState<GarmentSide>('front');
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.toolbar}>
+        <View style={styles.sideControl}>
+          <GarmentSideControl
+            garmentStyle={garmentStyle}
+            side={side}
+            counts={defects}
+            onChange={setSide}
+          />
+        </View>
+        <IconButton
+          icon="list"
+          label={t('openLocationList')}
+          onPress={onOpenList}
+          style={styles.listButton}
+        />
+      </View>
+      <GarmentMap
+        key={side}
+        garmentStyle={garmentStyle}
+        side={side}
+        counts={defects}
+        variant="entry"
+        minHeight={isShort ? 248 : 320}
+        onMarkerPress={(marker) => onSelect(marker.id)}
+      />
+      <AppText size="label" color={COLORS.textSecondary} isCentered>
+        {t('tapHint')}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: SPACING.md },
+  toolbar: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
+  sideControl: { minWidth: 160, flexShrink: 1 },
+  listButton: { backgroundColor: COLORS.input },
+});

@@ -1,0 +1,25 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollContent } from '@/components/ui';
+import { useContentStyle } from '@/hooks/useContentStyle';
+
+interface ActionPaneProps extends PropsWithChildren {
+  actions: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Scrolling cards above actions that never move. */
+export function ActionPane({ actions, style, children }: ActionPaneProps): ReactElement {
+  const { padding, gap } = useContentStyle();
+
+  return (
+    <View style={[styles.pane, style]}>
+      <ScrollContent contentContainerStyle={{ paddingBottom: gap }}>{children}</ScrollContent>
+      <View style={{ padding, paddingTop: 0 }}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, Icon, Touchable } from '@/components/ui';
+import { OUTCOME_APPEARANCES } from '@/constants/outcomes';
+import { COLORS, RADIUS, SPACING } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+import type { Outcome } from '@/utils/outcomes';
+
+const SHORT_SCREEN_HEIGHT = 60;
+
+interface OutcomeButtonProps {
+  outcome: Outcome;
+  label: string;
+  hint?: string;
+  height: number;
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function OutcomeButton({
+  outcome,
+  label,
+  hint,
+  height,
+  isSelected,
+  onPress,
+}: OutcomeButtonProps): ReactElement {
+  const { isShort } = useLayout();
+  const { icon, fillColor, contentColor } = OUTCOME_APPEARANCES[outcome];
+  const isMain = outcome === 'passed';
+
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityHint={hint}
+      onPress={onPress}
+      style={[
+        styles.button,
+        { minHeight: isShort ? SHORT_SCREEN_HEIGHT : height, backgroundColor: fillColor },
+        !isMain && styles.halfWidth,
+        isShort && styles.row,
+        isSelected && styles.selected,
+      ]}
+    >
+      <Icon name={icon} size={isShort ? 24 : 34} color={contentColor} />
+      <AppText
+        size={isMain && !isShort ? 'heading' : 'title'}
+        weight="bold"
+        color={contentColor}
+        isCentered
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      {hint && !isShort ? (
+        <AppText size="label" color={contentColor} isCentered>
+          {hint}
+        </AppText>
+      ) : null}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.xs,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.card,
+  },
+  halfWidth: { flex: 1 },
+  row: { flexDirection: 'row' },
+  selected: { outlineStyle: 'solid', outlineWidth: 3, outlineOffset: 2, outlineColor: COLORS.navy },
+  label: { flexShrink: 1 },
+});

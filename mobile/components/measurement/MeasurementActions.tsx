@@ -1,0 +1,56 @@
+import type { InspectionResult } from '@topstitch/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+
+interface MeasurementActionsProps {
+  hasRedPoint: boolean;
+  onPress: (result: InspectionResult) => void;
+}
+
+export function MeasurementActions({
+  hasRedPoint,
+  onPress,
+}: MeasurementActionsProps): ReactElement {
+  const { t } = useTranslation(['measurement', 'inspection']);
+  const { isShort } = useLayout();
+
+  return (
+    <View style={styles.row}>
+      {hasRedPoint && (
+        <>
+          <Button
+            label={t('inspection:actions.altered')}
+            variant="alterOutline"
+            isCompact={isShort}
+            onPress={() => onPress('altered')}
+            style={styles.sideAction}
+          />
+          <Button
+            label={t('inspection:actions.rejected')}
+            variant="dangerOutline"
+            isCompact={isShort}
+            onPress={() => onPress('rejected')}
+            style={styles.sideAction}
+          />
+        </>
+      )}
+      <Button
+        label={t('saveAsPassed')}
+        variant="pass"
+        isCompact={isShort}
+        onPress={() => onPress('passed')}
+        style={styles.mainAction}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  sideAction: { flex: 1, paddingHorizontal: 2 },
+  mainAction: { flex: 2, paddingHorizontal: SPACING.xs },
+});

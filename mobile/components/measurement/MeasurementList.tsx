@@ -1,0 +1,69 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Card, Divider, ScrollContent } from '@/components/ui';
+import type { MeasurementPoint } from '@/hooks/inspection/useMeasurementForm';
+import { useContentStyle } from '@/hooks/useContentStyle';
+import { MeasurementRow } from './MeasurementRow';
+
+interface MeasurementListProps {
+  points: readonly MeasurementPoint[];
+  activeIndex: number;
+  onSelect: (index: number) => void;
+  onFlagChange: (index: number, isFlagged: boolean) => void;
+}
+
+/** Lists the points and keeps the active one in the middle of the viewport. */
+export function MeasurementList({
+  points,
+  activeIndex,
+  onSelect,
+  onFlagChange,
+}: MeasurementListProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const { padding } = useContentStyle();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  // A row grows by its gauge when it becomes active, so `onLayout` reports each new active row.
+  const [activeCenterY, setActiveCenterY] = useState(0);
+
+  useEffect(() => {
+    if (viewportHeight === 0) return;
+    scrollRef.current?.scrollTo({
+      y: Math.max(padding + activeCenterY - viewportHeight / 2, 0),
+      animated: !isMotionReduced,
+    });
+  }, [activeCenterY, isMotionReduced, padding, viewportHeight]);
+
+  return (
+    <ScrollContent
+      ref={scrollRef}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      style={styles.list}
+    >
+      <Card style={styles.card}>
+        {points.map((point, index) => (
+          <View
+            key={point.spec.id}
+            onLayout={({ nativeEvent: { layout } }) => {
+              if (index === activeIndex) setActiveCenterY(layout.y + layout.height / 2);
+            }}
+          >
+            {index > 0 && <Divider />}
+            <MeasurementRow
+              point={point}
+              isActive={index === activeIndex}
+              onSelect={() => onSelect(index)}
+              onFlagChange={(isFlagged) => onFlagChange(index, isFlagged)}
+            />
+          </View>
+        ))}
+      </Card>
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  card: { padding: 0, overflow: 'hidden' },
+});

@@ -1,0 +1,142 @@
+import { formatDeviation, formatMeasurement, parseMeasurement } from '@topstitch/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Icon, SwitchRow, Touchable } from '@/components/ui';
+import { COLORS, RADIUS, SPACING, TONES, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import type { MeasurementPoint } from '@/hooks/inspection/useMeasurementForm';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
+import { ToleranceGauge } from './ToleranceGauge';
+
+const TONE_BY_STATE = {
+  blank: TONES.neutral,
+  typing: TONES.neutral,
+  within: TONES.pass,
+  outside: TONES.reject,
+  invalid: TONES.reject,
+};
+
+interface MeasurementRowProps {
+  point: MeasurementPoint;
+  isActive: boolean;
+  onSelect: () => void;
+  onFlagChange: (isFlagged: boolean) => void;
+}
+
+/** Decimals stay as typed on the active point, so that a trailing point or zero is visible. */
+function formatEntry({ text, spec }: MeasurementPoint, isActive: boolean): string {
+  const parsed = parseMeasurement(text);
+  if (parsed.status !== 'valid' || (isActive && !text.includes('/'))) return text;
+  return formatMeasurement(parsed.value, spec.unit);
+}
+
+export function MeasurementRow({
+  point,
+  isActive,
+  onSelect,
+  onFlagChange,
+}: MeasurementRowProps): ReactElement {
+  const { t } = useTranslation('measurement');
+  const { formatName, formatSpecWithUnit, joinDetails } = useFormatters();
+  const { isShort } = useLayout();
+  const { spec, evaluation } = point;
+  const tone = TONE_BY_STATE[evaluation.state];
+  const isRed = tone === TONES.reject;
+  const entryText = formatEntry(point, isActive);
+  const deviation = 'deviation' in evaluation ? evaluation.deviation : undefined;
+
+  return (
+    <View style={[styles.row, isRed && styles.redRow]}>
+      <Touchable
+        aria-label={joinDetails(
+          formatName(spec),
+          formatSpecWithUnit(spec),
+          entryText,
+          t(`states.${evaluation.state}`),
+        )}
+        aria-selected={isActive}
+        aria-live={isActive ? 'polite' : 'off'}
+        onPress={onSelect}
+        style={[styles.summary, isShort && styles.shortSummary]}
+      >
+        <View style={styles.names}>
+          <AppText weight="semibold" color={isRed ? COLORS.reject : COLORS.text}>
+            {formatName(spec)}
+          </AppText>
+          <AppText size="label" color={COLORS.textSecondary}>
+            {formatSpecWithUnit(spec)}
+          </AppText>
+        </View>
+        {deviation !== undefined && (
+          <View style={styles.deviation}>
+            <Icon name={isRed ? 'alert-circle' : 'checkmark'} size={16} color={tone.text} />
+            <AppText kind="code" size="label" weight="semibold" color={tone.text}>
+              {formatDeviation(deviation, spec.unit)}
+            </AppText>
+          </View>
+        )}
+        <View
+          style={[
+            styles.value,
+            { backgroundColor: isActive || isRed ? COLORS.surface : tone.background },
+            isActive && { borderColor: tone === TONES.neutral ? COLORS.accent : tone.text },
+          ]}
+        >
+          <AppText kind="code" size="title" weight="bold" color={tone.text} isCentered>
+            {entryText || '–'}
+          </AppText>
+        </View>
+      </Touchable>
+      {isActive && (
+        <View aria-hidden style={!isRed && styles.lastLine}>
+          <ToleranceGauge
+            band={spec}
+            reading={
+              deviation === undefined
+                ? undefined
+                : { deviation: Number(deviation), isWithinTolerance: !isRed }
+            }
+          />
+        </View>
+      )}
+      {evaluation.state === 'invalid' && (
+        <AppText role="alert" size="label" color={COLORS.reject} style={styles.lastLine}>
+          {t('states.invalid')}
+        </AppText>
+      )}
+      {evaluation.state === 'outside' && (
+        <SwitchRow
+          title={t('flag')}
+          isOn={point.isFlagged}
+          activeColor={COLORS.reject}
+          onChange={onFlagChange}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.md },
+  redRow: { backgroundColor: COLORS.rejectTint },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  shortSummary: { paddingVertical: SPACING.xs },
+  names: { flex: 1 },
+  deviation: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  value: {
+    minWidth: 84,
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.control,
+    borderWidth: 2,
+    borderColor: COLORS.transparent,
+  },
+  lastLine: { paddingBottom: SPACING.sm },
+});

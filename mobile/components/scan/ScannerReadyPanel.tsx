@@ -1,0 +1,33 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Icon, ScrollContent } from '@/components/ui';
+import { COLORS, SPACING } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+
+/** Replaces the viewfinder while the camera is off. `children` say why. */
+export function ScannerReadyPanel({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation('scan');
+  const { isShort } = useLayout();
+
+  return (
+    <ScrollContent>
+      {children}
+      {!(isShort && children) && (
+        <View style={styles.prompt}>
+          <Icon name="barcode-outline" size={isShort ? 64 : 96} color={COLORS.accent} />
+          <AppText size="title" weight="bold" color={COLORS.textOnDark} isCentered>
+            {t('scanner.title')}
+          </AppText>
+          <AppText color={COLORS.textOnDarkSecondary} isCentered>
+            {t('scanner.message')}
+          </AppText>
+        </View>
+      )}
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+});
