@@ -1,0 +1,21 @@
+import { prepareZXingModule } from 'barcode-detector';
+import decoderUri from 'zxing-wasm/reader/zxing_reader.wasm';
+
+/** React Native reads a text alignment of `left` as the start edge of the parent's direction. */
+const PHONE_CSS = `
+  [dir='auto'][style*='text-align: left']:not(input) { text-align: -webkit-match-parent !important; }
+  * { scrollbar-width: none; }
+`;
+
+/** Removes the differences between a browser and a phone that the app would otherwise show. */
+export function emulatePhone(): void {
+  document.head.append(Object.assign(document.createElement('style'), { textContent: PHONE_CSS }));
+
+  // On a phone, tapping a button leaves the keyboard focus in the scanner input.
+  document.addEventListener('mousedown', (event) => {
+    if (!(event.target instanceof HTMLInputElement)) event.preventDefault();
+  });
+
+  // expo-camera would load its decoder from a CDN.
+  prepareZXingModule({ overrides: { locateFile: () => decoderUri } });
+}

@@ -1,0 +1,124 @@
+import { cleanScannedCode } from '@topstitch/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { RepairTicketCard } from '@/components/repairs/RepairTicketCard';
+import { HiddenScannerInput } from '@/components/scan/HiddenScannerInput';
+import { EmptyState, ErrorState, Screen, SearchField, Skeleton } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
+import { useInspectionFlow } from '@/contexts/InspectionFlowContext';
+import { useCatalogIndex } from '@/hooks/useCatalogIndex';
+import { useContentStyle } from '@/hooks/useContentStyle';
+import { useDefectNames } from '@/hooks/useDefectNames';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
+import { useOpenRepairTickets } from '@/hooks/useOpenRepairTickets';
+import { useSyncRefresh } from '@/hooks/useSyncRefresh';
+import { useWorkContext } from '@/hooks/useWorkContext';
+import type { OpenRepair } from '@/services/sync/loadOpenRepairs';
+import { buildRepairSubject } from '@/store/draft/scanRules';
+import { matchesSearch } from '@/utils/matchesSearch';
+
+export function RepairQueueScreen(): ReactElement {
+  const { t } = useTranslation(['repairs', 'common']);
+  const { joinDetails } = useFormatters();
+  const { getTypeName, getLocationName } = useDefectNames();
+  const { openSubject } = useInspectionFlow();
+  const { lines, defectTypes } = useCatalogIndex();
+  const { isTablet } = useLayout();
+  const contentStyle = useContentStyle();
+  const refreshProps = useSyncRefresh();
+  const lineId = useWorkContext().lineId ?? '';
+  const { data: repairs, isError, refetch } = useOpenRepairTickets(lineId);
+  const [query, setQuery] = useState('');
+
+  const matchingRepairs = repairs?.filter(({ pieceCode, bundle, ticket }) =>
+    matchesSearch(cleanScannedCode(query), [
+      pieceCode,
+      bundle?.code,
+      bundle?.color,
+      ...ticket.defects.flatMap((defect) => [
+        getTypeName(defect),
+        defectTypes.get(defect.defectTypeId)?.name,
+        getLocationName(defect),
+      ]),
+    ]),
+  );
+
+  function openRepair(repair: OpenRepair): void {
+    Keyboard.dismiss();
+    setQuery('');
+    openSubject(buildRepairSubject(repair));
+  }
+
+  /** A scanner types into the search field while that has the focus. */
+  function openOnlyMatch(): void {
+    const [repair, ...otherRepairs] = matchingRepairs ?? [];
+    if (query !== '' && repair && otherRepairs.length === 0) openRepair(repair);
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (isError) return <ErrorState onRetry={refetch} />;
+    if (!repairs) return <Skeleton height={88} />;
+    if (repairs.length > 0)
+      return (
+        <EmptyState
+          icon="search-outline"
+          title={t('common:noMatch')}
+          message={t('queue.noMatch')}
+        />
+      );
+    return (
+      <EmptyState
+        icon="checkmark-done-outline"
+        title={t('queue.empty.title')}
+        message={t('queue.empty.message')}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      isTab
+      title={t('queue.title')}
+      subtitle={joinDetails(
+        lines.get(lineId)?.name,
+        repairs && t('queue.openCount', { count: repairs.length }),
+      )}
+    >
+      <FlatList
+        key={String(isTablet)}
+        data={matchingRepairs}
+        keyExtractor={({ ticket }) => ticket.id}
+        numColumns={isTablet ? 2 : 1}
+        columnWrapperStyle={isTablet ? styles.tabletRow : undefined}
+        contentContainerStyle={contentStyle}
+        keyboardShouldPersistTaps="always"
+        ListHeaderComponent={
+          repairs?.length ? (
+            <SearchField
+              isOnBackground
+              placeholder={t('queue.search')}
+              value={query}
+              onChangeText={setQuery}
+              onSubmitEditing={openOnlyMatch}
+            />
+          ) : null
+        }
+        ListEmptyComponent={renderEmptyState()}
+        renderItem={({ item }) => (
+          <View style={isTablet && styles.tabletCell}>
+            <RepairTicketCard repair={item} onPress={() => openRepair(item)} />
+          </View>
+        )}
+        {...refreshProps}
+      />
+      <HiddenScannerInput />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabletRow: { marginHorizontal: -SPACING.md / 2 },
+  tabletCell: { width: '50%', paddingHorizontal: SPACING.md / 2 },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LabelOfferBanner } from '@/components/printing/LabelOfferBanner';
+import { RecentResults } from '@/components/scan/RecentResults';
+import { ScanArea } from '@/components/scan/ScanArea';
+import { ScanField } from '@/components/scan/ScanField';
+import { Screen, ScrollContent, SectionTitle } from '@/components/ui';
+import { COLORS } from '@/constants/theme';
+import { useCatalogIndex } from '@/hooks/useCatalogIndex';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useKeepAwakeWhileFocused } from '@/hooks/useKeepAwakeWhileFocused';
+import { useLayout } from '@/hooks/useLayout';
+import { useUser } from '@/hooks/useUser';
+import { useWorkContext } from '@/hooks/useWorkContext';
+
+export function ScanScreen(): ReactElement {
+  const { t } = useTranslation(['scan', 'common']);
+  const { joinDetails } = useFormatters();
+  const { isTablet } = useLayout();
+  const user = useUser();
+  const line = useCatalogIndex().lines.get(useWorkContext().lineId ?? '');
+  useKeepAwakeWhileFocused();
+
+  return (
+    <Screen isTab title={t('common:tabs.Scan')} subtitle={joinDetails(user.name, line?.name)}>
+      <View style={[styles.panes, isTablet && styles.tabletPanes]}>
+        <View style={styles.scanArea}>
+          <ScanArea />
+        </View>
+        <ScrollContent style={isTablet ? styles.sidePanel : styles.bottomPanel}>
+          <ScanField />
+          <LabelOfferBanner />
+          {isTablet && <SectionTitle title={t('recentResults')} />}
+          <RecentResults />
+        </ScrollContent>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1 },
+  tabletPanes: { flexDirection: 'row' },
+  scanArea: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.navyDeep },
+  bottomPanel: { flexGrow: 0, maxHeight: 232 },
+  sidePanel: { flex: 1, maxWidth: 420 },
+});
