@@ -61,6 +61,10 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
   });
+  server.addHook('preClose', async () => {
+    // Otherwise the connection of a request in progress stays open after its response.
+    server.server.keepAliveTimeout = 1;
+  });
   server.addHook('onClose', () => database.destroy());
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);

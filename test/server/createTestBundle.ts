@@ -6,10 +6,10 @@ import type { NewRow } from '@topstitch/server/database/tables';
 
 export type TestPiece = NewRow<'pieces'>;
 export type TestBundle = NewRow<'bundles'> & { pieces: TestPiece[] };
-export type TestBundleOptions = Partial<NewRow<'bundles'>> &
+type TestBundleOptions = Partial<NewRow<'bundles'>> &
   Pick<NewRow<'bundles'>, 'factoryId' | 'code' | 'styleId' | 'lineId'>;
 
-function buildBundle(options: TestBundleOptions): TestBundle {
+export function buildTestBundle(options: TestBundleOptions): TestBundle {
   const bundle = {
     id: randomUUID(),
     codeKey: getCodeKey(options.code),
@@ -36,7 +36,7 @@ function buildBundle(options: TestBundleOptions): TestBundle {
   return { ...bundle, pieces };
 }
 
-async function insertBundles(database: Database, bundles: TestBundle[]): Promise<void> {
+export async function insertTestBundles(database: Database, bundles: TestBundle[]): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     const bundleRows = bundles.map(({ pieces, ...bundle }) => bundle);
     const pieceRows = bundles.flatMap((bundle) => bundle.pieces);
@@ -50,8 +50,8 @@ export async function createTestBundle(
   database: Database,
   options: TestBundleOptions,
 ): Promise<TestBundle> {
-  const bundle = buildBundle(options);
-  await insertBundles(database, [bundle]);
+  const bundle = buildTestBundle(options);
+  await insertTestBundles(database, [bundle]);
   return bundle;
 }
 
@@ -59,7 +59,7 @@ export async function createTestBundles(
   database: Database,
   optionsList: TestBundleOptions[],
 ): Promise<TestBundle[]> {
-  const bundles = optionsList.map(buildBundle);
-  await insertBundles(database, bundles);
+  const bundles = optionsList.map(buildTestBundle);
+  await insertTestBundles(database, bundles);
   return bundles;
 }

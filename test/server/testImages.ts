@@ -16,3 +16,11 @@ export function buildPhotoForm(id: string, content: Buffer): FormData {
   form.append('file', new Blob([new Uint8Array(content)], { type: 'image/jpeg' }), 'photo.jpg');
   return form;
 }
+
+/** Creates a JPEG that compresses as poorly as a photo of fabric. */
+export function createNoiseImage(width: number, height: number): Promise<Buffer> {
+  const noise = { type: 'gaussian', mean: 128, sigma: 30 } as const;
+  return sharp({ create: { width, height, channels: 3, background: 'gray', noise } })
+    .jpeg()
+    .toBuffer();
+}

@@ -1,6 +1,6 @@
 import type { ServerEvents } from '@topstitch/domain';
 import { io, type Socket } from 'socket.io-client';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 
 interface TestSocket {
   socket: Socket<ServerEvents>;
@@ -25,4 +25,9 @@ export function connectSocket(url: string, token: unknown): Promise<TestSocket> 
     socket.on('connect', () => resolve({ socket, updatedLineIds }));
     socket.on('connect_error', reject);
   });
+}
+
+/** Retries `assertion` until it passes. The timeout only bounds a failing test. */
+export function waitUntil(assertion: () => unknown): Promise<unknown> {
+  return vi.waitFor(assertion, { timeout: 30_000, interval: 100 });
 }

@@ -7,16 +7,16 @@ export const healthRoutes: RoutePlugin = async (server, { database }) => {
   server.get(
     '/health',
     {
-      logLevel: 'warn',
+      // A load balancer's probes would fill the log.
+      logLevel: 'silent',
       schema: {
         summary: 'Check that the server reaches its database',
         security: [],
         response: { 200: z.object({ status: z.literal('ok') }) },
       },
     },
-    async (request) => {
-      await sql`select 1`.execute(database).catch((error: unknown) => {
-        request.log.warn({ err: error }, 'health check query failed');
+    async () => {
+      await sql`select 1`.execute(database).catch(() => {
         throw new ApiError('database_unavailable', 'the database is unavailable');
       });
       return { status: 'ok' as const };

@@ -19,8 +19,11 @@ function isUninspected(piece: PieceHistory, record: InspectionRecord): boolean {
   return !piece.isArchived && !hasResult && getOpenTicketIds(piece).length === 0;
 }
 
-function hasCodeKey(item: BundleHistory | PieceHistory, codeKey: string): boolean {
-  return !item.isArchived && getCodeKey(item.code) === codeKey;
+function indexByCodeKey<Item extends BundleHistory | PieceHistory>(
+  items: Item[],
+): Map<string, Item> {
+  const activeItems = items.filter(({ isArchived }) => !isArchived);
+  return new Map(activeItems.map((item) => [getCodeKey(item.code), item]));
 }
 
 /** The pieces of a batch's bundles, in memory, as its records change them. */
@@ -29,6 +32,8 @@ export class PieceRegistry {
   private readonly piecesById = new Map<string, TrackedPiece>();
   private readonly pieceIdsByRecordId = new Map<string, string>();
   private readonly usedTicketIds: Set<string>;
+  private bundlesByCodeKey?: Map<string, BundleHistory>;
+  private piecesByCodeKey?: Map<string, PieceHistory>;
 
   constructor(state: StoredState) {
     this.state = state;
@@ -90,16 +95,19 @@ export class PieceRegistry {
 
   /** A bundle's code resolves to its first uninspected piece. */
   private findPieceByCode(record: InspectionRecord): TrackedPiece | undefined {
-    const pieces = [...this.piecesById.values()];
-    for (const codeKey of getLookupKeys(record.pieceCode)) {
-      const matchingPiece = pieces.find(({ after }) => hasCodeKey(after, codeKey));
-      if (matchingPiece) return matchingPiece;
+    // Most batches have only records with piece ids and never need these indexes.
+    this.bundlesByCodeKey ??= indexByCodeKey(this.state.bundles);
+    this.piecesByCodeKey ??= indexByCodeKey(this.state.bundles.flatMap(({ pieces }) => pieces));
 
-      const bundle = this.state.bundles.find((candidate) => hasCodeKey(candidate, codeKey));
+    for (const codeKey of getLookupKeys(record.pieceCode)) {
+      const matchingPiece = this.piecesByCodeKey.get(codeKey);
+      if (matchingPiece) return this.piecesById.get(matchingPiece.id);
+
+      const bundle = this.bundlesByCodeKey.get(codeKey);
       if (!bundle) continue;
-      const nextPiece = pieces.find(
-        (piece) => piece.bundle === bundle && isUninspected(piece.after, record),
-      );
+      const nextPiece = bundle.pieces
+        .flatMap(({ id }) => this.piecesById.get(id) ?? [])
+        .find(({ after }) => isUninspected(after, record));
       if (nextPiece) return nextPiece;
       throw new ApiError('bundle_finished', `bundle "${bundle.code}" has no uninspected piece`);
     }

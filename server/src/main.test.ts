@@ -1,0 +1,58 @@
+import { TEST_PASSWORD } from '@test/server/createTestUser';
+import { it } from '@test/server/factoryFixtures';
+import { startServerProcess } from '@test/server/startServerProcess';
+import { waitUntil } from '@test/server/testSockets';
+import { sql } from 'kysely';
+import { describe, expect, onTestFinished } from 'vitest';
+
+async function startProcess({ databaseUrl, photoDirectory }) {
+  const serverProcess = await startServerProcess({
+    DATABASE_URL: databaseUrl,
+    PHOTO_DIRECTORY: photoDirectory,
+  });
+  onTestFinished(async () => void (await serverProcess.stop()));
+  return serverProcess;
+}
+
+function postLogin(url, factory) {
+  return fetch(`${url}/auth/login`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ factoryCode: factory.code, userId: 'QC1', password: TEST_PASSWORD }),
+  });
+}
+
+describe('server process', () => {
+  it('logs requests without passwords or tokens', async ({ testServer, factory }) => {
+    const { url, stop, getOutput } = await startProcess(testServer);
+
+    const { token } = await (await postLogin(url, factory)).json();
+    await fetch(`${url}/failed-records`, { headers: { authorization: `Bearer ${token}` } });
+    await stop();
+
+    expect(getOutput()).toContain('"url":"/failed-records"');
+    expect(getOutput()).not.toContain(TEST_PASSWORD);
+    expect(getOutput()).not.toContain(token);
+  });
+
+  it('finishes a request in progress on SIGTERM', async ({ testServer, database, factory }) => {
+    const { url, stop, getOutput } = await startProcess(testServer);
+    const blocker = await database.startTransaction().execute();
+    await sql`lock table login_attempts`.execute(blocker);
+    const response = postLogin(url, factory);
+    await waitUntil(() => expect(getOutput()).toContain('/auth/login'));
+
+    const exitCode = stop();
+    await waitUntil(() => expect(getOutput()).toContain('shutting down'));
+    await blocker.commit().execute();
+
+    expect((await response).status).toBe(200);
+    expect(await exitCode).toBe(0);
+  });
+
+  it('exits with one message when the configuration is invalid', async () => {
+    await expect(startServerProcess({ DATABASE_URL: '' })).rejects.toThrow(
+      /code 1: The server cannot start\..*\n {2}DATABASE_URL is required[^\n]*\n$/,
+    );
+  });
+});
