@@ -44,7 +44,7 @@ export function LabelPrintJob({ text, onPrinted, onError }: LabelPrintJobProps):
   }, []);
 
   return (
-    <View ref={viewRef} collapsable={false} aria-hidden style={styles.frame}>
+    <View ref={viewRef} testID="print-job" collapsable={false} aria-hidden style={styles.frame}>
       <LabelView text={text} layout={layout} pointsPerDot={1 / PixelRatio.get()} />
     </View>
   );

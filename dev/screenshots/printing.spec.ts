@@ -1,0 +1,117 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { importTable } from '@topstitch/server/admin/imports/importTable';
+import { pairFakePrinter, setFakePrinterState } from '../../test/printing/browserActions';
+import { REPOSITORY_DIRECTORY } from '../paths';
+import { emptyFactoryTest as test, saveScreenshot } from './fixtures';
+
+const LANGUAGE_NAMES = { bn: 'বাংলা', ar: 'العربية', my: 'မြန်မာ' };
+const DEFECTS = [
+  ['Collar', 'Skipped stitch'],
+  ['Left side seam', 'Open seam'],
+  ['Placket', 'Broken stitch'],
+  ['Left shoulder', 'Puckering'],
+  ['Right side seam', 'Open seam'],
+];
+
+function readReprintLabel(language) {
+  const [filePath] = [language, 'en']
+    .map((name) => path.join(REPOSITORY_DIRECTORY, 'mobile/locales', name, 'repairs.json'))
+    .filter((candidate) => existsSync(candidate));
+  return JSON.parse(readFileSync(filePath, 'utf8')).reinspection.reprint;
+}
+
+async function saveLabelScreenshot(device, name, labelCount) {
+  await device.getText(`Fake printer · ${labelCount} received`).waitFor();
+  await device.pressButton('Fake printer');
+  await saveScreenshot(device, name);
+  await device.pressButton('Fake printer');
+}
+
+async function alterWithManyDefects(device, code) {
+  await device.scanCode(code);
+  await device.pressButton('Alter');
+  for (const [marker, defectType] of DEFECTS) await device.addDefect(marker, defectType);
+  await device.pressSave(/^Save and send to repair/);
+}
+
+test('printer screen', async ({ openDevice }) => {
+  const device = await openDevice();
+  await device.pressButton('Settings', /^Label printer/);
+  await saveScreenshot(device, 'printer-unpaired');
+  await device.pressButton('Search for printers');
+  await saveScreenshot(device, 'printer-searching');
+  await device.pressButton(/^Zebra/);
+  await device.getControl('button', 'Print test label').waitFor();
+  await saveScreenshot(device, 'printer-paired');
+  await device.pressButton(/^Printer language/);
+  await saveScreenshot(device, 'printer-language');
+  await device.pressButton('Dismiss', /^Label size/);
+  await device.getControl('radio', '40 × 30 mm').click();
+  await device.pressButton('Print test label');
+  await saveLabelScreenshot(device, 'label-test', 1);
+
+  await setFakePrinterState(device, 'Bluetooth off');
+  await device.pressButton('Forget printer');
+  await saveScreenshot(device, 'printer-forget');
+  await device.pressButton('Forget', 'Search for printers');
+  await saveScreenshot(device, 'printer-bluetooth-off');
+  await setFakePrinterState(device, 'Out of range');
+  await device.pressButton('Search again');
+  await device.getText('No printers found').waitFor();
+  await saveScreenshot(device, 'printer-none-found');
+  await setFakePrinterState(device, 'Permission denied');
+  await device.pressButton('Search again');
+  await saveScreenshot(device, 'printer-denied');
+});
+
+test('label offers', async ({ openDevice, backend, factoryCode }) => {
+  await importTable(backend.database, {
+    factoryCode,
+    table: 'defect-types',
+    filePath: 'defect-types.csv',
+    content: 'code,name,category\nW00,Đứt chỉ ^XZ,workmanship\n',
+  });
+  const device = await openDevice();
+  await device.openTab('Scan');
+  await device.rejectPiece('B1-001');
+  await saveScreenshot(device, 'label-pair-prompt');
+  await device.pressButton('Pair a printer');
+  await pairFakePrinter(device);
+  await setFakePrinterState(device, 'Paper out');
+  await device.pressButton('Go back', 'Print label');
+  await device.getText('Label not printed').waitFor();
+  await saveScreenshot(device, 'label-not-printed');
+  await setFakePrinterState(device, 'Working');
+  await device.pressButton('Print label');
+  await saveLabelScreenshot(device, 'label-reject', 1);
+
+  await device.scanCode('B2-001');
+  await device.pressButton('Alter');
+  await device.addDefect('Collar', 'Đứt chỉ ^XZ');
+  for (const [marker, defectType] of DEFECTS.slice(1)) await device.addDefect(marker, defectType);
+  await device.pressSave(/^Save and send to repair/);
+  await device.scanCode('B2-002');
+  await saveScreenshot(device, 'label-offer');
+  await device.pressButton('Print label');
+  await saveLabelScreenshot(device, 'label-repair', 2);
+});
+
+for (const [language, nativeName] of Object.entries(LANGUAGE_NAMES)) {
+  test(`label in ${language}`, async ({ openDevice }) => {
+    const device = await openDevice();
+    await alterWithManyDefects(device, 'B2-001');
+    await device.openTab('Home');
+    await device.pressButton('Settings', /^Label printer/);
+    await pairFakePrinter(device);
+    await device.pressButton('Go back', /^Language/);
+    await device.getControl('radio', nativeName).click();
+    await device.pressButton(/Zebra/);
+    await saveScreenshot(device, `printer-paired-${language}`);
+
+    await device.page.reload();
+    await device.scanCode('B2-001');
+    await device.pressButton(readReprintLabel(language));
+    await saveLabelScreenshot(device, `label-repair-${language}`, 1);
+  });
+}
