@@ -12,6 +12,8 @@ import {
   type Target,
 } from '@topstitch/domain';
 import type { DashboardApi, ExportQuery } from '@/services/dashboard/dashboardApi';
+import { TEST_CATALOG } from '../sync/testCatalog';
+import { buildLineTotals } from './figureBuilders';
 
 /** Calculates the dashboard's totals from the stored records. A test assigns everything else. */
 export class FakeDashboardApi implements DashboardApi {
@@ -27,9 +29,13 @@ export class FakeDashboardApi implements DashboardApi {
   async getDashboard(query: DashboardQuery): Promise<Dashboard> {
     if (this.error) throw this.error;
     const totals = calculateTotals(this.listResultCounts(query));
-    const target = this.savedTargets.findLast(
-      ({ lineId, shiftId }) => lineId === query.lineId && shiftId === query.shiftId,
-    );
+    const lineTotals = TEST_CATALOG.lines
+      .filter((line) => !query.lineId || line.id === query.lineId)
+      .map((line) => {
+        const lineQuery = { ...query, lineId: line.id };
+        const counts = calculateTotals(this.listResultCounts(lineQuery));
+        return buildLineTotals(line, { ...counts, targetCount: this.findTargetCount(lineQuery) });
+      });
     const generatedAt = new Date().toISOString();
 
     return {
@@ -37,14 +43,14 @@ export class FakeDashboardApi implements DashboardApi {
       generatedAt,
       shiftStatus: 'running',
       totals,
-      targetCount: target?.pieces || null,
+      targetCount: this.findTargetCount(query),
       expectedCount: null,
       paceDifference: null,
       hourlyTargetCount: null,
       openRepairCount:
         totals.defectiveCount - totals.repairedCount - totals.rejectedAfterRepairCount,
       hourlyTotals: [],
-      lineTotals: [],
+      lineTotals,
       topDefectTypes: [],
       repeatingDefects: [],
       silentDevices: [],
@@ -68,6 +74,13 @@ export class FakeDashboardApi implements DashboardApi {
   async exportReport(report: ReportName, query: ExportQuery): Promise<Uint8Array> {
     if (this.error) throw this.error;
     return Buffer.from(JSON.stringify({ report, ...query }));
+  }
+
+  private findTargetCount(query: DashboardQuery): number | null {
+    const target = this.savedTargets.findLast(
+      ({ lineId, shiftId }) => lineId === query.lineId && shiftId === query.shiftId,
+    );
+    return target?.pieces || null;
   }
 
   private listResultCounts(query: DashboardQuery): ResultCounts[] {

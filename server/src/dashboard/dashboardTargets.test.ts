@@ -1,8 +1,7 @@
-import { once } from 'node:events';
-import { io } from 'socket.io-client';
-import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { createDashboardFixture } from '@test/dashboard/createDashboardFixture';
 import { createTestServer } from '@test/server/createTestServer';
+import { connectSocket, waitUntil } from '@test/server/testSockets';
 import { bumpCatalogVersion } from '../reference-data/changeTracking';
 
 let testServer;
@@ -95,17 +94,11 @@ describe('PUT /targets', () => {
 
   it("emits dashboard:update to the factory's manager", async () => {
     const { factory, manager, putTarget } = await createDashboardFixture(testServer);
-    const socket = io(testServer.url, {
-      transports: ['websocket'],
-      auth: { token: manager.token },
-    });
-    onTestFinished(() => socket.disconnect());
-    await once(socket, 'connect');
-    const update = once(socket, 'dashboard:update');
+    const { updatedLineIds } = await connectSocket(testServer.url, manager.token);
 
     await putTarget({ pieces: 800 });
 
-    expect(await update).toEqual([{ lineId: factory.lines[0].id }]);
+    await waitUntil(() => expect(updatedLineIds).toEqual([factory.lines[0].id]));
   });
 
   it.each(['inspector', 'manager'])('refuses the role %s', async (role) => {

@@ -68,7 +68,7 @@ export function ProductionSummaryReport({
   }
 
   return (
-    <View style={[contentStyle, styles.report]}>
+    <View style={[contentStyle, styles.report, { paddingTop: contentStyle.gap }]}>
       <View style={styles.chips}>
         {filterChips}
         <GroupByChip groupBy={groupBy} onChange={setGroupBy} />
@@ -80,7 +80,7 @@ export function ProductionSummaryReport({
 }
 
 const styles = StyleSheet.create({
-  report: { flex: 1, paddingTop: 0 },
+  report: { flex: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   emptyState: { flexGrow: 1 },
 });
