@@ -27,7 +27,7 @@ export function HourColumn({ hour, hasLabel, isSelected, onPress }: HourColumnPr
       aria-label={joinDetails(timeRange, progress, ...figureTexts)}
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
-      style={[styles.column, isSelected && styles.selectedColumn]}
+      style={styles.column}
     >
       {hasLabel && (
         <AppText
@@ -53,7 +53,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
     borderRadius: SPACING.sm,
   },
-  selectedColumn: { backgroundColor: COLORS.divider },
   // Wider than a narrow column, so that the digits never wrap.
   label: { width: 32 },
 });

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart, type stackDataItem } from 'react-native-gifted-charts';
 import { LeftToRightView } from '@/components/ui';
-import { COLORS } from '@/constants/theme';
+import { COLORS, SPACING } from '@/constants/theme';
 import { HourColumn, PLOT_HEIGHT } from './HourColumn';
 import { TargetLine } from './TargetLine';
 
@@ -29,7 +29,7 @@ function createStack(hour: HourTotals): stackDataItem {
   };
 }
 
-/** The bars are decorative. The columns behind them take the taps and carry the text equivalent. */
+/** The bars are decorative. The columns above them take the taps and carry the text equivalent. */
 export function HourlyChart({ hours, selectedHour, onSelect }: HourSelectionProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
@@ -46,6 +46,48 @@ export function HourlyChart({ hours, selectedHour, onSelect }: HourSelectionProp
       style={styles.columns}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
+      <View
+        style={[
+          styles.highlight,
+          {
+            width: columnWidth,
+            transform: [{ translateX: hours.indexOf(selectedHour) * columnWidth }],
+          },
+        ]}
+      />
+      {width > 0 && (
+        <View aria-hidden style={styles.plot}>
+          <View style={{ paddingHorizontal: spacing / 2 }}>
+            <BarChart
+              stackData={hours.map(createStack)}
+              width={width}
+              height={PLOT_HEIGHT}
+              maxValue={maxCount}
+              noOfSections={1}
+              barWidth={barWidth}
+              spacing={spacing}
+              initialSpacing={0}
+              endSpacing={0}
+              stackBorderTopLeftRadius={4}
+              stackBorderTopRightRadius={4}
+              yAxisLabelWidth={0}
+              yAxisThickness={0}
+              yAxisExtraHeight={0}
+              xAxisThickness={0}
+              hideAxesAndRules
+              hideYAxisText
+              disablePress
+              disableScroll
+            />
+          </View>
+          <TargetLine
+            width={width}
+            height={PLOT_HEIGHT}
+            levels={hours.map((hour) => (hour.targetCount ?? 0) / maxCount)}
+            style={styles.targetLine}
+          />
+        </View>
+      )}
       {hours.map((hour, index) => (
         <HourColumn
           key={hour.hourStart}
@@ -55,43 +97,19 @@ export function HourlyChart({ hours, selectedHour, onSelect }: HourSelectionProp
           onPress={() => onSelect(hour.hourStart)}
         />
       ))}
-      {width > 0 && (
-        <View aria-hidden style={styles.plot}>
-          <BarChart
-            stackData={hours.map(createStack)}
-            width={width}
-            height={PLOT_HEIGHT}
-            maxValue={maxCount}
-            noOfSections={1}
-            barWidth={barWidth}
-            spacing={spacing}
-            initialSpacing={spacing / 2}
-            endSpacing={0}
-            stackBorderTopLeftRadius={4}
-            stackBorderTopRightRadius={4}
-            yAxisLabelWidth={0}
-            yAxisThickness={0}
-            yAxisExtraHeight={0}
-            xAxisThickness={0}
-            hideAxesAndRules
-            hideYAxisText
-            disablePress
-            disableScroll
-          />
-          <TargetLine
-            width={width}
-            height={PLOT_HEIGHT}
-            levels={hours.map((hour) => (hour.targetCount ?? 0) / maxCount)}
-            style={styles.targetLine}
-          />
-        </View>
-      )}
     </LeftToRightView>
   );
 }
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
+  highlight: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderRadius: SPACING.sm,
+    backgroundColor: COLORS.divider,
+  },
   plot: {
     position: 'absolute',
     width: '100%',
@@ -99,7 +117,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: COLORS.border,
     overflow: 'hidden',
-    pointerEvents: 'none',
   },
   targetLine: { position: 'absolute' },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
+import { useDefectNames } from '@/hooks/useDefectNames';
 import { useFormatters } from '@/hooks/useFormatters';
 import { CollapsibleList } from './CollapsibleList';
 
@@ -10,26 +11,20 @@ export function RepeatingDefectNotices({
   repeatingDefects,
 }: Pick<Dashboard, 'repeatingDefects'>): ReactElement {
   const { t } = useTranslation('dashboard');
-  const { defectTypes, markers, measurementSpecs, lines } = useCatalogIndex();
-  const { formatName, joinDetails } = useFormatters();
+  const { lines } = useCatalogIndex();
+  const { getTypeName, getLocationName } = useDefectNames();
+  const { joinDetails } = useFormatters();
 
-  function renderNotice({
-    lineId,
-    defectTypeId,
-    markerId,
-    measurementSpecId,
-    pieceCount,
-  }: RepeatingDefect): ReactElement {
-    const locationId = markerId ?? measurementSpecId ?? '';
-    const location = markers.get(locationId) ?? measurementSpecs.get(locationId);
-    const defect = joinDetails(formatName(defectTypes.get(defectTypeId)), formatName(location));
+  function renderNotice(defect: RepeatingDefect): ReactElement {
+    const { lineId, defectTypeId, markerId, measurementSpecId, pieceCount } = defect;
+    const defectName = joinDetails(getTypeName(defect), getLocationName(defect));
 
     return (
       <Notice
-        key={[lineId, defectTypeId, locationId].join()}
+        key={[lineId, defectTypeId, markerId, measurementSpecId].join()}
         tone="reject"
         icon="repeat"
-        title={t('repeating.title', { defect })}
+        title={t('repeating.title', { defect: defectName })}
         message={t('repeating.message', { count: pieceCount, line: lines.get(lineId)?.name ?? '' })}
       />
     );

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, CardHeader, EmptyState, ProgressBar } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
-import { useCatalogIndex } from '@/hooks/useCatalogIndex';
+import { useDefectNames } from '@/hooks/useDefectNames';
 import { useFormatters } from '@/hooks/useFormatters';
 
 export function TopDefectTypesCard({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
-  const { defectTypes } = useCatalogIndex();
-  const { formatCount, formatName, formatPercent } = useFormatters();
+  const { getTypeName } = useDefectNames();
+  const { formatCount, formatPercent } = useFormatters();
   const { topDefectTypes, totals } = dashboard;
   const maxCount = topDefectTypes[0]?.defectCount;
 
@@ -33,14 +33,16 @@ export function TopDefectTypesCard({ dashboard }: { dashboard: Dashboard }): Rea
         <View key={defectTypeId} accessible style={styles.defect}>
           <View style={styles.row}>
             <AppText size="label" style={styles.name}>
-              {formatName(defectTypes.get(defectTypeId))}
+              {getTypeName({ defectTypeId })}
             </AppText>
             <AppText kind="figure" size="label" weight="bold">
               {formatCount(defectCount)}
             </AppText>
-            <AppText kind="figure" size="label" color={COLORS.textSecondary}>
-              {formatPercent(calculatePercent(defectCount, totals.defectCount))}
-            </AppText>
+            <View style={styles.share}>
+              <AppText kind="figure" size="label" color={COLORS.textSecondary}>
+                {formatPercent(calculatePercent(defectCount, totals.defectCount))}
+              </AppText>
+            </View>
           </View>
           <ProgressBar fraction={defectCount / maxCount} color={COLORS.navy} />
         </View>
@@ -54,4 +56,5 @@ const styles = StyleSheet.create({
   defect: { gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: { flex: 1 },
+  share: { minWidth: 46, alignItems: 'flex-end' },
 });

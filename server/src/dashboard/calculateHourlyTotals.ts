@@ -12,7 +12,6 @@ export function calculateHourlyTargetCount(plan: ShiftPlan): number | null {
   return Math.round(sumTargetPieces(plan.targets) / workingHours);
 }
 
-/** The hours' targets are differences of a running total, so they sum to the shift's target. */
 export function calculateHourlyTotals(
   plans: readonly ShiftPlan[],
   rows: readonly HourCounts[],
@@ -21,19 +20,17 @@ export function calculateHourlyTotals(
   const scheduledStartsMs = plans.flatMap((plan) => listScheduledHourStartsMs(plan, timeZone));
   const workedStartsMs = rows.map((row) => Date.parse(row.hourStart));
   const hasTarget = plans.some((plan) => plan.targets.length > 0);
-  const calculateHourTarget = (startMs: number): number =>
-    calculateExpectedCount(plans, startMs + millisecondsInHour) -
-    calculateExpectedCount(plans, startMs);
 
   return [...new Set([...scheduledStartsMs, ...workedStartsMs])]
     .sort((firstMs, secondMs) => firstMs - secondMs)
     .map((startMs) => {
+      const endMs = startMs + millisecondsInHour;
       const hourStart = new Date(startMs).toISOString();
       return {
         ...calculateTotals(rows.filter((row) => row.hourStart === hourStart)),
         hourStart,
         label: formatLocalTime(startMs, 'HH:mm', timeZone),
-        targetCount: hasTarget ? calculateHourTarget(startMs) : null,
+        targetCount: hasTarget ? calculateExpectedCount(plans, { startMs, endMs }) : null,
         isOvertime: !scheduledStartsMs.includes(startMs),
       };
     });

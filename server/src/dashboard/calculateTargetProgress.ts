@@ -1,6 +1,6 @@
 import { calculateTotals, type Target, type TargetProgress } from '@topstitch/domain';
 import type { LineShiftCounts } from './figureQueries';
-import { calculateWorkedFraction, type ShiftSchedule } from './shiftSchedule';
+import { calculateWorkingFraction, type ShiftSchedule, type TimeRange } from './shiftSchedule';
 
 /** A shift's schedule with the target of each line that has one. */
 export interface ShiftPlan extends ShiftSchedule {
@@ -11,10 +11,10 @@ export function sumTargetPieces(targets: readonly Target[]): number {
   return targets.reduce((sum, target) => sum + target.pieces, 0);
 }
 
-/** Returns the number of pieces that `plans` expect by `timeMs`. */
-export function calculateExpectedCount(plans: readonly ShiftPlan[], timeMs: number): number {
+/** Returns the number of pieces that `plans` expect within `range`. */
+export function calculateExpectedCount(plans: readonly ShiftPlan[], range: TimeRange): number {
   const expectedCount = plans.reduce(
-    (sum, plan) => sum + sumTargetPieces(plan.targets) * calculateWorkedFraction(plan, timeMs),
+    (sum, plan) => sum + sumTargetPieces(plan.targets) * calculateWorkingFraction(plan, range),
     0,
   );
   return Math.round(expectedCount);
@@ -32,7 +32,7 @@ export function calculateTargetProgress(
   const rowsWithTarget = rows.filter((row) =>
     targets.some((target) => target.lineId === row.lineId && target.shiftId === row.shiftId),
   );
-  const expectedCount = calculateExpectedCount(plans, nowMs);
+  const expectedCount = calculateExpectedCount(plans, { startMs: -Infinity, endMs: nowMs });
   return {
     targetCount: sumTargetPieces(targets),
     expectedCount,

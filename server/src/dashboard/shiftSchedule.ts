@@ -3,7 +3,7 @@ import { getShiftOccurrence, type Shift } from '@topstitch/domain';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 /** A half-open range of Unix times. */
-interface TimeRange {
+export interface TimeRange {
   startMs: number;
   endMs: number;
 }
@@ -67,10 +67,10 @@ export function calculateWorkingMs(schedule: ShiftSchedule, range: TimeRange = s
   return calculateOverlapMs(schedule, range) - breakMs;
 }
 
-/** Returns the fraction, from 0 to 1, of the shift's working time that has passed at `timeMs`. */
-export function calculateWorkedFraction(schedule: ShiftSchedule, timeMs: number): number {
-  const workedMs = calculateWorkingMs(schedule, { startMs: schedule.startMs, endMs: timeMs });
-  return workedMs === 0 ? 0 : workedMs / calculateWorkingMs(schedule);
+/** Returns the fraction, from 0 to 1, of the shift's working time that is within `range`. */
+export function calculateWorkingFraction(schedule: ShiftSchedule, range: TimeRange): number {
+  const workingMs = calculateWorkingMs(schedule, range);
+  return workingMs === 0 ? 0 : workingMs / calculateWorkingMs(schedule);
 }
 
 /** Returns how long before its start or after its end `timeMs` is, or 0 during the shift. */

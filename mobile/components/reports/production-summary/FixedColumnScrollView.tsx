@@ -21,7 +21,9 @@ const ScrollDistanceContext = createContext<SharedValue<number> | null>(null);
 
 interface FixedColumnScrollViewProps extends PropsWithChildren {
   width: number;
-  contentWidth: number;
+  columnWidth: number;
+  /** The number of columns that do not fit in `width`. */
+  hiddenColumnCount: number;
 }
 
 /**
@@ -30,13 +32,15 @@ interface FixedColumnScrollViewProps extends PropsWithChildren {
  */
 export function FixedColumnScrollView({
   width,
-  contentWidth,
+  columnWidth,
+  hiddenColumnCount,
   children,
 }: FixedColumnScrollViewProps): ReactElement {
   const { direction } = useLanguage();
   const scrollRef = useRef<Animated.ScrollView>(null);
   const scrollDistance = useSharedValue(0);
-  const startOffset = direction === 'rtl' ? Math.max(contentWidth - width, 0) : 0;
+  const hiddenWidth = hiddenColumnCount * columnWidth;
+  const startOffset = direction === 'rtl' ? hiddenWidth : 0;
   const handleScroll = useAnimatedScrollHandler((event) => {
     scrollDistance.set(event.contentOffset.x - startOffset);
   });
@@ -52,12 +56,14 @@ export function FixedColumnScrollView({
         ref={scrollRef}
         horizontal
         contentOffset={{ x: startOffset, y: 0 }}
+        snapToInterval={columnWidth}
+        decelerationRate="fast"
         bounces={false}
         overScrollMode="never"
         scrollEventThrottle={16}
         onScroll={handleScroll}
       >
-        <View style={{ direction, width: Math.max(contentWidth, width) }}>
+        <View style={{ direction, width: width + hiddenWidth }}>
           <ScrollDistanceContext value={scrollDistance}>{children}</ScrollDistanceContext>
         </View>
       </Animated.ScrollView>

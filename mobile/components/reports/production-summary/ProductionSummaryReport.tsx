@@ -61,7 +61,12 @@ export function ProductionSummaryReport({
     if (!summary) return <SummarySkeleton />;
     return (
       <>
-        <SummaryTable key={groupBy.join()} summary={summary} groupBy={groupBy} />
+        <SummaryTable
+          key={groupBy.join()}
+          summary={summary}
+          groupBy={groupBy}
+          action={isShort && exportButton}
+        />
         {!isShort && exportButton}
       </>
     );
@@ -72,7 +77,6 @@ export function ProductionSummaryReport({
       <View style={styles.chips}>
         {filterChips}
         <GroupByChip groupBy={groupBy} onChange={setGroupBy} />
-        {isShort && exportButton}
       </View>
       {renderContent()}
     </View>

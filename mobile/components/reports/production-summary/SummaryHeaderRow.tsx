@@ -17,7 +17,7 @@ interface SummaryHeaderRowProps {
 }
 
 export function SummaryHeaderRow({
-  columns: { labelColumn, figureColumns },
+  columns: { labelColumn, figureColumns, figureWidth },
   sort,
   onSort,
 }: SummaryHeaderRowProps): ReactElement {
@@ -30,7 +30,11 @@ export function SummaryHeaderRow({
       <Touchable
         aria-label={t(`sort.${isSorted ? sort.direction : 'none'}`, { name: heading })}
         onPress={() => onSort(columnKey)}
-        style={[styles.button, isFigure ? styles.figureButton : styles.labelButton]}
+        style={[
+          styles.button,
+          isFigure ? styles.figureButton : styles.labelButton,
+          isSorted && styles.sortedButton,
+        ]}
       >
         <AppText
           size="caption"
@@ -44,7 +48,7 @@ export function SummaryHeaderRow({
         {isSorted && (
           <Icon
             name={sort.direction === 'ascending' ? 'arrow-up' : 'arrow-down'}
-            size={13}
+            size={SPACING.md}
             color={COLORS.accentText}
           />
         )}
@@ -57,8 +61,8 @@ export function SummaryHeaderRow({
       <FixedCell role="columnheader" style={[styles.labelCell, { width: labelColumn.width }]}>
         {renderSortButton('label', labelColumn.heading)}
       </FixedCell>
-      {figureColumns.map(({ key, heading, width }) => (
-        <View key={key} role="columnheader" style={[styles.figureCell, { width }]}>
+      {figureColumns.map(({ key, heading }) => (
+        <View key={key} role="columnheader" style={{ width: figureWidth }}>
           {renderSortButton(key, heading)}
         </View>
       ))}
@@ -69,10 +73,17 @@ export function SummaryHeaderRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: COLORS.border },
   labelCell: { borderEndWidth: 1, borderColor: COLORS.divider, backgroundColor: COLORS.surface },
-  figureCell: { flexGrow: 1 },
-  button: { flexGrow: 1, minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
+  button: {
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: SPACING.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   labelButton: { paddingStart: SPACING.md, paddingEnd: SPACING.xs },
   figureButton: { justifyContent: 'flex-end', paddingEnd: SPACING.md },
+  // The arrow replaces the padding, so sorting does not move the heading.
+  sortedButton: { paddingEnd: 0 },
   heading: { flexShrink: 1 },
   // React Native reads `right` as the end edge.
   figureHeading: { textAlign: 'right' },

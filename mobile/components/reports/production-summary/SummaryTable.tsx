@@ -1,5 +1,5 @@
 import type { ProductionSummary, SummaryDimension, SummaryRow } from '@topstitch/domain';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Card } from '@/components/ui';
@@ -19,6 +19,8 @@ import { SummaryTableRow } from './SummaryTableRow';
 interface SummaryTableProps {
   summary: ProductionSummary;
   groupBy: SummaryDimension[];
+  /** A small control at the end of the caption. */
+  action?: ReactNode;
 }
 
 function getRowKey({ date, floorId, lineId, shiftId, styleId, operation }: SummaryRow): string {
@@ -26,7 +28,7 @@ function getRowKey({ date, floorId, lineId, shiftId, styleId, operation }: Summa
 }
 
 /** The header, the totals row and the first column stay in view while the rest scrolls. */
-export function SummaryTable({ summary, groupBy }: SummaryTableProps): ReactElement {
+export function SummaryTable({ summary, groupBy, action }: SummaryTableProps): ReactElement {
   const { t } = useTranslation('summary');
   const { joinDetails } = useFormatters();
   const refreshProps = useReportPullToRefresh();
@@ -42,7 +44,11 @@ export function SummaryTable({ summary, groupBy }: SummaryTableProps): ReactElem
         style={styles.table}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
-        <FixedColumnScrollView width={width} contentWidth={columns.totalWidth}>
+        <FixedColumnScrollView
+          width={width}
+          columnWidth={columns.figureWidth}
+          hiddenColumnCount={columns.hiddenColumnCount}
+        >
           <SummaryHeaderRow
             columns={columns}
             sort={sort}
@@ -71,17 +77,27 @@ export function SummaryTable({ summary, groupBy }: SummaryTableProps): ReactElem
           />
         </FixedColumnScrollView>
       </Card>
-      <AppText size="caption" color={COLORS.textSecondary} isCentered>
-        {joinDetails(
-          t('rowCount', { count: rows.length }),
-          columns.totalWidth > width && t('swipeHint'),
-        )}
-      </AppText>
+      <View style={styles.captionRow}>
+        <AppText
+          size="caption"
+          color={COLORS.textSecondary}
+          isCentered={!action}
+          style={styles.caption}
+        >
+          {joinDetails(
+            t('rowCount', { count: rows.length }),
+            columns.hiddenColumnCount > 0 && t('swipeHint'),
+          )}
+        </AppText>
+        {action}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flexShrink: 1, gap: SPACING.xs },
+  captionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  caption: { flex: 1 },
   table: { flexShrink: 1, padding: 0, overflow: 'hidden' },
 });

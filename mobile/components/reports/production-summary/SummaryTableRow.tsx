@@ -57,8 +57,8 @@ export function SummaryTableRow({
           </AppText>
         )}
       </FixedCell>
-      {cells.map(({ key, width, value }) => (
-        <View key={key} role="cell" style={[styles.figureCell, { width }]}>
+      {cells.map(({ key, value }) => (
+        <View key={key} role="cell" style={[styles.figureCell, { width: columns.figureWidth }]}>
           <AppText
             kind="figure"
             size="label"
@@ -84,7 +84,6 @@ const styles = StyleSheet.create({
     borderEndWidth: 1,
   },
   figureCell: {
-    flexGrow: 1,
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingEnd: SPACING.md,

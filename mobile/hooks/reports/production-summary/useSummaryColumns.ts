@@ -15,35 +15,36 @@ import { useFormatters } from '@/hooks/useFormatters';
 const FIGURE_KEYS: (keyof Totals)[] = [
   'inspectedCount',
   'dhuPercent',
-  'passedCount',
   'defectiveCount',
   'rejectedCount',
-  'defectCount',
+  'passedCount',
   'rightFirstTimePercent',
+  'defectCount',
   'repairedCount',
   'rejectedAfterRepairCount',
 ];
-/** The mean width of a character, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.6;
-/** `100.0%`, or a short heading with its sort arrow. */
+const CELL_CHARACTER_WIDTH = FONT_SIZES.label * 0.6;
+const HEADING_CHARACTER_WIDTH = FONT_SIZES.caption * 0.56;
+/** The length of `100.0%`. */
 const MIN_CHARACTER_COUNT = 6;
-const MAX_SINGLE_LINE_HEADING_LENGTH = 10;
 const MAX_LABEL_WIDTH_RATIO = 0.45;
 
 export interface SummaryColumns {
   labelColumn: { heading: string; width: number };
-  figureColumns: { key: keyof Totals; heading: string; width: number }[];
-  totalWidth: number;
+  figureColumns: { key: keyof Totals; heading: string }[];
+  /** A whole number of figure columns fills the table, so its edge never cuts a number. */
+  figureWidth: number;
+  hiddenColumnCount: number;
   /** Returns the row's name for each dimension. */
   formatLabels: (row: SummaryRow) => string[];
   formatFigure: (totals: Totals, key: keyof Totals) => string;
 }
 
-function countHeadingCharacters(heading: string): number {
-  if (heading.length <= MAX_SINGLE_LINE_HEADING_LENGTH) return heading.length;
+/** A heading wraps between words, so only its longest word counts. */
+function estimateTextWidth(heading: string, cellCharacterCount: number): number {
   return Math.max(
-    Math.ceil(heading.length / 2) + 1,
-    ...heading.split(' ').map((word) => word.length),
+    Math.max(cellCharacterCount, MIN_CHARACTER_COUNT) * CELL_CHARACTER_WIDTH,
+    ...heading.split(' ').map((word) => word.length * HEADING_CHARACTER_WIDTH),
   );
 }
 
@@ -70,32 +71,33 @@ export function useSummaryColumns(
   const { formatCount, formatDate, formatPercent, joinDetails } = useFormatters();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
-  function estimateWidth(heading: string, cellCharacterCount: number): number {
-    const headingWidth = countHeadingCharacters(heading) * FONT_SIZES.caption;
-    const cellWidth = Math.max(cellCharacterCount, MIN_CHARACTER_COUNT) * FONT_SIZES.label;
-    return (
-      Math.ceil(Math.max(headingWidth, cellWidth) * CHARACTER_WIDTH_RATIO * fontScale) + SPACING.xl
-    );
-  }
-
   const formatFigure: SummaryColumns['formatFigure'] = (row, key) =>
     key === 'dhuPercent' || key === 'rightFirstTimePercent'
       ? formatPercent(row[key])
       : formatCount(row[key]);
-  const figureColumns = FIGURE_KEYS.map((key) => {
-    const heading = t(`columns.${key}`);
-    return { key, heading, width: estimateWidth(heading, formatFigure(totals, key).length) };
-  });
   const labelHeading = joinDetails(...groupBy.map((dimension) => t(`common:fields.${dimension}`)));
+  const labelTextWidth = estimateTextWidth(
+    labelHeading,
+    Math.max(countLabelCharacters(rows, groupBy), t('total').length),
+  );
   const labelWidth = Math.min(
-    estimateWidth(labelHeading, countLabelCharacters(rows, groupBy)),
+    labelTextWidth * fontScale + SPACING.lg,
     tableWidth * MAX_LABEL_WIDTH_RATIO,
   );
+
+  const figureColumns = FIGURE_KEYS.map((key) => ({ key, heading: t(`columns.${key}`) }));
+  const figureTextWidths = figureColumns.map(({ key, heading }) =>
+    estimateTextWidth(heading, formatFigure(totals, key).length),
+  );
+  const minFigureWidth = Math.max(...figureTextWidths) * fontScale + SPACING.md;
+  const fittingColumnCount = Math.floor((tableWidth - labelWidth) / minFigureWidth);
+  const visibleColumnCount = Math.min(Math.max(fittingColumnCount, 1), FIGURE_KEYS.length);
 
   return {
     labelColumn: { heading: labelHeading, width: labelWidth },
     figureColumns,
-    totalWidth: figureColumns.reduce((sum, column) => sum + column.width, labelWidth),
+    figureWidth: (tableWidth - labelWidth) / visibleColumnCount,
+    hiddenColumnCount: FIGURE_KEYS.length - visibleColumnCount,
     formatFigure,
     formatLabels: (row) =>
       groupBy.map((dimension) => {

@@ -6,6 +6,7 @@ export async function createReportIndexes(database: Kysely<unknown>): Promise<vo
     create index inspections_rejects on inspections (factory_id, production_date)
       where result = 'rejected' and not is_voided;
     create index defects_date on defects (factory_id, production_date, line_id);
+    create index defects_shift on defects (factory_id, shift_id, production_date, created_at);
     create index defects_open on defects (factory_id, production_date) where status = 'open';
     create index defects_rejected on defects (factory_id, production_date)
       where status = 'rejected';
