@@ -106,7 +106,7 @@ export function SettingsScreen(): ReactElement {
         </View>
       </ScrollContent>
       {overlay === 'language' && <LanguageSheet onClose={() => setOverlay(null)} />}
-      {overlay === 'signOut' && <SignOutDialog isVisible onClose={() => setOverlay(null)} />}
+      {overlay === 'signOut' && <SignOutDialog onClose={() => setOverlay(null)} />}
     </Screen>
   );
 }

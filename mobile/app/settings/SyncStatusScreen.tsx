@@ -6,7 +6,6 @@ import { SyncOverview } from '@/components/sync/SyncOverview';
 import { UnsyncedRecordList } from '@/components/sync/UnsyncedRecordList';
 import { Button, Screen, ScrollContent, showToast } from '@/components/ui';
 import { useSyncState } from '@/hooks/sync/useSyncState';
-import { useUnsyncedSections } from '@/hooks/sync/useUnsyncedSections';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useLayout } from '@/hooks/useLayout';
 import { useSyncSummary } from '@/hooks/useSyncSummary';
@@ -19,13 +18,11 @@ export function SyncStatusScreen(): ReactElement {
   const { isTablet } = useLayout();
   const { pendingCount, failedCount } = useSyncSummary();
   const needsPassword = useSyncState().name === 'needsPassword';
-  const records = useUnsyncedSections();
 
   const retry = useMutation({
     mutationFn: async () => {
       const { isOnline } = await dispatch(syncNow());
-      if (isOnline) await records.refetch();
-      else showToast({ tone: 'alter', icon: 'cloud-offline', title: t('stillOffline') });
+      if (!isOnline) showToast({ tone: 'alter', icon: 'cloud-offline', title: t('stillOffline') });
     },
   });
 
@@ -54,11 +51,7 @@ export function SyncStatusScreen(): ReactElement {
             </ScrollContent>
           </View>
         )}
-        <UnsyncedRecordList
-          records={records}
-          header={isTablet ? null : <SyncOverview />}
-          onRefresh={() => retry.mutateAsync()}
-        />
+        <UnsyncedRecordList header={isTablet ? null : <SyncOverview />} />
       </View>
     </Screen>
   );

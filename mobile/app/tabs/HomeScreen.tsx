@@ -95,7 +95,7 @@ export function HomeScreen(): ReactElement {
         <TileGrid tiles={moduleTiles} columnCount={isTablet ? 6 : 3} />
       </ScrollContent>
       {!isManager && <HiddenScannerInput />}
-      {isSignOutOpen && <SignOutDialog isVisible onClose={() => setIsSignOutOpen(false)} />}
+      {isSignOutOpen && <SignOutDialog onClose={() => setIsSignOutOpen(false)} />}
     </Screen>
   );
 }

@@ -6,17 +6,11 @@ import { useAppSelector } from '@/hooks/useAppSelector';
 import { signOut } from '@/store/session/sessionThunks';
 import { selectUnsyncedCount } from '@/store/sync/syncSlice';
 
-interface SignOutDialogProps {
-  isVisible: boolean;
-  onClose: () => void;
-}
-
-export function SignOutDialog({ isVisible, onClose }: SignOutDialogProps): ReactElement | null {
+export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('auth');
   const dispatch = useAppDispatch();
   const count = useAppSelector(selectUnsyncedCount);
   const isSynced = count === 0;
-  if (!isVisible) return null;
 
   function confirmSignOut(): void {
     onClose();

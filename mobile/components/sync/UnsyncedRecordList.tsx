@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { EmptyState, ErrorState, Notice, SectionTitle, Skeleton } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import type { UnsyncedSection, UnsyncedSections } from '@/hooks/sync/useUnsyncedSections';
+import { useUnsyncedSections, type UnsyncedSection } from '@/hooks/sync/useUnsyncedSections';
 import { useContentStyle } from '@/hooks/useContentStyle';
+import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { useUser } from '@/hooks/useUser';
 import type { UnsyncedRecord } from '@/services/database/recordQueries';
 import { DeleteRecordDialog } from './DeleteRecordDialog';
@@ -14,21 +15,16 @@ import { UnsyncedRecordCard } from './UnsyncedRecordCard';
 const SKELETON_HEIGHT = 72;
 
 interface UnsyncedRecordListProps {
-  records: UnsyncedSections;
   header: ReactElement | null;
-  onRefresh: () => Promise<void>;
 }
 
-export function UnsyncedRecordList({
-  records,
-  header,
-  onRefresh,
-}: UnsyncedRecordListProps): ReactElement {
+export function UnsyncedRecordList({ header }: UnsyncedRecordListProps): ReactElement {
   const { t } = useTranslation('sync');
   const contentStyle = useContentStyle();
+  const records = useUnsyncedSections();
   const canDelete = useUser().role === 'supervisor';
   const [recordToDelete, setRecordToDelete] = useState<QualityRecord | null>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = useSyncRefresh();
 
   const emptyStates = {
     pending: (
@@ -66,11 +62,7 @@ export function UnsyncedRecordList({
         }
         stickySectionHeadersEnabled={false}
         onEndReached={records.loadMore}
-        refreshing={isRefreshing}
-        onRefresh={() => {
-          setIsRefreshing(true);
-          void onRefresh().finally(() => setIsRefreshing(false));
-        }}
+        {...refreshProps}
         style={styles.list}
         contentContainerStyle={contentStyle}
       />

@@ -14,7 +14,7 @@ export interface UnsyncedSection {
   data: UnsyncedRecord[];
 }
 
-export interface UnsyncedSections {
+interface UnsyncedSections {
   /** Only those that have records. */
   sections: UnsyncedSection[];
   status: 'pending' | 'error' | 'success';
@@ -62,6 +62,6 @@ export function useUnsyncedSections(): UnsyncedSections {
     loadMore: () => {
       if (failed.length === limit || pending.length === limit) setLimit(limit + PAGE_SIZE);
     },
-    refetch: () => Promise.all([localQuery.refetch(), isSupervisor && serverQuery.refetch()]),
+    refetch: localQuery.refetch,
   };
 }

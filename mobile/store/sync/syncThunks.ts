@@ -49,8 +49,9 @@ export function loadBundleState(bundleId: string): AppThunk<Promise<BundleState 
 
 /** Pulls and uploads at once. Resolves after one attempt, whatever its outcome. */
 export function syncNow(): AppThunk<Promise<{ isOnline: boolean }>> {
-  return async (_dispatch, getState, { syncEngine }) => {
+  return async (_dispatch, getState, { syncEngine, queryClient }) => {
     await syncEngine?.syncNow();
+    void queryClient.invalidateQueries({ queryKey: FAILED_RECORDS_QUERY_KEY });
     return { isOnline: getState().sync.isOnline };
   };
 }

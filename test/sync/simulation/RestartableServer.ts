@@ -28,7 +28,7 @@ export class RestartableServer {
     const photoDirectory = path.join(temporaryDirectory, 'photos');
     await mkdir(photoDirectory);
 
-    const options = { databaseUrl, photoDirectory, registerPlugins, logger: { level: 'error' } };
+    const options = { databaseUrl, photoDirectory, registerPlugins };
     const server = new RestartableServer(databaseName, temporaryDirectory, options);
     await server.restart();
     return server;

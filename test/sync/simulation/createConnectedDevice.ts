@@ -1,5 +1,5 @@
 import type { User } from '@topstitch/domain';
-import { UnreachableError } from '@/services/api/apiErrors';
+import { z } from 'zod';
 import { createServerServices, type ServerServices } from '@/services/api/createServerServices';
 import type { SyncApi } from '@/services/api/syncApi';
 import type { Credentials } from '@/services/session/authenticationTypes';
@@ -18,11 +18,11 @@ export async function createConnectedDevice(serverUrl: string): Promise<Connecte
   const photo = new Blob([new Uint8Array(await createTestImage())], { type: 'image/jpeg' });
   const serverServices = createServerServices(serverUrl);
   const network = { isOffline: false };
+  const sendAbortedRequest = (): Promise<never> =>
+    serverServices.httpClient.getJson('/health', z.never(), { signal: AbortSignal.abort() });
   const syncApi = new Proxy(serverServices.syncApi, {
     get: (target, method: keyof SyncApi) =>
-      network.isOffline
-        ? () => Promise.reject(new UnreachableError('the device is offline'))
-        : target[method],
+      network.isOffline ? sendAbortedRequest : target[method],
   });
   return TestDevice.start({ ...createInMemoryDevice(photo), ...serverServices, syncApi, network });
 }

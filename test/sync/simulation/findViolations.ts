@@ -37,10 +37,14 @@ export async function findServerViolations(
   database: Database,
   savedRecords: QualityRecord[],
 ): Promise<string[]> {
+  // A record that is voided while failed stays, with its void, in `failed_records`.
   const { rows } = await sql<{ id: string; inspectorId: string }>`
     select id, inspector_id from inspections
     union all select id, inspector_id from reinspections
-    union all select id, inspector_id from voids`.execute(database);
+    union all select id, inspector_id from voids
+    union all select id, (record ->> 'inspectorId')::uuid from failed_records where state = 'voided'`.execute(
+    database,
+  );
   const inspectorIdsByRecordId = new Map(rows.map(({ id, inspectorId }) => [id, inspectorId]));
   const photos = await database.selectFrom('photos').select('id').execute();
   const photoIds = new Set(photos.map(({ id }) => id));
