@@ -48,7 +48,6 @@ describe('database outage', () => {
   });
 
   it('answers 503 to an upload that loses its connection mid-transaction', async ({
-    testServer,
     database,
     factory,
     inspectorClient,
@@ -100,7 +99,8 @@ describe('createServer', () => {
     await expect(server.close()).resolves.toBeUndefined();
   });
 
-  it('compresses reference data', async ({ inspectorClient }) => {
+  it('compresses reference data', async ({ factory, inspectorClient }) => {
+    await factory.createBundle('B2', { quantity: 100 });
     const headers = { 'accept-encoding': 'gzip, br' };
 
     const response = await inspectorClient.sendRequest({ url: '/reference-data', headers });

@@ -1,3 +1,4 @@
+import zlib from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import { serializerCompiler, validatorCompiler } from '@fastify/type-provider-zod';
@@ -5,8 +6,10 @@ import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastif
 import { authenticateRequest } from './auth/authenticateRequest';
 import { loginRoutes, logoutRoutes } from './auth/routes';
 import { dashboardRoutes } from './dashboard/routes';
+import { DEFAULT_POOL_SIZE } from './database/createPool';
 import { openDatabase } from './database/openDatabase';
 import { failedRecordRoutes } from './failed-records/routes';
+import { AccessLogController } from './http/AccessLogController';
 import { ApiError } from './http/ApiError';
 import { handleError } from './http/handleError';
 import { healthRoutes } from './http/healthRoutes';
@@ -21,8 +24,12 @@ import { reportRoutes } from './reports/routes';
 
 /** Holds a batch in which every record is at every limit. */
 const MAX_BODY_BYTES = 5 * 1024 * 1024;
+/** A smaller response, such as one bundle, fits in the first TCP window uncompressed. */
+const MIN_COMPRESSED_BYTES = 12 * 1024;
 /** Longer than the app's timeout for a photo upload. */
 const REQUEST_TIMEOUT_MS = 150_000;
+/** Frees the row locks of an instance that lost power or its network in a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 export interface ServerOptions {
   databaseUrl: string;
@@ -52,10 +59,14 @@ const authenticatedRoutes: RoutePlugin = async (server, dependencies) => {
 /** Connects to the database, migrates it and builds the server. `close()` releases everything. */
 export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
   const { databaseUrl, photoDirectory, getCurrentTime = () => new Date() } = options;
-  const database = await openDatabase(databaseUrl, options.databasePoolSize);
+  const database = await openDatabase(databaseUrl, {
+    max: options.databasePoolSize ?? DEFAULT_POOL_SIZE,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+  });
   const server: FastifyInstance = Fastify({
     https: options.tls ?? null,
     logger: options.logger,
+    logController: new AccessLogController(),
     trustProxy: options.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -75,7 +86,12 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
 
   await options.registerPlugins?.(server);
   await server.register(helmet);
-  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await server.register(compress, {
+    encodings: ['gzip'],
+    threshold: MIN_COMPRESSED_BYTES,
+    zlibOptions: { level: zlib.constants.Z_BEST_SPEED },
+    globalDecompression: false,
+  });
   await registerOpenApi(server);
 
   const dependencies: RouteDependencies = {

@@ -9,6 +9,7 @@ async function startProcess({ databaseUrl, photoDirectory }) {
   const serverProcess = await startServerProcess({
     DATABASE_URL: databaseUrl,
     PHOTO_DIRECTORY: photoDirectory,
+    LOG_LEVEL: 'debug',
   });
   onTestFinished(async () => void (await serverProcess.stop()));
   return serverProcess;

@@ -6,7 +6,7 @@ import { bumpCatalogVersion } from '@topstitch/server/reference-data/changeTrack
 
 export const TEST_PASSWORD = 'test-password';
 
-export type TestUserOptions = Partial<User> & Pick<User, 'factoryId' | 'displayCode'>;
+type TestUserOptions = Partial<User> & Pick<User, 'factoryId' | 'displayCode'>;
 
 let cachedPasswordHash: Promise<string> | undefined;
 

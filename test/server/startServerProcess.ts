@@ -2,10 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { REPOSITORY_DIRECTORY } from '../../dev/paths';
 
+/** As in `npm start`, without the developer's `.env`. */
+const NODE_ARGUMENTS = ['--max-old-space-size=1024', '--import', 'tsx', 'server/src/main.ts'];
 const LISTENING_PATTERN = /Server listening at (https?:\/\/[\d.:]+)/;
 const MAX_OUTPUT_LENGTH = 100_000;
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   processId: number | undefined;
   /** Returns the end of what the process has written to stdout and stderr. */
@@ -16,7 +18,7 @@ export interface ServerProcess {
 
 /** Starts the production entry on a free loopback port. Rejects with its output if it exits. */
 export function startServerProcess(variables: Record<string, string>): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
     cwd: REPOSITORY_DIRECTORY,
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', ...variables },
   });

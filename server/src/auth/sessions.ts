@@ -21,7 +21,7 @@ export interface Session {
 
 type SessionRow = Omit<Session, 'allowedInspectorIds'> & { deviceInspectorIds: string[] };
 
-export function hashToken(token: string): string {
+function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 

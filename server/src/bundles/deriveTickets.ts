@@ -1,7 +1,7 @@
 import type { RepairTicket } from '@topstitch/domain';
 import type { InspectionEntry, PieceHistory } from './bundleHistory';
 
-export interface DerivedTicket {
+interface DerivedTicket {
   fields: Omit<RepairTicket, 'defects'>;
   firstInspection: InspectionEntry;
   /** The altered inspections that share the ticket and are not voided. */

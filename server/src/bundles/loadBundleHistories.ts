@@ -52,21 +52,35 @@ const piecesOfBundle = sql`
   where bundle_id = bundles.id
 `;
 
-/** Reads in one statement, so each bundle's version matches its contents. */
+/**
+ * Returns an expression for the bundles' histories. Being one statement, it reads each bundle's
+ * version and contents from one snapshot. Run it without the camel-case plugin, which would copy
+ * every nested object.
+ */
+export function selectBundleHistories(
+  factoryId: string,
+  bundleIds: string[],
+): RawBuilder<BundleHistory[]> {
+  return sql`(
+    select coalesce(json_agg(json_build_object(
+      'id', id, 'code', code, 'styleId', style_id, 'color', color, 'size', size,
+      'groupCode', group_code, 'lineId', line_id, 'quantity', quantity, 'version', version,
+      'isArchived', is_archived, 'pieces', coalesce((${piecesOfBundle}), '[]')
+    )), '[]')
+    from bundles
+    where factory_id = ${factoryId} and id = any(${bundleIds})
+  )`;
+}
+
 export async function loadBundleHistories(
   database: Database,
   factoryId: string,
   bundleIds: string[],
 ): Promise<BundleHistory[]> {
   if (bundleIds.length === 0) return [];
-  const { rows } = await sql<{ history: BundleHistory }>`
-    select json_build_object(
-      'id', id, 'code', code, 'styleId', style_id, 'color', color, 'size', size,
-      'groupCode', group_code, 'lineId', line_id, 'quantity', quantity, 'version', version,
-      'isArchived', is_archived, 'pieces', coalesce((${piecesOfBundle}), '[]')
-    ) as history
-    from bundles
-    where factory_id = ${factoryId} and id = any(${bundleIds})
-  `.execute(database.withoutPlugins()); // The camel-case plugin would copy every nested object.
-  return rows.map((row) => row.history);
+  const { histories } = await database
+    .withoutPlugins()
+    .selectNoFrom(selectBundleHistories(factoryId, bundleIds).as('histories'))
+    .executeTakeFirstOrThrow();
+  return histories;
 }

@@ -1,4 +1,5 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type LogConfig } from 'kysely';
+import type { PoolConfig } from 'pg';
 import Cursor from 'pg-cursor';
 import { createPool } from './createPool';
 import type { Tables } from './tables';
@@ -7,7 +8,7 @@ import type { Tables } from './tables';
 export type Database = Kysely<Tables>;
 
 interface DatabaseOptions {
-  poolSize?: number;
+  pool?: PoolConfig;
   log?: LogConfig;
 }
 
@@ -15,7 +16,7 @@ interface DatabaseOptions {
 export function createDatabase(databaseUrl: string, options: DatabaseOptions = {}): Database {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({
-      pool: createPool(databaseUrl, options.poolSize),
+      pool: createPool(databaseUrl, options.pool),
       cursor: Cursor,
     }),
     plugins: [new CamelCasePlugin()],

@@ -98,6 +98,27 @@ describe('resending a failed record', () => {
 });
 
 describe('voiding a failed record', () => {
+  it('voids the stored record when a race also left it failed', async ({
+    database,
+    factory,
+    inspectorClient,
+    storedRows,
+  }) => {
+    const stored = buildInspection(factory);
+    const failed = buildUnregisteredAlter(factory);
+    await inspectorClient.uploadBatch([stored, failed]);
+    await database
+      .updateTable('failedRecords')
+      .set({ id: stored.id })
+      .where('id', '=', failed.id)
+      .execute();
+
+    await inspectorClient.storeRecords(buildVoid(stored));
+
+    expect(await storedRows.getTotals()).toMatchObject({ inspectedCount: 0 });
+    expect(await storedRows.listRows('failedRecords')).toEqual([]);
+  });
+
   it('acknowledges an offline undo of an unregistered code', async ({
     factory,
     inspectorClient,

@@ -34,6 +34,7 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const apiError = toApiError(error, request);
-  if (apiError.status >= 500) request.log.error({ err: error }, 'request failed');
+  const isClientGone = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (apiError.status >= 500 && !isClientGone) request.log.error({ err: error }, 'request failed');
   void reply.code(apiError.status).type('application/json').send({ error: apiError.toBody() });
 }

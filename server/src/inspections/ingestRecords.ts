@@ -42,7 +42,7 @@ export async function ingestRecords(
   const evaluation = await runRetryingTransaction(database, async (transaction) => {
     const state = await loadStoredState(transaction, factoryId, records);
     const batch = new BatchEvaluator(context, state).evaluateRecords(records);
-    await writeBatchChanges(transaction, context, batch.changes);
+    await writeBatchChanges(transaction, context, state, batch.changes);
     return batch;
   });
 

@@ -17,12 +17,16 @@ export type FailedRecordEntry = Pick<
   'id' | 'lineId' | 'parentRecordId' | 'record' | 'state' | 'errorCode' | 'errorMessage'
 >;
 
+export type MeasurementEntry = Omit<Row<'measurements'>, 'id' | 'flaggedDefect'>;
+
 /** What the database holds about a batch, read while the batch's bundles are locked. */
 export interface StoredState {
   bundles: BundleHistory[];
   /** The stored records that have the id of a record of the batch. */
   records: { id: string; contentHash: string; pieceId: string }[];
   failedRecords: FailedRecordEntry[];
+  /** The measurements of the inspections that the batch's records refer to. */
+  measurements: MeasurementEntry[];
   photoIds: string[];
   usedTicketIds: string[];
   /** The batch's piece ids that belong to another factory. */

@@ -1,7 +1,7 @@
 import { mkdir, open, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-export type PhotoSize = 'full' | 'thumbnail';
+type PhotoSize = 'full' | 'thumbnail';
 
 /** Returns the photo's path relative to the photo directory. The prefix keeps directories small. */
 export function getRemoteKey(factoryId: string, photoId: string): string {

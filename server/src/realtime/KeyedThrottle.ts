@@ -23,7 +23,7 @@ export class KeyedThrottle {
 
   /** Runs the deferred actions now and stops the timers. */
   flushActions(): void {
-    this.timers.forEach(clearTimeout);
+    this.timers.forEach((timer) => clearTimeout(timer));
     this.timers.clear();
     this.deferredActions.forEach((action) => action());
     this.deferredActions.clear();

@@ -9,7 +9,7 @@ const ADAPTER_POOL_SIZE = 3;
  * releasing it, which would exhaust the pool after a few database restarts.
  */
 export function createAdapterPool(databaseUrl: string): pg.Pool {
-  const pool = createPool(databaseUrl, ADAPTER_POOL_SIZE);
+  const pool = createPool(databaseUrl, { max: ADAPTER_POOL_SIZE });
   const acquiredClients = new Set<pg.PoolClient>();
   pool.on('acquire', (client) => acquiredClients.add(client));
   pool.on('release', (_error, client) => acquiredClients.delete(client));

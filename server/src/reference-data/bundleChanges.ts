@@ -5,7 +5,7 @@ import type { SyncCursor } from './syncCursor';
 const ACTIVE_BUNDLE_DAYS = 30;
 const MAX_BUNDLES_PER_PAGE = 500;
 
-export interface BundleScope {
+interface BundleScope {
   factoryId: string;
   lineIds: string[];
   /** A full download omits archived and inactive bundles, unless they have an open ticket. */

@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database } from '../database/createDatabase';
-import { anyOf } from '../database/sqlHelpers';
 
 /** The assignments that make devices download an updated bundle again. */
-export const BUNDLE_CHANGE = {
-  version: sql<number>`bundles.version + 1`,
-  changeXid: sql<string>`pg_current_xact_id()`,
-  changedAt: sql<string>`now()`,
-};
+export const bundleChangeAssignments = sql`
+  version = bundles.version + 1, change_xid = pg_current_xact_id(), changed_at = now()
+`;
 
 /**
  * Call it in the transaction of every catalog write, including users and targets.
@@ -32,14 +29,12 @@ export async function markBundlesChanged(
   database: Database,
   bundleIds: readonly string[],
 ): Promise<void> {
-  await database
-    .updateTable('bundles')
-    .set({
-      ...BUNDLE_CHANGE,
-      scopeLineIds: sql`array(select distinct unnest(scope_line_ids || line_id))`,
-    })
-    .where('id', '=', anyOf(bundleIds))
-    .execute();
+  await sql`
+    update bundles
+    set ${bundleChangeAssignments},
+      scope_line_ids = array(select distinct unnest(scope_line_ids || line_id))
+    where id = any(${bundleIds})
+  `.execute(database);
 }
 
 /**
@@ -50,7 +45,7 @@ export function rotateSyncEpoch(database: Database): Promise<string> {
   return database.transaction().execute(async (transaction) => {
     const syncEpoch = randomUUID();
     await transaction.updateTable('serverState').set({ syncEpoch }).execute();
-    await transaction.updateTable('bundles').set({ changeXid: BUNDLE_CHANGE.changeXid }).execute();
+    await sql`update bundles set change_xid = pg_current_xact_id()`.execute(transaction);
     return syncEpoch;
   });
 }

@@ -34,6 +34,10 @@ export class BatchEvaluator {
     this.failures = new FailedRecordRegistry(state.failedRecords);
     this.photoIds = new Set(state.photoIds);
     this.contentHashesById = new Map(state.records.map(({ id, contentHash }) => [id, contentHash]));
+    // Two overlapping uploads of one record can leave it both stored and failed. Stored wins.
+    for (const { id } of state.failedRecords) {
+      if (this.pieces.findPieceOfRecord(id)) this.failures.removeFailure(id);
+    }
   }
 
   evaluateRecords(records: QualityRecord[]): BatchEvaluation {

@@ -60,13 +60,6 @@ export function getChangedInspections({ before, after }: PieceChange): Inspectio
     .filter((state, index) => !isDeepStrictEqual(state, storedStates[index]));
 }
 
-/** Returns the inspections, stored or new, that the batch voided. */
-export function getVoidedInspections({ before, after }: PieceChange): InspectionEntry[] {
-  return after.inspections.filter(
-    (inspection, index) => inspection.isVoided && !before.inspections[index]?.isVoided,
-  );
-}
-
 function getTicketRows(piece: PieceHistory): TicketRow[] {
   return deriveTickets(piece).map(({ fields, firstInspection }) => ({
     ...fields,

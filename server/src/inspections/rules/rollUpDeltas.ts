@@ -1,14 +1,15 @@
 import { calculateDeviation, type ResultCounts } from '@topstitch/domain';
-import type { Dimensions, InspectionEntry, PieceHistory } from '../../bundles/bundleHistory';
+import type { InspectionEntry, PieceHistory } from '../../bundles/bundleHistory';
 import { deriveTickets } from '../../bundles/deriveTickets';
+import { groupBy } from '../../collections';
 import type { Row } from '../../database/tables';
 import type { FactoryCatalog } from '../../reference-data/loadFactoryCatalog';
-import type { PieceChange } from '../ingestTypes';
+import type { MeasurementEntry, PieceChange } from '../ingestTypes';
 import { countDefects } from './pieceDiffs';
 import { getReference } from './validateRecord';
 
-type HourlyDelta = Omit<Row<'hourlyTotals'>, 'factoryId'>;
-type MeasurementDelta = Omit<Row<'dailyMeasurementTotals'>, 'factoryId'>;
+export type HourlyDelta = Omit<Row<'hourlyTotals'>, 'factoryId'>;
+export type MeasurementDelta = Omit<Row<'dailyMeasurementTotals'>, 'factoryId'>;
 
 const ZERO_COUNTS: ResultCounts = {
   passedCount: 0,
@@ -18,7 +19,7 @@ const ZERO_COUNTS: ResultCounts = {
   repairedCount: 0,
   rejectedAfterRepairCount: 0,
 };
-export const HOURLY_COUNT_COLUMNS = Object.keys(ZERO_COUNTS) as (keyof ResultCounts)[];
+const HOURLY_COUNT_COLUMNS = Object.keys(ZERO_COUNTS) as (keyof ResultCounts)[];
 
 const COUNT_COLUMN_BY_RESULT = {
   passed: 'passedCount',
@@ -42,7 +43,7 @@ export function calculateHourlyDeltas(pieceChanges: PieceChange[]): HourlyDelta[
   }
 
   function addPiece(piece: PieceHistory, sign: 1 | -1): void {
-    for (const inspection of piece.inspections.filter(({ isVoided }) => !isVoided)) {
+    for (const inspection of piece.inspections.filter(isCounted)) {
       const delta = getDelta(inspection);
       delta[COUNT_COLUMN_BY_RESULT[inspection.result]] += sign;
       delta.defectCount += sign * countDefects(inspection);
@@ -62,19 +63,36 @@ export function calculateHourlyDeltas(pieceChanges: PieceChange[]): HourlyDelta[
   );
 }
 
-/** Returns what a measurement adds to its daily total, or with `sign` -1 what its void adds. */
-export function calculateMeasurementDelta(
-  { specId, value, withinTolerance }: Row<'measurements'>,
-  dimensions: Dimensions,
-  sign: 1 | -1,
+function isCounted(inspection: InspectionEntry | undefined): boolean {
+  return inspection !== undefined && !inspection.isVoided;
+}
+
+/** Returns a delta for each measurement whose inspection starts or stops counting. */
+export function calculateMeasurementDeltas(
+  pieceChanges: PieceChange[],
+  measurements: MeasurementEntry[],
   { specsById }: FactoryCatalog,
-): MeasurementDelta {
-  const { target } = getReference(specsById, 'specId', specId);
-  return {
-    ...dimensions,
-    specId,
-    sampleCount: sign,
-    outOfToleranceCount: withinTolerance ? 0 : sign,
-    deviationSum: sign > 0 ? calculateDeviation(value, target) : calculateDeviation(target, value),
-  };
+): MeasurementDelta[] {
+  const measurementsByInspectionId = groupBy(measurements, (entry) => entry.inspectionId);
+
+  function getDeltas({ id, dimensions }: InspectionEntry, sign: number): MeasurementDelta[] {
+    return (measurementsByInspectionId.get(id) ?? []).map(({ specId, value, withinTolerance }) => {
+      const { target } = getReference(specsById, 'specId', specId);
+      return {
+        specId,
+        sampleCount: sign,
+        outOfToleranceCount: withinTolerance ? 0 : sign,
+        deviationSum:
+          sign > 0 ? calculateDeviation(value, target) : calculateDeviation(target, value),
+        ...dimensions,
+      };
+    });
+  }
+
+  return pieceChanges.flatMap(({ before, after }) =>
+    after.inspections.flatMap((inspection, index) => {
+      const sign = Number(isCounted(inspection)) - Number(isCounted(before.inspections[index]));
+      return sign === 0 ? [] : getDeltas(inspection, sign);
+    }),
+  );
 }

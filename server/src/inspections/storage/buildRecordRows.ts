@@ -6,7 +6,7 @@ import { deriveMeasurements } from '../rules/deriveInspection';
 import { countDefects, getNewInspections, type InspectionState } from '../rules/pieceDiffs';
 import { getEffectiveTime } from '../rules/recordFields';
 
-export interface RecordRows {
+interface RecordRows {
   inspections: NewRow<'inspections'>[];
   defects: NewRow<'defects'>[];
   measurements: Row<'measurements'>[];
@@ -82,6 +82,9 @@ export function buildRecordRows(context: UploadContext, changes: BatchChanges): 
   const statesById = new Map(
     changes.pieceChanges.flatMap(getNewInspections).map((state) => [state.inspection.id, state]),
   );
+  const voidedRecordIds = changes.newRecords.flatMap(({ record }) =>
+    record.recordType === 'void' ? record.voidedRecordId : [],
+  );
 
   for (const newRecord of changes.newRecords) {
     const { record } = newRecord;
@@ -90,7 +93,8 @@ export function buildRecordRows(context: UploadContext, changes: BatchChanges): 
       rows.voids.push({ ...columns, voidedRecordId: record.voidedRecordId });
     } else if (record.recordType === 'reinspection') {
       const { inspectionId, outcome, photoIds } = record;
-      rows.reinspections.push({ ...columns, inspectionId, outcome, photoIds });
+      const isVoided = voidedRecordIds.includes(record.id);
+      rows.reinspections.push({ ...columns, inspectionId, outcome, photoIds, isVoided });
     } else {
       const state = statesById.get(record.id);
       if (!state) throw new Error(`inspection ${record.id} is missing from its piece's history`);

@@ -1,7 +1,7 @@
 import { getLookupKeys, getRecordPhotoIds, type QualityRecord } from '@topstitch/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { selectCodeMatches } from '../../bundles/findBundleIdByCode';
-import { loadBundleHistories } from '../../bundles/loadBundleHistories';
+import { selectBundleHistories } from '../../bundles/loadBundleHistories';
 import type { Database } from '../../database/createDatabase';
 import type { StoredState } from '../ingestTypes';
 import { getParentRecordId } from '../rules/recordFields';
@@ -51,36 +51,45 @@ async function lockBundles(transaction: Database, keys: BatchKeys): Promise<stri
     ))
     order by id
     for no key update
-  `.execute(transaction);
+  `.execute(transaction.withoutPlugins());
   return rows.map(({ id }) => id);
 }
 
-async function loadReferencedRows(
+function toJsonArray<Items>(query: RawBuilder<unknown>): RawBuilder<Items> {
+  return sql`(select coalesce(json_agg(items), '[]') from (${query}) as items)`;
+}
+
+function readStoredState(
   transaction: Database,
   { factoryId, recordIds, parentIds, pieceIds, ticketIds, photoIds }: BatchKeys,
-): Promise<Omit<StoredState, 'bundles'>> {
+  bundleIds: string[],
+): Promise<StoredState> {
   // Record, ticket and piece ids are unique across factories, so those lookups are not scoped.
   // Nothing that they find is sent to the client.
-  const records = sql<StoredState['records']>`(
-    select coalesce(json_agg(records), '[]')
+  const records = toJsonArray<StoredState['records']>(sql`
+    select id, content_hash as "contentHash", piece_id as "pieceId"
     from (
       select id, content_hash, piece_id from inspections
       union all select id, content_hash, piece_id from reinspections
       union all select id, content_hash, piece_id from voids
     ) as records
     where id = any(${recordIds})
-  )`;
-  const failedRecords = sql<StoredState['failedRecords']>`(
-    select coalesce(json_agg(failures), '[]')
-    from (
-      select id, line_id, parent_record_id, record, state, error_code, error_message
-      from failed_records
-      where factory_id = ${factoryId}
-        and (id = any(${[...recordIds, ...parentIds]}) or parent_record_id = any(${parentIds}))
-      order by id
-      for update
-    ) as failures
-  )`;
+  `);
+  const failedRecords = toJsonArray<StoredState['failedRecords']>(sql`
+    select id, line_id as "lineId", parent_record_id as "parentRecordId", record, state,
+      error_code as "errorCode", error_message as "errorMessage"
+    from failed_records
+    where factory_id = ${factoryId}
+      and (id = any(${[...recordIds, ...parentIds]}) or parent_record_id = any(${parentIds}))
+    order by id
+    for update
+  `);
+  const measurements = toJsonArray<StoredState['measurements']>(sql`
+    select inspection_id as "inspectionId", spec_id as "specId", value::text,
+      within_tolerance as "withinTolerance"
+    from measurements
+    where inspection_id = any(${parentIds})
+  `);
   const storedPhotoIds = sql<string[]>`array(
     select id from photos where factory_id = ${factoryId} and id = any(${photoIds})
   )`;
@@ -92,9 +101,12 @@ async function loadReferencedRows(
   )`;
 
   return transaction
+    .withoutPlugins()
     .selectNoFrom([
+      selectBundleHistories(factoryId, bundleIds).as('bundles'),
       records.as('records'),
       failedRecords.as('failedRecords'),
+      measurements.as('measurements'),
       storedPhotoIds.as('photoIds'),
       usedTicketIds.as('usedTicketIds'),
       foreignPieceIds.as('foreignPieceIds'),
@@ -102,7 +114,7 @@ async function loadReferencedRows(
     .executeTakeFirstOrThrow();
 }
 
-/** Locks first and reads in later statements, which see whatever the previous lock holder wrote. */
+/** Locks first and reads in a later statement, which sees what the previous lock holder wrote. */
 export async function loadStoredState(
   transaction: Database,
   factoryId: string,
@@ -110,8 +122,5 @@ export async function loadStoredState(
 ): Promise<StoredState> {
   const keys = getBatchKeys(factoryId, records);
   const bundleIds = await lockBundles(transaction, keys);
-  return {
-    bundles: await loadBundleHistories(transaction, factoryId, bundleIds),
-    ...(await loadReferencedRows(transaction, keys)),
-  };
+  return readStoredState(transaction, keys, bundleIds);
 }

@@ -1,82 +1,64 @@
+import { sql } from 'kysely';
 import type { Database } from '../../database/createDatabase';
-import { anyOf, buildBulkInsert, insertRows, takeExcluded } from '../../database/sqlHelpers';
-import type { BatchChanges, UploadContext } from '../ingestTypes';
-import { buildRecordRows, type RecordRows } from './buildRecordRows';
-import { updateHourlyTotals, updateMeasurementTotals } from './updateRollUps';
+import { buildInsert, type Statement } from '../../database/sqlHelpers';
+import type { BatchChanges, StoredState, UploadContext } from '../ingestTypes';
+import { getChangedInspections } from '../rules/pieceDiffs';
+import { calculateHourlyDeltas, calculateMeasurementDeltas } from '../rules/rollUpDeltas';
+import { buildRecordRows } from './buildRecordRows';
+import { buildFailedRecordsDelete, buildFailedRecordsUpsert } from './failedRecordStatements';
+import { buildHourlyTotalsUpsert, buildMeasurementTotalsUpsert } from './rollUpStatements';
 import {
-  markReinspectionsVoided,
-  updateChangedBundles,
-  updateChangedInspections,
-  upsertChangedTickets,
-} from './updateStoredRows';
+  buildBundlesUpdate,
+  buildDefectsUpdate,
+  buildDeviceUpdate,
+  buildInspectionsUpdate,
+  buildReinspectionsUpdate,
+  buildTicketsUpsert,
+} from './updateStatements';
 
-async function writeFailedRecords(
-  transaction: Database,
-  { factoryCatalog, uploaderId, receivedAt }: UploadContext,
-  { changedFailedRecords, resolvedFailedRecordIds }: BatchChanges,
-): Promise<void> {
-  const factoryId = factoryCatalog.catalog.factory.id;
-  if (resolvedFailedRecordIds.length > 0) {
-    await transaction
-      .deleteFrom('failedRecords')
-      .where('factoryId', '=', factoryId)
-      .where('id', '=', anyOf(resolvedFailedRecordIds))
-      .execute();
-  }
-  if (changedFailedRecords.length === 0) return;
-
-  const upload = { factoryId, uploadedBy: uploaderId, failedAt: receivedAt.toISOString() };
-  const rows = changedFailedRecords.map((entry) => ({ ...entry, ...upload }));
-  await buildBulkInsert(transaction, 'failedRecords', rows)
-    .onConflict((conflict) =>
-      conflict
-        .columns(['factoryId', 'id'])
-        .doUpdateSet(takeExcluded(['lineId', 'record', 'state', 'errorCode', 'errorMessage']))
-        .where('failedRecords.state', '=', 'failed'),
-    )
-    .execute();
-}
-
-/** Keeps the line and shift of the device's latest inspection, for the silent-device notice. */
-async function updateDeviceActivity(
-  transaction: Database,
-  inspections: RecordRows['inspections'],
-): Promise<void> {
-  const latest = inspections.at(-1);
-  if (!latest?.deviceId) return;
-  const { createdAt, lineId, shiftId, productionDate, type, inspectorId } = latest;
-  await transaction
-    .updateTable('devices')
-    .set({ lastRecordAt: createdAt, lineId, shiftId, productionDate, type, inspectorId })
-    .where('factoryId', '=', latest.factoryId)
-    .where('id', '=', latest.deviceId)
-    .where((builder) => builder('lastRecordAt', 'is', null).or('lastRecordAt', '<=', createdAt))
-    .execute();
-}
-
-/** Runs at most one statement per kind of change, whatever the size of the batch. */
-export async function writeBatchChanges(
-  transaction: Database,
+/** New rows are inserted in their final state, so no statement depends on another's result. */
+function buildStatements(
   context: UploadContext,
+  state: StoredState,
   changes: BatchChanges,
-): Promise<void> {
+): Statement[] {
   const { factoryCatalog } = context;
   const factoryId = factoryCatalog.catalog.factory.id;
   const { pieceChanges } = changes;
   const rows = buildRecordRows(context, changes);
+  const changedInspections = pieceChanges.flatMap(getChangedInspections);
+  const measurements = [...state.measurements, ...rows.measurements];
+  const measurementDeltas = calculateMeasurementDeltas(pieceChanges, measurements, factoryCatalog);
 
-  await insertRows(transaction, 'inspections', rows.inspections);
-  await insertRows(transaction, 'defects', rows.defects);
-  await insertRows(transaction, 'measurements', rows.measurements);
-  await insertRows(transaction, 'reinspections', rows.reinspections);
-  await insertRows(transaction, 'voids', rows.voids);
-  await updateChangedInspections(transaction, pieceChanges);
-  await markReinspectionsVoided(transaction, rows.voids);
-  await upsertChangedTickets(transaction, factoryId, pieceChanges);
-  await updateChangedBundles(transaction, pieceChanges);
-  await writeFailedRecords(transaction, context, changes);
-  await updateDeviceActivity(transaction, rows.inspections);
-  // All devices of a line share its roll-up rows, so those are locked last.
-  await updateMeasurementTotals(transaction, factoryCatalog, pieceChanges, rows.measurements);
-  await updateHourlyTotals(transaction, factoryId, pieceChanges);
+  return [
+    buildHourlyTotalsUpsert(factoryId, calculateHourlyDeltas(pieceChanges)),
+    buildMeasurementTotalsUpsert(factoryId, measurementDeltas),
+    buildInsert('inspections', rows.inspections),
+    buildInsert('defects', rows.defects),
+    buildInsert('measurements', rows.measurements),
+    buildInsert('reinspections', rows.reinspections),
+    buildInsert('voids', rows.voids),
+    buildInspectionsUpdate(changedInspections),
+    buildDefectsUpdate(changedInspections),
+    buildReinspectionsUpdate(rows.voids),
+    buildTicketsUpsert(factoryId, pieceChanges),
+    buildBundlesUpdate(pieceChanges),
+    buildDeviceUpdate(rows.inspections),
+    buildFailedRecordsUpsert(context, changes.changedFailedRecords),
+    buildFailedRecordsDelete(factoryId, changes.resolvedFailedRecordIds),
+  ].filter((statement) => statement !== null);
+}
+
+/** Sends all of a batch's writes as one `with` query, which takes one round trip. */
+export async function writeBatchChanges(
+  transaction: Database,
+  context: UploadContext,
+  state: StoredState,
+  changes: BatchChanges,
+): Promise<void> {
+  const clauses = buildStatements(context, state, changes).map(
+    (statement, index) => sql`${sql.id(`write_${index}`)} as (${statement})`,
+  );
+  if (clauses.length === 0) return;
+  await sql`with ${sql.join(clauses)} select`.execute(transaction.withoutPlugins());
 }
