@@ -4,6 +4,7 @@ import decoderUri from 'zxing-wasm/reader/zxing_reader.wasm';
 /** React Native reads a text alignment of `left` as the start edge of the parent's direction. */
 const PHONE_CSS = `
   [dir='auto'][style*='text-align: left']:not(input) { text-align: -webkit-match-parent !important; }
+  button { text-align: start; }
   * { scrollbar-width: none; }
 `;
 

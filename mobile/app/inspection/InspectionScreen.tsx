@@ -11,7 +11,8 @@ import { PieceCard } from '@/components/inspection/PieceCard';
 import { PieceNotices } from '@/components/inspection/PieceNotices';
 import { PreviousResultCard } from '@/components/inspection/PreviousResultCard';
 import { LabelOfferBanner } from '@/components/printing/LabelOfferBanner';
-import { Screen } from '@/components/ui';
+import { ReportedGarmentCard } from '@/components/repairs/ReportedGarmentCard';
+import { Screen, ScrollContent } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useDiscardConfirmation } from '@/hooks/inspection/useDiscardConfirmation';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
@@ -32,13 +33,14 @@ export function InspectionScreen({ draft }: { draft: Draft }): ReactElement {
   const { isTablet } = useLayout();
   const { confirmDiscard, discardDialog } = useDiscardConfirmation();
   const workContext = useWorkContext();
-  const line = useCatalogIndex().lines.get(workContext.lineId ?? '');
+  const catalogIndex = useCatalogIndex();
+  const line = catalogIndex.lines.get(workContext.lineId ?? '');
+  const garmentStyle = catalogIndex.styles.get(draft.bundle?.styleId ?? '');
   const previousInspection = findStageInspection(
     draft.pieceState,
     draft.piece?.operation,
     workContext,
   );
-  const hasDefectPane = isTablet && !previousInspection;
 
   function chooseResult(result: InspectionResult): void {
     if (result === 'passed')
@@ -66,13 +68,21 @@ export function InspectionScreen({ draft }: { draft: Draft }): ReactElement {
       subtitle={joinDetails(line?.name, t(`common:inspectionTypes.${workContext.type}`))}
     >
       <View style={styles.panes}>
-        <ActionPane actions={actions} style={hasDefectPane && styles.piecePane}>
+        <ActionPane actions={actions} style={isTablet && styles.piecePane}>
           <PieceCard subject={draft} />
           {!previousInspection && <PieceNotices draft={draft} />}
           {draft.bundle && <BundleSection draft={draft} bundle={draft.bundle} />}
           <LabelOfferBanner />
         </ActionPane>
-        {hasDefectPane && (
+        {isTablet && previousInspection && garmentStyle?.imageUrl && (
+          <ScrollContent>
+            <ReportedGarmentCard
+              garmentStyle={garmentStyle}
+              defects={previousInspection.endedRepairTicket?.defects ?? []}
+            />
+          </ScrollContent>
+        )}
+        {isTablet && !previousInspection && (
           <ActionPane actions={<DefectSaveButton draft={draft} />}>
             <DefectEditor draft={draft} />
           </ActionPane>

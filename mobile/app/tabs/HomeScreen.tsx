@@ -6,6 +6,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { SignOutDialog } from '@/components/auth/SignOutDialog';
 import { FactoryCard } from '@/components/home/FactoryCard';
 import { MainActionButton } from '@/components/home/MainActionButton';
+import { OldestRepairs } from '@/components/home/OldestRepairs';
 import { ShiftCard } from '@/components/home/ShiftCard';
 import { TileGrid, type Tile } from '@/components/home/TileGrid';
 import { HiddenScannerInput } from '@/components/scan/HiddenScannerInput';
@@ -93,6 +94,7 @@ export function HomeScreen(): ReactElement {
         </View>
         {moduleTiles.length > 0 && <SectionTitle title={t('modulesTitle')} />}
         <TileGrid tiles={moduleTiles} columnCount={isTablet ? 6 : 3} />
+        {!isManager && <OldestRepairs repairs={repairs ?? []} />}
       </ScrollContent>
       {!isManager && <HiddenScannerInput />}
       {isSignOutOpen && <SignOutDialog onClose={() => setIsSignOutOpen(false)} />}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { RepairTicketCard } from '@/components/repairs/RepairTicketCard';
 import { HiddenScannerInput } from '@/components/scan/HiddenScannerInput';
-import { EmptyState, ErrorState, Screen, SearchField, Skeleton } from '@/components/ui';
+import { EmptyState, ErrorState, Screen, SearchField, SkeletonList } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useInspectionFlow } from '@/contexts/InspectionFlowContext';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
@@ -14,6 +14,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
 import { useOpenRepairTickets } from '@/hooks/useOpenRepairTickets';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
+import { useSyncSummary } from '@/hooks/useSyncSummary';
 import { useWorkContext } from '@/hooks/useWorkContext';
 import type { OpenRepair } from '@/services/sync/loadOpenRepairs';
 import { buildRepairSubject } from '@/store/draft/scanRules';
@@ -28,6 +29,7 @@ export function RepairQueueScreen(): ReactElement {
   const { isTablet } = useLayout();
   const contentStyle = useContentStyle();
   const refreshProps = useSyncRefresh();
+  const { download } = useSyncSummary();
   const lineId = useWorkContext().lineId ?? '';
   const { data: repairs, isError, refetch } = useOpenRepairTickets(lineId);
   const [query, setQuery] = useState('');
@@ -59,7 +61,7 @@ export function RepairQueueScreen(): ReactElement {
 
   function renderEmptyState(): ReactElement {
     if (isError) return <ErrorState onRetry={refetch} />;
-    if (!repairs) return <Skeleton height={88} />;
+    if (!repairs || (download && repairs.length === 0)) return <SkeletonList rowHeight={88} />;
     if (repairs.length > 0)
       return (
         <EmptyState

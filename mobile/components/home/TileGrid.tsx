@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, IconCircle, type IconName } from '@/components/ui';
+import { AppText, Card, Grid, IconCircle, type IconName } from '@/components/ui';
 import { COLORS, RADIUS, SPACING } from '@/constants/theme';
-import { useContentStyle } from '@/hooks/useContentStyle';
 import { useLayout } from '@/hooks/useLayout';
 
 export interface Tile {
@@ -18,45 +17,38 @@ interface TileGridProps {
 }
 
 export function TileGrid({ tiles, columnCount }: TileGridProps): ReactElement {
-  const { gap } = useContentStyle();
   const { isNarrow } = useLayout();
 
   return (
-    <View style={[styles.grid, { margin: -gap / 2 }]}>
+    <Grid columnCount={columnCount}>
       {tiles.map(({ label, icon, badgeCount, onPress }) => (
-        <View
-          key={label}
-          style={{ width: `${Math.floor(1000 / columnCount) / 10}%`, padding: gap / 2 }}
-        >
-          <Card onPress={onPress} style={[styles.tile, isNarrow && styles.narrowTile]}>
-            <View>
-              <IconCircle icon={icon} size={isNarrow ? 44 : 52} />
-              {badgeCount ? (
-                <View style={styles.badge}>
-                  <AppText
-                    kind="figure"
-                    size="caption"
-                    weight="bold"
-                    color={COLORS.textOnDark}
-                    isCentered
-                  >
-                    {badgeCount}
-                  </AppText>
-                </View>
-              ) : null}
-            </View>
-            <AppText size={isNarrow ? 'caption' : 'label'} weight="semibold" isCentered>
-              {label}
-            </AppText>
-          </Card>
-        </View>
+        <Card key={icon} onPress={onPress} style={[styles.tile, isNarrow && styles.narrowTile]}>
+          <View>
+            <IconCircle icon={icon} size={isNarrow ? 44 : 52} />
+            {badgeCount ? (
+              <View style={styles.badge}>
+                <AppText
+                  kind="figure"
+                  size="caption"
+                  weight="bold"
+                  color={COLORS.textOnDark}
+                  isCentered
+                >
+                  {badgeCount}
+                </AppText>
+              </View>
+            ) : null}
+          </View>
+          <AppText size={isNarrow ? 'caption' : 'label'} weight="semibold" isCentered>
+            {label}
+          </AppText>
+        </Card>
       ))}
-    </View>
+    </Grid>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

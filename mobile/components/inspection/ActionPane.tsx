@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ScrollContent } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
 import { useContentStyle } from '@/hooks/useContentStyle';
 
 interface ActionPaneProps extends PropsWithChildren {
@@ -14,8 +15,10 @@ export function ActionPane({ actions, style, children }: ActionPaneProps): React
 
   return (
     <View style={[styles.pane, style]}>
-      <ScrollContent contentContainerStyle={{ paddingBottom: gap }}>{children}</ScrollContent>
-      <View style={{ padding, paddingTop: 0 }}>{actions}</View>
+      <ScrollContent contentContainerStyle={{ paddingBottom: SPACING.xs }}>
+        {children}
+      </ScrollContent>
+      <View style={{ padding, paddingTop: gap - SPACING.xs }}>{actions}</View>
     </View>
   );
 }

@@ -7,6 +7,10 @@ import { useLayout } from '@/hooks/useLayout';
 import type { Outcome } from '@/utils/outcomes';
 
 const SHORT_SCREEN_HEIGHT = 60;
+const LABEL_SIZES = {
+  main: { tall: 'heading', short: 'title' },
+  half: { tall: 'title', short: 'body' },
+} as const;
 
 interface OutcomeButtonProps {
   outcome: Outcome;
@@ -44,7 +48,7 @@ export function OutcomeButton({
     >
       <Icon name={icon} size={isShort ? 24 : 34} color={contentColor} />
       <AppText
-        size={isMain && !isShort ? 'heading' : 'title'}
+        size={LABEL_SIZES[isMain ? 'main' : 'half'][isShort ? 'short' : 'tall']}
         weight="bold"
         color={contentColor}
         isCentered
@@ -65,7 +69,7 @@ const styles = StyleSheet.create({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: SPACING.xs,
+    columnGap: SPACING.sm,
     padding: SPACING.sm,
     borderRadius: RADIUS.card,
   },

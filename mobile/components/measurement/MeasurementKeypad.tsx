@@ -14,6 +14,7 @@ const DIGIT_ROWS = [
   ['7', '8', '9'],
   ['.', '0', BACKSPACE_KEY],
 ];
+const MAX_ROW_HEIGHT = 88;
 const INCH_KEYS = [...FRACTION_KEYS, SIXTEENTH_KEY];
 const INCH_ROWS = DIGIT_ROWS.map((row, index) => [
   ...row,
@@ -40,7 +41,7 @@ export function MeasurementKeypad({
   const rowCount = DIGIT_ROWS.length + (isInch ? 1 : 0);
   const rowHeight = TOUCH_TARGET_SIZE + (isShort ? 0 : KEY_GAP);
   const size = isTablet
-    ? { flex: 1, maxHeight: rowCount * 2 * rowHeight }
+    ? { flex: 1, maxHeight: rowCount * MAX_ROW_HEIGHT }
     : { height: rowCount * rowHeight - KEY_GAP };
 
   function renderKey(key: string): ReactElement {

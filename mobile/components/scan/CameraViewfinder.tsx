@@ -48,7 +48,7 @@ export function CameraViewfinder({ isActive, onMountError }: CameraViewfinderPro
           />
         </Svg>
       </View>
-      <AppText color={COLORS.textOnDark} isCentered style={styles.hint}>
+      <AppText size="label" color={COLORS.textOnDark} isCentered style={styles.hint}>
         {t('camera.hint')}
       </AppText>
       <IconButton
@@ -67,11 +67,13 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.md,
     padding: SPACING.lg,
   },
-  corners: { flex: 1, width: 240, maxHeight: 240 },
+  corners: { width: '62%', height: '56%' },
   hint: {
+    position: 'absolute',
+    bottom: SPACING.md,
+    maxWidth: '100%',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,

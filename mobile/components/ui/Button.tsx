@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { BUTTON_HEIGHT, COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -45,6 +46,7 @@ export function Button({
   accessibilityLabel,
   style,
 }: ButtonProps): ReactElement {
+  const { isNarrow } = useLayout();
   const { fill, border, content } = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
 
   return (
@@ -63,7 +65,7 @@ export function Button({
       {isLoading && <ActivityIndicator color={content} />}
       {icon && !isLoading && <Icon name={icon} color={content} size={isCompact ? 18 : 20} />}
       <AppText
-        size={isCompact ? 'label' : 'body'}
+        size={isCompact || isNarrow ? 'label' : 'body'}
         weight="semibold"
         color={content}
         isCentered

@@ -1,13 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { COLORS, RADIUS } from '@/constants/theme';
+import { COLORS, RADIUS, SPACING } from '@/constants/theme';
 
 interface SkeletonProps {
   height: number;
@@ -33,6 +33,17 @@ export function Skeleton({ height, style }: SkeletonProps): ReactElement {
   );
 }
 
+export function SkeletonList({ rowHeight }: { rowHeight: number }): ReactElement {
+  return (
+    <View style={styles.list}>
+      {[0, 1, 2, 3].map((index) => (
+        <Skeleton key={index} height={rowHeight} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  list: { gap: SPACING.md },
   block: { borderRadius: RADIUS.card, backgroundColor: COLORS.divider },
 });

@@ -10,6 +10,7 @@ export * from './Dialog';
 export * from './Divider';
 export * from './EmptyState';
 export * from './ErrorState';
+export * from './Grid';
 export * from './HeroCard';
 export * from './Icon';
 export * from './IconButton';
