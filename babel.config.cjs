@@ -1,0 +1,2 @@
+/** Jest's transform. Metro applies the same preset by default. */
+module.exports = { presets: ['babel-preset-expo'] };

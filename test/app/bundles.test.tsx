@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+import { buildInspection } from '../sync/recordBuilders';
+import { createTestServices } from './createTestServices';
+import { renderApp } from './renderApp';
+import { advanceTime, alterPiece, pressButton, scanCode } from './userActions';
+
+it('passes a clean bundle of 20 with one scan and 2 taps', async () => {
+  const { syncApi } = await renderApp();
+
+  await scanCode('B1');
+  await pressButton('Pass remaining 20');
+  await pressButton('Pass 20 pieces');
+
+  expect(new Set(syncApi.storedRecords.map(({ pieceId }) => pieceId)).size).toBe(20);
+});
+
+it('stays on the piece that is left when the number to pass is lowered', async () => {
+  await renderApp();
+  await scanCode('B1');
+
+  await pressButton('Pass remaining 20', 'Decrease Pieces', 'Pass 19 pieces');
+
+  expect(screen.getByText('B1-020 · Piece 20 of 20')).toBeOnTheScreen();
+});
+
+it('moves to the next piece after a save', async () => {
+  await renderApp();
+  await scanCode('B1');
+
+  await pressButton('Pass & Measure', 'Save as passed');
+
+  expect(screen.getByText('B1-002 · Piece 2 of 20')).toBeOnTheScreen();
+});
+
+it('opens the next piece when the scan of its bundle saves a pass', async () => {
+  await renderApp();
+  await scanCode('B1-001');
+  await pressButton('Pass & Measure');
+
+  await scanCode('B1');
+
+  expect(screen.getByText('B1-002 · Piece 2 of 20')).toBeOnTheScreen();
+});
+
+it('closes a repair that is chosen at the top of the picker', async () => {
+  const { syncApi } = await renderApp();
+  await alterPiece('B1-004');
+
+  await scanCode('B1');
+  await pressButton('Skipped stitch · Collar', 'Close');
+
+  expect(syncApi.storedRecords[1]).toMatchObject({ pieceCode: 'B1-004', outcome: 'closed' });
+});
+
+it('excludes a piece that an earlier stage rejected from the remaining pieces', async () => {
+  const services = createTestServices();
+  services.syncApi.server.storeRecords(
+    buildInspection({ pieceCode: 'B1-003', result: 'rejected', type: 'inline' }),
+  );
+  await renderApp({ services });
+
+  await scanCode('B1');
+
+  expect(screen.getByText('Pass remaining 19')).toBeOnTheScreen();
+});
+
+it('shows the summary of a finished bundle', async () => {
+  await renderApp();
+  await alterPiece('B1-004');
+  await scanCode('B1');
+  await pressButton('Pass remaining 19', 'Pass 19 pieces');
+  await advanceTime(5000);
+
+  await scanCode('B1');
+
+  expect(screen.getByText('Passed: 19 · Sent to repair: 1')).toBeOnTheScreen();
+});

@@ -1,0 +1,259 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildInspection } from '../sync/recordBuilders';
+import { buildBundle, TEST_LINES, TEST_SHIFTS, TEST_USERS } from '../sync/testCatalog';
+import { createTestServices } from './createTestServices';
+import { renderApp } from './renderApp';
+import {
+  advanceTime,
+  alterPiece,
+  openTab,
+  passPiece,
+  pressButton,
+  pressControl,
+  rejectPiece,
+  scanCode,
+  setOffline,
+} from './userActions';
+
+const DUPLICATE_WINDOW_MS = 3000;
+
+async function showToCamera(code) {
+  fireEvent(screen.getByTestId('barcode-camera').parent, 'barcodeScanned', {
+    nativeEvent: { data: code },
+    data: code,
+  });
+  await advanceTime(600);
+}
+
+describe('lookup', () => {
+  it('reports an unknown code while online', async () => {
+    await renderApp();
+
+    await scanCode('X-1');
+
+    expect(screen.getByText('Code not registered')).toBeOnTheScreen();
+  });
+
+  it('suggests the keyboard layout after a miss with non-ASCII letters', async () => {
+    await renderApp();
+
+    await scanCode('لا1-001');
+
+    expect(screen.getByText(/keyboard language/)).toBeOnTheScreen();
+  });
+
+  it('opens a code with an AIM prefix in lower case', async () => {
+    await renderApp();
+
+    await scanCode(']Q1b1-001');
+
+    expect(screen.getByText('B1-001 · Piece 1 of 20')).toBeOnTheScreen();
+  });
+
+  it('shows a notice for a piece of another line', async () => {
+    const { syncApi } = await renderApp();
+    syncApi.server.storeBundles(buildBundle('B3', { lineId: TEST_LINES.line2.id }));
+
+    await scanCode('B3-001');
+
+    expect(screen.getByText(/from Line 2. Your result counts for Line 4/)).toBeOnTheScreen();
+  });
+
+  it('opens Re-inspection for an unknown code that was altered offline', async () => {
+    await setOffline(await renderApp(), true);
+    await scanCode('X-1');
+    await pressButton('Record offline', 'Alter', 'Add defect', 'Open seam', /^Save and send/);
+    await advanceTime(DUPLICATE_WINDOW_MS);
+
+    await scanCode('X-1');
+
+    expect(screen.getByRole('heading', { name: 'Re-inspection' })).toBeOnTheScreen();
+  });
+});
+
+describe('camera', () => {
+  it('reads a label that is held under the camera for 10 s as one scan', async () => {
+    await renderApp();
+    await openTab('Scan');
+    await showToCamera('B1-001');
+    await pressButton('Go back');
+
+    for (let index = 0; index < 17; index += 1) await showToCamera('B1-001');
+
+    expect(screen.getByRole('heading', { name: 'Scan' })).toBeOnTheScreen();
+  });
+
+  it('starts once access has been allowed in the system settings', async () => {
+    const services = createTestServices();
+    services.cameraPermission.permissionStatus = 'blocked';
+    await renderApp({ services });
+    await openTab('Scan');
+
+    services.cameraPermission.permissionStatus = 'granted';
+    act(() => services.deviceEvents.emitForeground());
+
+    expect(await screen.findByTestId('barcode-camera')).toBeOnTheScreen();
+  });
+
+  it('stays off in scanner-only mode', async () => {
+    await renderApp();
+    await pressButton('Settings');
+
+    await pressControl('switch', 'Scanner only');
+    await pressButton('Go back');
+    await openTab('Scan');
+
+    expect(screen.getByText('Ready for your scanner')).toBeOnTheScreen();
+    expect(screen.queryByTestId('barcode-camera')).toBeNull();
+  });
+});
+
+describe('rereads', () => {
+  it('restarts the duplicate window on returning to Scan', async () => {
+    await renderApp();
+    await openTab('Scan');
+    await scanCode('B1-001');
+    await advanceTime(20_000);
+    await pressButton('Go back');
+
+    await scanCode('B1-001');
+
+    expect(screen.getByRole('heading', { name: 'Scan' })).toBeOnTheScreen();
+  });
+
+  it('ignores the code of the open piece', async () => {
+    const { syncApi } = await renderApp();
+    await scanCode('B1-001');
+    await pressButton('Pass & Measure');
+    await advanceTime(DUPLICATE_WINDOW_MS);
+
+    await scanCode('B1-001');
+
+    expect(screen.getByRole('heading', { name: 'Measurement' })).toBeOnTheScreen();
+    expect(syncApi.storedRecords).toEqual([]);
+  });
+
+  it.each([
+    ['Finish this piece', 'B1-001 · Piece 1 of 20'],
+    ['Skip it', 'B1-002 · Piece 2 of 20'],
+  ])('saves nothing when another scan is answered with "%s"', async (answer, expectedPiece) => {
+    const { syncApi } = await renderApp();
+    await scanCode('B1-001');
+
+    await scanCode('B1-002');
+    await pressButton(answer);
+
+    expect(screen.getByText(expectedPiece)).toBeOnTheScreen();
+    expect(syncApi.storedRecords).toEqual([]);
+  });
+});
+
+describe('corrections', () => {
+  it.each([
+    ['a pass', passPiece, []],
+    ['an alter', alterPiece, ['Undo result']],
+    ['a reject', rejectPiece, ['Undo result']],
+  ])(
+    'makes a piece uninspected again when %s is undone offline',
+    async (_name, inspectPiece, confirmations) => {
+      await setOffline(await renderApp(), true);
+      await openTab('Scan');
+      await inspectPiece('B1-001');
+
+      await pressButton('Undo B1-001', ...confirmations, 'Inspect again');
+
+      expect(screen.getByRole('button', { name: 'Pass & Measure' })).toBeOnTheScreen();
+    },
+  );
+
+  it('reopens the ticket when a Close is undone', async () => {
+    await renderApp();
+    await alterPiece('B1-001');
+    await openTab('Repairs');
+    await pressButton(/B1-001/, 'Close');
+    await openTab('Scan');
+
+    await pressButton('Undo B1-001');
+    await openTab('Repairs');
+
+    expect(await screen.findByText('Skipped stitch ×1 · Collar')).toBeOnTheScreen();
+  });
+
+  it('saves a void together with the changed result', async () => {
+    const { syncApi } = await renderApp();
+    await rejectPiece('B1-001');
+    await advanceTime(DUPLICATE_WINDOW_MS);
+    await scanCode('B1-001');
+
+    await pressButton('Change result', 'Pass & Measure', 'Save as passed');
+
+    expect(syncApi.storedRecords).toMatchObject([
+      { result: 'rejected' },
+      { voidedRecordId: syncApi.storedRecords[0].id },
+      { result: 'passed' },
+    ]);
+  });
+
+  it('keeps the old result when the user backs out of changing it', async () => {
+    const { syncApi } = await renderApp();
+    await passPiece('B1-001');
+    await advanceTime(DUPLICATE_WINDOW_MS);
+    await scanCode('B1-001');
+
+    await pressButton('Change result', 'Go back');
+
+    expect(syncApi.storedRecords).toMatchObject([{ result: 'passed' }]);
+  });
+
+  it.each([
+    ['inspector', false],
+    ['supervisor', true],
+  ])("decides whether the role %s can change another user's reject", async (role, expected) => {
+    const services = createTestServices();
+    services.syncApi.server.storeRecords(
+      buildInspection({
+        pieceCode: 'B1-001',
+        result: 'rejected',
+        inspectorId: TEST_USERS.secondInspector.id,
+      }),
+    );
+    await renderApp({ services, user: TEST_USERS[role] });
+
+    await scanCode('B1-001');
+
+    expect(screen.getByText('Already rejected')).toBeOnTheScreen();
+    expect(screen.queryByText('Change result') !== null).toBe(expected);
+  });
+});
+
+describe('work context', () => {
+  it.each([
+    ['Overtime on Day', TEST_SHIFTS.day],
+    ['Change to Night', TEST_SHIFTS.night],
+  ])('asks once after the shift has ended, and applies "%s"', async (answer, expectedShift) => {
+    jest.setSystemTime(new Date('2026-07-13T18:30Z'));
+    const { syncApi } = await renderApp();
+    await scanCode('B1-001');
+
+    await pressButton(answer, 'Pass & Measure', 'Save as passed');
+    await passPiece('B1-002');
+
+    expect(syncApi.storedRecords.map(({ shiftId }) => shiftId)).toEqual([
+      expectedShift.id,
+      expectedShift.id,
+    ]);
+  });
+
+  it('files a record under the line, type and operation chosen on Home', async () => {
+    const { syncApi } = await renderApp({ user: TEST_USERS.supervisor });
+    await pressButton('End-line');
+    for (const name of ['Line 2', 'Inline', 'Collar attach']) await pressControl('radio', name);
+    await pressButton('Done');
+
+    await passPiece('B1-001');
+
+    expect(syncApi.storedRecords).toMatchObject([
+      { lineId: TEST_LINES.line2.id, type: 'inline', operation: 'Collar attach' },
+    ]);
+  });
+});
