@@ -1,0 +1,17 @@
+import { createCameraLaunchOptions } from '../../test/browser/support/fakeCamera';
+import { emptyFactoryTest as test, saveScreenshot } from './fixtures';
+
+const TOAST_TIMEOUT_MS = 2500;
+
+test.use({ launchOptions: createCameraLaunchOptions('B2-008') });
+
+test('camera', async ({ openDevice }) => {
+  const device = await openDevice();
+  await device.passPiece('B2-007');
+  await device.openTab('Scan');
+  await device.pressButton('Pass & Measure');
+  await device.setOffline(true);
+  await device.pressSave('Save as passed');
+  await device.page.waitForTimeout(TOAST_TIMEOUT_MS);
+  await saveScreenshot(device, 'scan');
+});

@@ -1,0 +1,62 @@
+import path from 'node:path';
+import type { Device } from '../../test/browser/support/Device';
+import { test as browserTest } from '../../test/browser/support/fixtures';
+import { findTimeZoneAtHour } from '../../test/browser/support/startBackend';
+import { createDemoFactory } from '../demo/createDemoFactory';
+import { DEMO_FACTORY_CODE } from '../demo/demoLogins';
+import { seedDemoHistory } from '../demo/seedDemoHistory';
+import { REPOSITORY_DIRECTORY } from '../paths';
+
+const LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? 'en').split(',');
+const HISTORY_DAY_COUNT = 2;
+const ANIMATION_TIMEOUT_MS = 700;
+
+/** Each test has a factory of its own, with no history. */
+export const emptyFactoryTest = browserTest;
+
+/** The tests of one worker share a demo factory with history. */
+export const test = browserTest.extend<object, { historyFactoryCode: string }>({
+  historyFactoryCode: [
+    async ({ backend: { database, photoDirectory } }, provide) => {
+      const code = DEMO_FACTORY_CODE;
+      await createDemoFactory(database, { code, timeZone: findTimeZoneAtHour(16) });
+      await seedDemoHistory(database, { code, photoDirectory, dayCount: HISTORY_DAY_COUNT });
+      await provide(code);
+    },
+    { scope: 'worker' },
+  ],
+  factoryCode: ({ historyFactoryCode }, provide) => provide(historyFactoryCode),
+});
+
+/** The demo users have no language of their own, so the app follows the device's. */
+async function setDeviceLanguage({ page }: Device, language: string): Promise<void> {
+  await page.evaluate((languageTag) => {
+    Object.defineProperty(navigator, 'languages', { value: [languageTag], configurable: true });
+    dispatchEvent(new Event('languagechange'));
+  }, language);
+}
+
+/**
+ * Once `expectedText` is on screen, writes `.output/screenshots/<project>/<name>.png` in English,
+ * and `<name>.<language>.png` in each other language.
+ */
+export async function saveScreenshot(
+  device: Device,
+  name: string,
+  expectedText?: string | RegExp,
+): Promise<void> {
+  const directory = path.join(
+    REPOSITORY_DIRECTORY,
+    '.output/screenshots',
+    test.info().project.name,
+  );
+  if (expectedText) await device.getText(expectedText).first().waitFor();
+
+  for (const language of LANGUAGES) {
+    const fileName = language === 'en' ? `${name}.png` : `${name}.${language}.png`;
+    await setDeviceLanguage(device, language);
+    await device.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+    await device.page.screenshot({ path: path.join(directory, fileName) });
+  }
+  await setDeviceLanguage(device, 'en');
+}

@@ -1,0 +1,130 @@
+import { emptyFactoryTest, saveScreenshot, test } from './fixtures';
+
+test('home, scan and settings', async ({ openDevice }) => {
+  const device = await openDevice('supervisor');
+  await device.openTab('Scan');
+  await saveScreenshot(device, 'scan-camera-denied');
+  await device.passPiece('B6-001');
+  await device.passPiece('B6-002');
+  await saveScreenshot(device, 'scan-saved');
+  await device.scanCode('X-88213');
+  await saveScreenshot(device, 'scan-not-registered', 'Code not registered');
+  await device.setOffline(true);
+  await device.scanCode('X-88214');
+  await saveScreenshot(device, 'scan-unknown-offline', 'Record offline');
+  await device.pressButton('Record offline');
+  await saveScreenshot(device, 'inspection-unknown-code');
+  await device.pressButton('Alter');
+  await saveScreenshot(device, 'defects-no-image');
+  await device.pressButton('Go back', 'Go back');
+  await device.setOffline(false);
+
+  await device.openTab('Home');
+  await saveScreenshot(device, 'home-supervisor');
+  await device.pressButton('End-line');
+  await saveScreenshot(device, 'home-work-context');
+  await device.pressButton('Done', 'Packaging');
+  await saveScreenshot(device, 'module');
+  await device.pressButton('Back to Home', 'Settings');
+  await device.getControl('switch', 'Scanner only').click();
+  await saveScreenshot(device, 'settings');
+  await device.pressButton(/^Language/);
+  await saveScreenshot(device, 'settings-language');
+  await device.pressButton('Dismiss', 'Go back');
+  await device.openTab('Scan');
+  await saveScreenshot(device, 'scan-scanner-only');
+});
+
+test('manager home', async ({ openDevice }) => {
+  await saveScreenshot(await openDevice('manager'), 'home-manager');
+});
+
+test('repairs and bundles', async ({ openDevice }) => {
+  const device = await openDevice();
+  await saveScreenshot(device, 'home-inspector');
+  await device.openTab('Repairs');
+  await saveScreenshot(device, 'repair-queue');
+  await device.scanCode('B41');
+  await saveScreenshot(device, 'bundle-picker', 'Back from repair?');
+  await device.pressButton(/^Piece 4/);
+  await saveScreenshot(device, 'reinspection');
+  await device.pressButton('Go back');
+  await device.scanCode('B2');
+  await saveScreenshot(device, 'inspection-bundle', 'Bundle B2');
+  await device.pressButton('Pass remaining 20');
+  await saveScreenshot(device, 'bundle-pass-remaining');
+  await device.pressButton('Cancel');
+  await device.scanCode('B41-002');
+  await saveScreenshot(device, 'inspection-unfinished', 'Skip it');
+  await device.pressButton('Skip it');
+  await saveScreenshot(device, 'inspection-previous-result');
+  await device.scanCode('B41-015');
+  await saveScreenshot(device, 'inspection', 'Pass & Measure');
+});
+
+emptyFactoryTest('measurement', async ({ openDevice }) => {
+  const device = await openDevice();
+  await device.scanCode('B2-008');
+  await device.pressButton(
+    'Pass & Measure',
+    '2',
+    '1',
+    '1/8',
+    'Next',
+    'On spec',
+    '1',
+    '8',
+    '1/8',
+    '+1/16',
+  );
+  await device.getControl('switch', 'Flag as measurement defect').click();
+  await saveScreenshot(device, 'measurement-inches');
+  await device.pressSave('Save as passed');
+
+  await device.scanCode('B1-001');
+  await device.pressButton('Pass & Measure', '5', '0', '.', '4');
+  await saveScreenshot(device, 'measurement-centimetres');
+  await device.pressButton('Next', '7', 'Save as passed');
+  await saveScreenshot(device, 'measurement-implausible');
+  await device.pressButton('No, correct it', 'Go back');
+  await saveScreenshot(device, 'measurement-discard');
+  await device.pressButton('Discard', 'Go back');
+
+  await device.scanCode('B5-001');
+  await device.pressButton('Pass & Measure');
+  await saveScreenshot(device, 'measurement-no-specs');
+});
+
+emptyFactoryTest('defects and evidence', async ({ openDevice }) => {
+  const device = await openDevice();
+  await device.openTab('Repairs');
+  await saveScreenshot(device, 'repair-queue-empty');
+  await device.scanCode('B2-008');
+  await device.pressButton('Alter');
+  await saveScreenshot(device, 'defects-empty');
+  await device.addDefect('Left side seam', 'Open seam');
+  await device.addDefect('Collar', 'Skipped stitch');
+  await device.pressButton('Increase Skipped stitch');
+  await device.takePhoto('Add a photo');
+  await device.getControl('button', 'View photo').waitFor();
+  await saveScreenshot(device, 'defects');
+  await device.pressButton('View photo');
+  await saveScreenshot(device, 'defects-edit');
+  await device.pressButton('View photo');
+  await saveScreenshot(device, 'photo-viewer');
+  await device.page.keyboard.press('Escape');
+  await device.pressButton('Done');
+  await device.pressSave(/^Save and send to repair/);
+
+  await device.scanCode('B2-009');
+  await device.pressButton('Reject');
+  await device.tapMarker('Collar');
+  await saveScreenshot(device, 'defects-type-sheet');
+  await device.pressButton('Puckering', 'Choose the location from a list');
+  await saveScreenshot(device, 'defects-marker-list');
+  await device.pressButton('Dismiss', /^Continue to reject/);
+  await saveScreenshot(device, 'evidence-required');
+  await device.takePhoto();
+  await device.getControl('button', 'View photo').waitFor();
+  await saveScreenshot(device, 'evidence');
+});
