@@ -11,7 +11,15 @@ import '@formatjs/intl-pluralrules/locale-data/vi.js';
 import '@formatjs/intl-pluralrules/locale-data/zh.js';
 import type { Language } from '@topstitch/domain';
 import { createInstance, type i18n } from 'i18next';
+import { ar } from './ar';
+import { bn } from './bn';
 import { en } from './en';
+import { he } from './he';
+import { id } from './id';
+import { my } from './my';
+import { tr } from './tr';
+import { vi } from './vi';
+import { zh } from './zh';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -25,7 +33,7 @@ export function createI18n(language: Language): i18n {
     lng: language,
     fallbackLng: 'en',
     defaultNS: 'common',
-    resources: { en },
+    resources: { en, ar, bn, my, zh, he, id, tr, vi },
     initAsync: false,
     // React Native renders strings as text, so HTML escaping would corrupt them.
     interpolation: { escapeValue: false },
