@@ -9,7 +9,7 @@ import {
   buildTotals,
   buildUnresolvedGroup,
 } from '@test/reports/reportBuilders';
-import { TEST_DEFECT_TYPES } from '@test/sync/testCatalog';
+import { TEST_DEFECT_TYPES, TEST_LINES } from '@test/sync/testCatalog';
 
 const { skippedStitch, openSeam } = TEST_DEFECT_TYPES;
 const topDefectTypes = [
@@ -48,6 +48,21 @@ describe('figures', () => {
     await openReports();
 
     expect(screen.queryByLabelText(/^(Up|Down) /)).toBeNull();
+  });
+
+  it('names the top defect, the top location and the line with the highest DHU', async () => {
+    const lines = Object.values(TEST_LINES).map(({ id, name }, index) => ({
+      ...buildTotals({ passedCount: 100, defectCount: 9 - index }),
+      lineId: id,
+      lineName: name,
+    }));
+    const markerDefectCounts = [buildMarkerDefectCount('Collar', 9)];
+
+    await openReports({ figures: { topDefectTypes, markerDefectCounts, lines } });
+
+    expect(screen.getByTestId('report-list')).toHaveTextContent(
+      /Top defectSkipped stitchTop locationCollarHighest DHULine 4/,
+    );
   });
 
   it('opens the heat map on the side with the most frequent location', async () => {
@@ -99,7 +114,9 @@ describe('figures', () => {
 
 describe('unresolved groups', () => {
   it('shows older open groups on a day without inspections', async () => {
-    await openReports({ figures: { totals: buildTotals({}) }, unresolvedGroups });
+    const unresolvedTotals = { pieceCount: 5, previousPieceCount: 5 };
+
+    await openReports({ figures: { totals: buildTotals({}), unresolvedTotals }, unresolvedGroups });
 
     expect(screen.getByText('No inspections yet')).toBeOnTheScreen();
     expect(screen.getByText('2 groups · 5 pieces')).toBeOnTheScreen();

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FilterChips } from '@/components/reports/filters/FilterChips';
 import { FilterSheet, type FilterSheetName } from '@/components/reports/filters/FilterSheet';
 import { ProductionSummaryReport } from '@/components/reports/production-summary/ProductionSummaryReport';
 import { QcPerformanceReport } from '@/components/reports/qc-performance/QcPerformanceReport';
 import { Screen, SegmentedControl } from '@/components/ui';
-import { MAX_COLUMN_WIDTH } from '@/constants/theme';
+import { COLORS, MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
 import { useCurrentProductionDate } from '@/hooks/reports/useCurrentProductionDate';
 import { useFilterSummary } from '@/hooks/reports/useFilterSummary';
 import { useLiveReports } from '@/hooks/reports/useLiveReports';
@@ -34,12 +34,14 @@ export function ReportsScreen(): ReactElement {
 
   return (
     <Screen isTab title={t('common:tabs.Reports')} subtitle={subtitle}>
-      <SegmentedControl
-        options={REPORT_NAMES.map((value) => ({ value, label: t(value) }))}
-        value={reportName}
-        onChange={setReportName}
-        style={[styles.reportControl, { marginTop: padding, marginHorizontal: padding }]}
-      />
+      <View style={[styles.controlBar, { paddingTop: padding, paddingHorizontal: padding }]}>
+        <SegmentedControl
+          options={REPORT_NAMES.map((value) => ({ value, label: t(value) }))}
+          value={reportName}
+          onChange={setReportName}
+          style={styles.reportControl}
+        />
+      </View>
       {reportName === 'qcPerformance' ? (
         <QcPerformanceReport
           {...reportProps}
@@ -61,5 +63,12 @@ export function ReportsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Overlaps the report's top padding, so that scrolled cards never touch the control.
+  controlBar: {
+    zIndex: 1,
+    marginBottom: -SPACING.sm,
+    paddingBottom: SPACING.sm,
+    backgroundColor: COLORS.background,
+  },
   reportControl: { maxWidth: MAX_COLUMN_WIDTH },
 });

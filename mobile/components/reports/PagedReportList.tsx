@@ -27,6 +27,13 @@ interface PagedReportListProps<Page, Item> {
   ref?: Ref<PagedReportListHandle>;
 }
 
+async function loadNextPage(result: PagedResult<unknown>): Promise<void> {
+  if (!result.hasNextPage || result.isFetchingNextPage || result.isError) return;
+  // `fetchNextPage` would cancel a refetch in flight and leave the loaded pages stale.
+  if (result.isRefetching) await result.refetch({ cancelRefetch: false });
+  await result.fetchNextPage();
+}
+
 export function PagedReportList<Page, Item>({
   result,
   getItems,
@@ -110,10 +117,7 @@ export function PagedReportList<Page, Item>({
             result.isPending || result.isPlaceholderData ? <ListSkeleton /> : emptyState
           }
           ListFooterComponent={result.hasNextPage ? <PagedListFooter result={result} /> : null}
-          onEndReached={() => {
-            if (result.hasNextPage && !result.isFetchingNextPage && !result.isError)
-              void result.fetchNextPage();
-          }}
+          onEndReached={() => void loadNextPage(result)}
           {...refreshProps}
         />
       </View>

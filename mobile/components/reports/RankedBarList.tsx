@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CollapsibleList } from '@/components/dashboard/CollapsibleList';
 import { AppText, Icon, ProgressBar, Touchable } from '@/components/ui';
 import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+
+/** The same in every row, so that all bars share one scale. */
+const CAPTION_WIDTH = 116;
 
 interface RankedRow {
   id: string;
@@ -32,6 +35,7 @@ export function RankedBarList({
   collapsedRowCount = 5,
 }: RankedBarListProps): ReactElement {
   const { joinDetails } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const maxValue = rows[0]?.value || 1;
 
   function renderRow({
@@ -75,7 +79,7 @@ export function RankedBarList({
             />
           </View>
           {caption ? (
-            <View style={styles.caption}>
+            <View style={[styles.caption, { width: CAPTION_WIDTH * fontScale }]}>
               <AppText size="caption" color={COLORS.textSecondary}>
                 {caption}
               </AppText>
@@ -107,5 +111,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   fill: { flex: 1 },
   secondaryFigure: { minWidth: 50, alignItems: 'flex-end' },
-  caption: { width: 116, alignItems: 'flex-end' },
+  caption: { maxWidth: '60%', alignItems: 'flex-end' },
 });

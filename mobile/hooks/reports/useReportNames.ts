@@ -1,6 +1,6 @@
 import type { ReportDefect, UnresolvedGroup } from '@topstitch/domain';
 import { useCatalog } from '@/hooks/useCatalog';
-import { useCatalogIndex } from '@/hooks/useCatalogIndex';
+import { useDefectNames } from '@/hooks/useDefectNames';
 import { useFormatters } from '@/hooks/useFormatters';
 
 interface ReportNames {
@@ -13,22 +13,21 @@ interface ReportNames {
 /** Prefers the catalog's translated names. The server's name covers a row not yet downloaded. */
 export function useReportNames(): ReportNames {
   const { measurementSpecs } = useCatalog();
-  const catalogIndex = useCatalogIndex();
+  const defectNames = useDefectNames();
   const { formatName, joinDetails } = useFormatters();
 
   const getDefectTypeName: ReportNames['getDefectTypeName'] = (defectTypeId, serverName) =>
-    formatName(catalogIndex.defectTypes.get(defectTypeId)) || serverName;
+    defectNames.getTypeName({ defectTypeId }) || serverName;
 
   const getPointName: ReportNames['getPointName'] = (styleId, point) =>
     formatName(measurementSpecs.find((spec) => spec.styleId === styleId && spec.point === point)) ||
     point;
 
-  function getLocationName(defect: ReportDefect | UnresolvedGroup): string | null {
-    if (defect.markerId) return formatName(catalogIndex.markers.get(defect.markerId));
-    if ('measurementPoint' in defect) {
-      return defect.measurementPoint && getPointName(defect.styleId, defect.measurementPoint);
+  function getLocationName(defect: ReportDefect | UnresolvedGroup): string {
+    if (!defect.markerId && 'measurementPoint' in defect && defect.measurementPoint) {
+      return getPointName(defect.styleId, defect.measurementPoint);
     }
-    return formatName(catalogIndex.measurementSpecs.get(defect.measurementSpecId ?? ''));
+    return defectNames.getLocationName(defect);
   }
 
   const getDefectTitle: ReportNames['getDefectTitle'] = (defect) =>

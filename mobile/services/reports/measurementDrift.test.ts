@@ -7,6 +7,8 @@ describe('getDriftStatus', () => {
     ['0.6', '1', '1', 'runningLarge'],
     ['-0.6', '0.6', '0.6', 'runningSmall'],
     ['0', '0', '0.6', 'onTarget'],
+    ['0.37', '0', '0.6', 'onTarget'],
+    ['0.5', '0', '0.6', 'runningLarge'],
     ['-0.01', '0', '0.6', 'outside'],
   ])(
     'rates a mean of %s in a band of -%s / +%s as %s',

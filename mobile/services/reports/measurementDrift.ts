@@ -2,7 +2,7 @@ import type { MeasurementPointSummary } from '@topstitch/domain';
 
 /** Fewer samples than this say nothing about a trend. */
 const MIN_SAMPLE_COUNT = 3;
-/** A mean that uses more than this share of the tolerance on its side is drifting. */
+/** A mean beyond this fraction of the way from the band's middle to a limit is drifting. */
 const DRIFT_THRESHOLD = 0.5;
 
 export type DriftStatus =
@@ -27,7 +27,10 @@ export function getDriftStatus(summary: MeasurementPointSummary): DriftStatus {
   const tolerance = Number(deviation > 0 ? summary.tolerancePlus : summary.toleranceMinus);
   if (Math.abs(deviation) > tolerance) return 'outside';
   if (summary.sampleCount < MIN_SAMPLE_COUNT) return 'tooFewSamples';
-  if (Math.abs(deviation) <= tolerance * DRIFT_THRESHOLD) return 'onTarget';
+  // In a one-sided band the target is at a limit, and a mean moving off it is not at risk.
+  const driftFraction =
+    calculateBandPosition(summary.meanDeviation, summary) * Math.sign(deviation);
+  if (driftFraction <= DRIFT_THRESHOLD) return 'onTarget';
   return deviation > 0 ? 'runningLarge' : 'runningSmall';
 }
 

@@ -5,6 +5,7 @@ import { Chip } from '@/components/ui';
 import { useFilterDefinitions } from '@/hooks/reports/useFilterDefinitions';
 import { usePeriodFormatters } from '@/hooks/reports/usePeriodFormatters';
 import { useLayout } from '@/hooks/useLayout';
+import { IconChip } from '../IconChip';
 import type { FilterSheetName } from './FilterSheet';
 
 interface FilterChipsProps {
@@ -44,7 +45,7 @@ export function FilterChips({ filters, onOpenSheet }: FilterChipsProps): ReactEl
         />
       ))}
       {!isTablet && (
-        <Chip
+        <IconChip
           icon="options-outline"
           label={t('filters.title')}
           onPress={() => onOpenSheet('overview')}

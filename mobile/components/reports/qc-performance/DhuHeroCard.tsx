@@ -5,17 +5,26 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, HeroCard } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
 import { DhuTrendChart } from './DhuTrendChart';
 import { FigureChange } from './FigureChange';
+import { KeyFindings } from './KeyFindings';
 
 interface DhuHeroCardProps {
   report: QcPerformance;
   dayCount: number;
+  hasDefectTypeFilter: boolean;
 }
 
-export function DhuHeroCard({ report, dayCount }: DhuHeroCardProps): ReactElement {
+/** A short screen omits the findings, so that the headline tiles stay on the first screen. */
+export function DhuHeroCard({
+  report,
+  dayCount,
+  hasDefectTypeFilter,
+}: DhuHeroCardProps): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
   const { formatPercent } = useFormatters();
+  const { isShort } = useLayout();
   const { totals, previousTotals, dhuTrend } = report;
   const comparisonLabel =
     dayCount === 1
@@ -24,33 +33,37 @@ export function DhuHeroCard({ report, dayCount }: DhuHeroCardProps): ReactElemen
 
   return (
     <HeroCard style={styles.card}>
-      <View accessible style={styles.figure}>
-        <AppText size="label" weight="semibold" color={COLORS.textOnDarkSecondary}>
-          {t('common:figures.dhu')}
-        </AppText>
-        <AppText size="display" weight="bold" kind="figure" color={COLORS.textOnDark}>
-          {formatPercent(totals.dhuPercent)}
-        </AppText>
-        <FigureChange
-          isBadge
-          isPercent
-          goal="decrease"
-          value={totals.dhuPercent}
-          previousValue={previousTotals.dhuPercent}
-        />
-        {previousTotals.inspectedCount > 0 && (
-          <AppText size="caption" color={COLORS.textOnDarkSecondary} style={styles.comparison}>
-            {comparisonLabel}
+      <View style={styles.row}>
+        <View accessible style={styles.figure}>
+          <AppText size="label" weight="semibold" color={COLORS.textOnDarkSecondary}>
+            {t('common:figures.dhu')}
           </AppText>
-        )}
+          <AppText size="display" weight="bold" kind="figure" color={COLORS.textOnDark}>
+            {formatPercent(totals.dhuPercent)}
+          </AppText>
+          <FigureChange
+            isBadge
+            isPercent
+            goal="decrease"
+            value={totals.dhuPercent}
+            previousValue={previousTotals.dhuPercent}
+          />
+          {previousTotals.inspectedCount > 0 && (
+            <AppText size="caption" color={COLORS.textOnDarkSecondary} style={styles.comparison}>
+              {comparisonLabel}
+            </AppText>
+          )}
+        </View>
+        {dhuTrend.points.length > 1 && <DhuTrendChart trend={dhuTrend} />}
       </View>
-      {dhuTrend.points.length > 1 && <DhuTrendChart trend={dhuTrend} />}
+      {!isShort && <KeyFindings report={report} hasDefectTypeFilter={hasDefectTypeFilter} />}
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACING.lg },
+  card: { gap: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.lg },
   figure: { alignItems: 'flex-start' },
   comparison: { marginTop: SPACING.xs },
 });

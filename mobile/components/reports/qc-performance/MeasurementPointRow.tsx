@@ -49,7 +49,10 @@ export function MeasurementPointRow({
           {t(`common:units.${summary.unit}`)}
         </AppText>
       </View>
-      <ToleranceBandGauge summary={summary} color={TONES[appearance.tone].text} />
+      <ToleranceBandGauge
+        summary={summary}
+        color={appearance.tone === 'alter' ? COLORS.accent : TONES[appearance.tone].text}
+      />
       <View style={styles.footer}>
         <Badge label={t(`measurements.status.${status}`)} {...appearance} />
         <AppText

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DefectTypeShare, GroupSort, ReportFilters } from '@topstitch/domain';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, ScrollContent } from '@/components/ui';
+import { ScrollContent } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useQcPerformance, useUnresolvedGroups } from '@/hooks/reports/useReportQueries';
 import { useReportNames } from '@/hooks/reports/useReportNames';
@@ -12,6 +11,7 @@ import { UnreachableError } from '@/services/api/apiErrors';
 import { PagedReportList, type PagedReportListHandle } from '../PagedReportList';
 import { RemovableFilterChip } from '../RemovableFilterChip';
 import { ReportErrorState } from '../ReportErrorState';
+import { NoGroupsState } from './NoGroupsState';
 import { NoInspectionsState } from './NoInspectionsState';
 import { QcSections } from './QcSections';
 import { QcSkeleton } from './QcSkeleton';
@@ -32,7 +32,6 @@ export function QcPerformanceReport({
   onLineSelect,
   onClearFilters,
 }: QcPerformanceReportProps): ReactElement {
-  const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const { getDefectTypeName } = useReportNames();
   const { isTablet } = useLayout();
@@ -58,6 +57,19 @@ export function QcPerformanceReport({
     );
   }
 
+  const report = reportResult.data;
+  const noInspectionsState = report?.totals.inspectedCount === 0 && (
+    <NoInspectionsState filters={filters} onClearFilters={onClearFilters} />
+  );
+  if (noInspectionsState && report.unresolvedTotals.pieceCount === 0) {
+    return (
+      <ScrollContent>
+        {toolbar}
+        {noInspectionsState}
+      </ScrollContent>
+    );
+  }
+
   const clearDefectType = (): void => setDefectType(undefined);
   const defectTypeChip = defectType && (
     <RemovableFilterChip
@@ -67,10 +79,8 @@ export function QcPerformanceReport({
   );
 
   function renderSummary(): ReactNode {
-    const report = reportResult.data;
     if (!report) return <QcSkeleton />;
-    if (report.totals.inspectedCount === 0)
-      return <NoInspectionsState filters={filters} onClearFilters={onClearFilters} />;
+    if (noInspectionsState) return noInspectionsState;
     return (
       <QcSections
         report={report}
@@ -86,22 +96,6 @@ export function QcPerformanceReport({
       />
     );
   }
-
-  const emptyState = defectType ? (
-    <EmptyState
-      isCompact
-      icon="search-outline"
-      title={t('unresolved.noMatchTitle')}
-      action={{ label: t('unresolved.showAllTypes'), onPress: clearDefectType }}
-    />
-  ) : (
-    <EmptyState
-      isCompact
-      icon="checkmark-done-outline"
-      title={t('unresolved.emptyTitle')}
-      message={t('unresolved.emptyMessage')}
-    />
-  );
 
   return (
     <View
@@ -134,7 +128,7 @@ export function QcPerformanceReport({
             defectTypeChip={defectTypeChip}
           />
         }
-        emptyState={emptyState}
+        emptyState={<NoGroupsState onClearDefectType={defectType && clearDefectType} />}
       />
     </View>
   );

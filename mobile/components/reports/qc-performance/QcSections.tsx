@@ -44,7 +44,11 @@ export function QcSections({
 
   return (
     <>
-      <DhuHeroCard report={report} dayCount={countRangeDays(filters)} />
+      <DhuHeroCard
+        report={report}
+        dayCount={countRangeDays(filters)}
+        hasDefectTypeFilter={defectTypeId !== undefined}
+      />
       <HeadlineTiles
         report={report}
         onRejectsPress={() => openRejects()}

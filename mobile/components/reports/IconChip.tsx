@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon, Touchable, type IconName } from '@/components/ui';
+import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+
+const DIAMETER = TOUCH_TARGET_SIZE - 2 * SPACING.xs;
+
+interface IconChipProps {
+  icon: IconName;
+  /** Read by screen readers. */
+  label: string;
+  onPress: () => void;
+  isLoading?: boolean;
+}
+
+/** A round icon button for a row of chips. */
+export function IconChip({ icon, label, onPress, isLoading }: IconChipProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isLoading}
+      hitSlop={SPACING.xs}
+      onPress={() => onPress()}
+      style={styles.chip}
+    >
+      {isLoading ? <ActivityIndicator color={COLORS.text} /> : <Icon name={icon} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    width: DIAMETER,
+    height: DIAMETER,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.surface,
+  },
+});
