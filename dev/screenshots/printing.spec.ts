@@ -28,10 +28,10 @@ async function saveLabelScreenshot(device, name, labelCount) {
   await device.pressButton('Fake printer');
 }
 
-async function alterWithManyDefects(device, code) {
+async function alterWithDefects(device, code, defects) {
   await device.scanCode(code);
   await device.pressButton('Alter');
-  for (const [marker, defectType] of DEFECTS) await device.addDefect(marker, defectType);
+  for (const [marker, defectType] of defects) await device.addDefect(marker, defectType);
   await device.pressSave(/^Save and send to repair/);
 }
 
@@ -86,11 +86,7 @@ test('label offers', async ({ openDevice, backend, factoryCode }) => {
   await device.pressButton('Print label');
   await saveLabelScreenshot(device, 'label-reject', 1);
 
-  await device.scanCode('B2-001');
-  await device.pressButton('Alter');
-  await device.addDefect('Collar', 'Đứt chỉ ^XZ');
-  for (const [marker, defectType] of DEFECTS.slice(1)) await device.addDefect(marker, defectType);
-  await device.pressSave(/^Save and send to repair/);
+  await alterWithDefects(device, 'B2-001', [['Collar', 'Đứt chỉ ^XZ'], ...DEFECTS.slice(1)]);
   await device.scanCode('B2-002');
   await saveScreenshot(device, 'label-offer');
   await device.pressButton('Print label');
@@ -100,7 +96,7 @@ test('label offers', async ({ openDevice, backend, factoryCode }) => {
 for (const [language, nativeName] of Object.entries(LANGUAGE_NAMES)) {
   test(`label in ${language}`, async ({ openDevice }) => {
     const device = await openDevice();
-    await alterWithManyDefects(device, 'B2-001');
+    await alterWithDefects(device, 'B2-001', DEFECTS);
     await device.openTab('Home');
     await device.pressButton('Settings', /^Label printer/);
     await pairFakePrinter(device);

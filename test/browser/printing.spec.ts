@@ -1,10 +1,9 @@
-import { decodePng } from '@/services/printing/label/decodePng';
 import {
   captureReceivedLabel,
   pairFakePrinter,
   setFakePrinterState,
 } from '../printing/browserActions';
-import { readQrCode } from '../printing/labelBitmaps';
+import { readQrCode } from '../printing/readQrCode';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 12: a reject saves and a prompt to pair a printer appears', async ({
@@ -34,9 +33,9 @@ test('a repair label that is printed after a failure scans into Re-inspection', 
   await setFakePrinterState(device, 'Working');
 
   await device.pressButton('Print label');
-  const labelPng = await captureReceivedLabel(device, 1);
+  const labelImage = await captureReceivedLabel(device, 1);
   await device.passPiece('B1-002');
-  await device.scanCode(readQrCode(decodePng(labelPng.toString('base64'))));
+  await device.scanCode(readQrCode(labelImage));
 
   await expect(device.getText('Re-inspection')).toBeVisible();
 });

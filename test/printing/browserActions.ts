@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+import type { RgbaImage } from '@/services/printing/types';
 import type { Device } from '../browser/support/Device';
 
 /** Starts and ends on the Printer screen. */
@@ -12,11 +14,12 @@ export async function setFakePrinterState(device: Device, stateName: string): Pr
   await device.pressButton('Fake printer');
 }
 
-/** Waits until `labelCount` labels have arrived, and returns the last one as a PNG file. */
-export async function captureReceivedLabel(device: Device, labelCount: number): Promise<Buffer> {
+/** Waits until `labelCount` labels have arrived, and returns the last one. */
+export async function captureReceivedLabel(device: Device, labelCount: number): Promise<RgbaImage> {
   await device.getText(`Fake printer · ${labelCount} received`).waitFor();
   await device.pressButton('Fake printer');
   const png = await device.getControl('img', 'Received label').screenshot();
   await device.pressButton('Fake printer');
-  return png;
+  const { data, info } = await sharp(png).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  return { width: info.width, height: info.height, pixels: data };
 }

@@ -1,4 +1,3 @@
-import jsQR from 'jsqr';
 import { createLabelBitmap } from '@/services/printing/label/labelBitmap';
 import { calculateLabelLayout } from '@/services/printing/label/labelLayout';
 import type { DotSize, LabelBitmap, RgbaImage } from '@/services/printing/types';
@@ -29,8 +28,4 @@ export function buildLabelBitmap(code: string, size = { width: 400, height: 240 
 
 export function convertToImage(bitmap: LabelBitmap): RgbaImage {
   return buildImage(bitmap, (x, y) => isBlackDot(bitmap, x, y));
-}
-
-export function readQrCode({ width, height, pixels }: RgbaImage): string | undefined {
-  return jsQR(new Uint8ClampedArray(pixels), width, height)?.data;
 }

@@ -10,7 +10,8 @@ import {
   rejectPiece,
   scanCode,
 } from '../app/userActions';
-import { convertToImage, readQrCode } from './labelBitmaps';
+import { convertToImage } from './labelBitmaps';
+import { readQrCode } from './readQrCode';
 
 async function renderPrintingApp(overrides = {}) {
   const services = { ...createTestServices(), ...overrides };

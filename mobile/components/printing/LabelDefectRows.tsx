@@ -34,16 +34,18 @@ export function LabelDefectRows({
             {t('label.defectCount', { defectCount: count })}
           </LabelLine>
           <View style={[styles.names, { gap }]}>
-            <LabelLine {...lineProps} weight="bold">
-              {name}
-            </LabelLine>
-            <LabelLine {...lineProps} weight="regular">
-              {location}
-            </LabelLine>
+            <LabelLine {...lineProps}>{name}</LabelLine>
+            <LabelLine {...lineProps}>{location}</LabelLine>
           </View>
           {hiddenCount > 0 && index === visibleDefects.length - 1 && (
             <View style={[styles.hiddenCount, { paddingHorizontal: gap, borderRadius: gap }]}>
-              <LabelLine {...lineProps} kind="figure" weight="bold" isInverted>
+              <LabelLine
+                metrics={layout.text.hiddenCount}
+                pointsPerDot={pointsPerDot}
+                kind="figure"
+                weight="bold"
+                isInverted
+              >
                 {t('label.hiddenDefects', { hiddenCount })}
               </LabelLine>
             </View>
@@ -58,5 +60,5 @@ const styles = StyleSheet.create({
   list: { flex: 1 },
   row: { flexDirection: 'row' },
   names: { flex: 1, flexDirection: 'row', justifyContent: 'space-between' },
-  hiddenCount: { backgroundColor: COLORS.black },
+  hiddenCount: { alignSelf: 'center', backgroundColor: COLORS.black },
 });

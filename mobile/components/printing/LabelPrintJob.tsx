@@ -43,9 +43,18 @@ export function LabelPrintJob({ text, onPrinted, onError }: LabelPrintJobProps):
     return () => controller.abort();
   }, []);
 
+  const pointsPerDot = 1 / PixelRatio.get();
+  const frameSize = { width: layout.width * pointsPerDot, height: layout.height * pointsPerDot };
+
   return (
-    <View ref={viewRef} testID="print-job" collapsable={false} aria-hidden style={styles.frame}>
-      <LabelView text={text} layout={layout} pointsPerDot={1 / PixelRatio.get()} />
+    <View
+      ref={viewRef}
+      testID="print-job"
+      collapsable={false}
+      aria-hidden
+      style={[styles.frame, frameSize]}
+    >
+      <LabelView text={text} layout={layout} pointsPerDot={pointsPerDot} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ interface PrintOptions {
 }
 
 /** Belongs to the device rather than to a user: the printer stays at the table between shifts. */
-export interface PrintingState extends PrintOptions {
+interface PrintingState extends PrintOptions {
   pairedPrinter: PrinterIdentity | null;
   isPermissionDenied: boolean;
 }

@@ -1,4 +1,5 @@
-import { buildImage, convertToImage, LATIN_SCRIPT, readQrCode } from '@test/printing/labelBitmaps';
+import { buildImage, convertToImage, LATIN_SCRIPT } from '@test/printing/labelBitmaps';
+import { readQrCode } from '@test/printing/readQrCode';
 import { MAX_CODE_LENGTH } from '@topstitch/domain';
 import { describe, expect, it } from 'vitest';
 import { createLabelBitmap } from './labelBitmap';

@@ -6,15 +6,15 @@ const REFERENCE_HEIGHT = 240;
 const REFERENCE_WIDTH = 384;
 const MIN_SCALE = 0.9;
 const QR_CODE_SIZE = 105;
-const FONT_SIZES = { title: 24, code: 28, details: 18, defect: 19, footer: 16 };
+const FONT_SIZES = { title: 24, code: 28, details: 18, defect: 19, hiddenCount: 16, footer: 16 };
 
 /** Keeps every dot of a 400-dot label within a 384-dot print head. */
 const SIDE_MARGIN = 16;
-const TOP_MARGIN = 12;
+const TOP_MARGIN = 10;
 const BOTTOM_MARGIN = 8;
 const QUIET_ZONE_MODULES = 3;
 const MIN_DOTS_PER_MODULE = 2;
-const CODE_LINE_HEIGHT_RATIO = 1.25;
+const LATIN_LINE_HEIGHT_RATIO = 1.25;
 const CODE_CHARACTER_WIDTH_RATIO = 0.66;
 const MIN_CODE_FONT_SIZE = 15;
 /** Scripts that need taller lines get a smaller font, so that the rows still fit. */
@@ -59,7 +59,7 @@ function calculateTextMetrics(nominalSize: number, lineHeightRatio: number): Tex
 function calculateCodeMetrics(code: string, nominalSize: number, maxWidth: number): TextMetrics {
   const fittingSize = maxWidth / (code.length * CODE_CHARACTER_WIDTH_RATIO);
   const fontSize = Math.max(MIN_CODE_FONT_SIZE, Math.min(nominalSize, fittingSize));
-  return calculateTextMetrics(fontSize, CODE_LINE_HEIGHT_RATIO);
+  return calculateTextMetrics(fontSize, LATIN_LINE_HEIGHT_RATIO);
 }
 
 function calculateQrCodeLayout(
@@ -90,6 +90,7 @@ export function calculateLabelLayout(
     code: calculateCodeMetrics(code, FONT_SIZES.code * scale, headerTextWidth),
     details: calculateTextMetrics(FONT_SIZES.details * scale, lineHeightRatio),
     defect: calculateTextMetrics(FONT_SIZES.defect * scale, lineHeightRatio),
+    hiddenCount: calculateTextMetrics(FONT_SIZES.hiddenCount * scale, LATIN_LINE_HEIGHT_RATIO),
     footer: calculateTextMetrics(FONT_SIZES.footer * scale, lineHeightRatio),
   };
   const headerTextHeight = text.title.lineHeight + text.code.lineHeight + text.details.lineHeight;

@@ -1,4 +1,5 @@
-import { buildLabelBitmap, convertToImage, readQrCode } from '@test/printing/labelBitmaps';
+import { buildLabelBitmap, convertToImage } from '@test/printing/labelBitmaps';
+import { readQrCode } from '@test/printing/readQrCode';
 import { describe, expect, it } from 'vitest';
 import { ready as zplRenderer } from 'zpl-renderer-js';
 import { decodePng } from '../label/decodePng';

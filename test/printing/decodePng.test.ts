@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
-import { decodePng } from './decodePng';
+import { decodePng } from '@/services/printing/label/decodePng';
 
 const PIXELS = Uint8Array.of(0, 0, 0, 255, 255, 255, 255, 255);
 
