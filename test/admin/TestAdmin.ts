@@ -16,7 +16,7 @@ import type { TableName } from '@topstitch/server/admin/tables/index';
 import type { Database } from '@topstitch/server/database/createDatabase';
 import { loadFactoryCatalog } from '@topstitch/server/reference-data/loadFactoryCatalog';
 
-export const BUNDLE_HEADER = 'bundle,style,color,size,group,line,quantity,operation,archived';
+const BUNDLE_HEADER = 'bundle,style,color,size,group,line,quantity,operation,archived';
 
 /** Runs the admin tool's functions on one factory. */
 export class TestAdmin {

@@ -3,16 +3,17 @@ import type { Database } from '../../database/createDatabase';
 import type { Row } from '../../database/tables';
 import { AdminError } from '../AdminError';
 
-/** Throws an `AdminError` that lists the existing codes when `code` is not one of them. */
+/** Throws an `AdminError` when no factory has `code`. */
 export async function findFactory(database: Database, code: string): Promise<Row<'factories'>> {
-  const factories = await listFactories(database);
-  const factory = factories.find(({ codeKey }) => codeKey === getCodeKey(code));
+  const factory = await database
+    .selectFrom('factories')
+    .selectAll()
+    .where('codeKey', '=', getCodeKey(code))
+    .executeTakeFirst();
   if (factory) return factory;
-  const advice =
-    factories.length === 0
-      ? 'Create it with "factory create".'
-      : `The factories are ${factories.map((other) => other.code).join(', ')}.`;
-  throw new AdminError(`There is no factory with the code "${code}". ${advice}`);
+  throw new AdminError(
+    `There is no factory with the code "${code}". See "factory list", or add it with "factory create".`,
+  );
 }
 
 export function listFactories(database: Database): Promise<Row<'factories'>[]> {

@@ -2,7 +2,7 @@ import { AdminError } from '../AdminError';
 
 const MAX_QUOTED_VALUE_LENGTH = 60;
 
-export interface ImportProblem {
+interface ImportProblem {
   rowNumber: number;
   /** The column's header as the file spells it. */
   column: string;
@@ -11,7 +11,7 @@ export interface ImportProblem {
   message: string;
 }
 
-export interface RowChange {
+interface RowChange {
   action: 'create' | 'update';
   /** Names the row and, for an update, its changed fields. */
   description: string;

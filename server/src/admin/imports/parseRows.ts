@@ -8,9 +8,9 @@ export interface SheetContext {
 }
 
 /** Parses one cell of a row. `cell` is undefined when the file has no such column. */
-export type FieldParser<Value> = (cell: Cell | undefined) => Value;
+type FieldParser<Value> = (cell: Cell | undefined) => Value;
 
-export type ParsedRow<Parsers extends Record<string, FieldParser<unknown>>> = SheetRow & {
+type ParsedRow<Parsers extends Record<string, FieldParser<unknown>>> = SheetRow & {
   [Column in keyof Parsers]: ReturnType<Parsers[Column]>;
 };
 

@@ -7,7 +7,7 @@ const PANEL_SIZE = IMAGE_SIZE + 2 * MARGIN;
 const MARKER_RADIUS = 11;
 const GRID_POSITIONS = Array.from({ length: 11 }, (_, index) => index / 10);
 
-export interface PreviewPanel {
+interface PreviewPanel {
   title: string;
   image: Buffer | null;
   markers: { label: string; x: number; y: number }[];

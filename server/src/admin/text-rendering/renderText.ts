@@ -27,7 +27,7 @@ const FONT_PATH_BY_FAMILY = {
   ),
 };
 
-export interface TextImage {
+interface TextImage {
   png: Buffer;
   width: number;
   height: number;
