@@ -17,7 +17,7 @@ test('keeps a reject and its photo through a captive portal, a reload and wiped 
   );
   await device.rejectPiece('B1-002');
 
-  await page.addInitScript(() => localStorage.clear());
+  await page.addInitScript(() => localStorage.removeItem('persist:root'));
   await page.reload();
   await expect(device.getText(/^1 record is safe on this phone/)).toBeVisible();
   await device.signIn('QC-0412');

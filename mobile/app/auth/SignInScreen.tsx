@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +8,9 @@ import { SignInForm } from '@/components/auth/SignInForm';
 import { LanguageButton } from '@/components/settings/LanguageButton';
 import { AppText, Card, Logo } from '@/components/ui';
 import { COLORS, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
+import { useAppSelector } from '@/hooks/useAppSelector';
 import { useLayout } from '@/hooks/useLayout';
+import { selectRecentAccounts } from '@/store/session/sessionSlice';
 
 const CARD_OVERLAP = 48;
 const CARD_MAX_WIDTH = 420;
@@ -16,43 +18,46 @@ const CARD_MAX_WIDTH = 420;
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
   const { isShort } = useLayout();
+  const isCompact = useAppSelector(selectRecentAccounts).length > 0 || isShort;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <StatusBar style="light" />
       <View style={[styles.statusBarBackground, { height: insets.top }]} />
       <ScrollView
+        ref={scrollViewRef}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <View style={[styles.brand, isShort && styles.shortBrand]}>
-          <Logo size={isShort ? 64 : 112} />
+        <View style={[styles.brand, isCompact && styles.compactBrand]}>
+          <Logo size={isCompact ? 64 : 112} />
           <View style={styles.brandTexts}>
             <AppText
               role="heading"
               kind="code"
-              size={isShort ? 'heading' : 'display'}
+              size={isCompact ? 'heading' : 'display'}
               weight="bold"
               color={COLORS.textOnDark}
-              isCentered={!isShort}
+              isCentered={!isCompact}
             >
               {t('appName')}
             </AppText>
             <AppText
-              size={isShort ? 'label' : 'body'}
+              size={isCompact ? 'label' : 'body'}
               color={COLORS.textOnDarkSecondary}
-              isCentered={!isShort}
+              isCentered={!isCompact}
             >
               {t('tagline')}
             </AppText>
           </View>
         </View>
         <View style={[styles.body, { paddingBottom: insets.bottom }]}>
-          <Card style={[styles.card, isShort && styles.shortCard]}>
+          <Card style={[styles.card, isShort && styles.compactCard]}>
             <SessionNotice />
-            <SignInForm />
+            <SignInForm onFailureShown={() => scrollViewRef.current?.scrollToEnd()} />
           </Card>
           <View style={styles.language}>
             <LanguageButton />
@@ -76,7 +81,7 @@ const styles = StyleSheet.create({
     paddingBottom: CARD_OVERLAP + SPACING.xl,
     backgroundColor: COLORS.navy,
   },
-  shortBrand: { flexDirection: 'row', paddingBottom: CARD_OVERLAP + SPACING.sm },
+  compactBrand: { flexDirection: 'row', paddingBottom: CARD_OVERLAP + SPACING.sm },
   brandTexts: { flexShrink: 1 },
   body: {
     flexGrow: 1,
@@ -92,6 +97,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
     boxShadow: SHADOWS.raised,
   },
-  shortCard: { gap: SPACING.md, padding: SPACING.lg },
+  compactCard: { gap: SPACING.md, padding: SPACING.lg },
   language: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.lg },
 });

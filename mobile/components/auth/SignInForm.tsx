@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/ui';
 import { useCredentialsForm } from '@/hooks/sync/useCredentialsForm';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
@@ -15,7 +16,12 @@ import { CredentialField } from './CredentialField';
 import { RecentAccountChips } from './RecentAccountChips';
 import { SignInFailureNotice } from './SignInFailureNotice';
 
-export function SignInForm(): ReactElement {
+interface SignInFormProps {
+  /** On a short screen the message appears below the visible area, so the screen scrolls to it. */
+  onFailureShown: () => void;
+}
+
+export function SignInForm({ onFailureShown }: SignInFormProps): ReactElement {
   const { t } = useTranslation('auth');
   const dispatch = useAppDispatch();
   const recentAccounts = useAppSelector(selectRecentAccounts);
@@ -46,7 +52,11 @@ export function SignInForm(): ReactElement {
       <CredentialField name="factoryCode" control={control} onSubmit={() => setFocus('userId')} />
       <CredentialField name="userId" control={control} onSubmit={() => setFocus('password')} />
       <CredentialField name="password" control={control} onSubmit={submitForm} />
-      {failure && <SignInFailureNotice failure={failure} />}
+      {failure && (
+        <View onLayout={onFailureShown}>
+          <SignInFailureNotice failure={failure} />
+        </View>
+      )}
       <Button label={t('signIn')} isLoading={isSubmitting} onPress={submitForm} />
     </>
   );

@@ -32,6 +32,7 @@ interface UnsyncedRecordCardProps extends UnsyncedRecord {
 
 export function UnsyncedRecordCard({
   record,
+  lineId,
   errorCode,
   pendingPhotoCount,
   onDelete,
@@ -60,7 +61,7 @@ export function UnsyncedRecordCard({
       <AppText size="label" color={COLORS.textSecondary}>
         {joinDetails(
           inspectors.get(record.inspectorId)?.name,
-          record.recordType === 'inspection' && lines.get(record.lineId)?.name,
+          lineId && lines.get(lineId)?.name,
           formatTime(record.createdAt),
           pendingPhotoCount > 0 && t('photosWaiting', { count: pendingPhotoCount }),
         )}

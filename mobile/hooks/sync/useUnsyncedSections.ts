@@ -48,7 +48,12 @@ export function useUnsyncedSections(): UnsyncedSections {
   const localIds = new Set([...failed, ...pending].map(({ record }) => record.id));
   const otherDeviceRecords = (serverQuery.data ?? [])
     .filter(({ id }) => !localIds.has(id))
-    .map(({ record, error }) => ({ record, errorCode: error.code, pendingPhotoCount: 0 }));
+    .map(({ record, lineId, error }) => ({
+      record,
+      lineId,
+      errorCode: error.code,
+      pendingPhotoCount: 0,
+    }));
   const sections: UnsyncedSection[] = [
     { key: 'failed', data: failed },
     { key: 'otherDevices', data: otherDeviceRecords },

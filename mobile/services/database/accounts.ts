@@ -8,7 +8,7 @@ export interface Account {
   user: User;
   /** Time of the last online sign-in. */
   signedInAtMs: number;
-  /** Times of the wrong passwords entered offline since the last sign-in. */
+  /** Times of the wrong passwords entered offline since `signedInAtMs`. */
   failedAttemptTimesMs: number[];
 }
 

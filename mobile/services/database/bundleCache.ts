@@ -68,13 +68,22 @@ async function replacePieceRows(sql: SqlConnection, bundleStates: BundleState[])
       piece,
     ]),
   );
-  await sql.runAsync(`DELETE FROM pieces WHERE bundle_id IN ${JSON_LIST}`, [
-    JSON.stringify(bundleStates.map(({ bundle }) => bundle.id)),
-  ]);
   await sql.runAsync(
-    `REPLACE INTO pieces (id, bundle_id, piece_number, code_key, repair_line_id, body)
+    `DELETE FROM pieces WHERE bundle_id IN ${JSON_LIST} AND id NOT IN ${JSON_LIST}`,
+    [
+      JSON.stringify(bundleStates.map(({ bundle }) => bundle.id)),
+      JSON.stringify(rows.map(([pieceId]) => pieceId)),
+    ],
+  );
+  // An acknowledgement usually changes one piece of its bundle, so equal rows are not rewritten.
+  await sql.runAsync(
+    `INSERT INTO pieces (id, bundle_id, piece_number, code_key, repair_line_id, body)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value -> 5
-     FROM json_each(?)`,
+     FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET bundle_id = excluded.bundle_id,
+       piece_number = excluded.piece_number, code_key = excluded.code_key,
+       repair_line_id = excluded.repair_line_id, body = excluded.body
+     WHERE body != excluded.body OR code_key IS NOT excluded.code_key`,
     [JSON.stringify(rows)],
   );
 }

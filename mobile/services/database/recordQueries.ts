@@ -17,6 +17,8 @@ export type ShiftTally = Record<`${InspectionResult}Count`, number>;
 
 export interface UnsyncedRecord {
   record: QualityRecord;
+  /** For a reinspection or a void, the line of the inspection that it refers to, if known. */
+  lineId: string | null;
   /** Null while the record is pending. */
   errorCode: string | null;
   pendingPhotoCount: number;
@@ -104,6 +106,8 @@ export async function listUnsyncedRecords(
   const condition = state === 'failed' ? `state = 'failed'` : `is_queued = 1 AND state = 'pending'`;
   const rows = await sql.getAllAsync<Omit<UnsyncedRecord, 'record'> & { body: string }>(
     `SELECT body, error_code AS errorCode,
+       (SELECT target.body ->> 'lineId' FROM records AS target
+        WHERE target.id = coalesce(records.target_record_id, records.id)) AS lineId,
        (SELECT count(*) FROM photos WHERE record_id = records.id AND is_pending = 1) AS pendingPhotoCount
      FROM records WHERE factory_id = ? AND ${condition} ORDER BY sequence LIMIT ?`,
     [factoryId, limit],

@@ -78,6 +78,15 @@ describe('downloading', () => {
     expect(completions).toEqual(['save', 'page']);
   });
 
+  it('drops the pieces that a newer version of the bundle lacks', async () => {
+    const { device, server } = await createTestDevice();
+
+    server.storeBundles({ ...TEST_BUNDLES.B1, pieces: TEST_BUNDLES.B1.pieces.slice(0, 19) });
+    await device.syncNow();
+
+    expect(await device.lookUpCode('B1-020')).toMatchObject({ kind: 'notRegistered' });
+  });
+
   it('ignores an older version of a bundle', async () => {
     const { device, server } = await createTestDevice();
     const oldPage = server.getReferenceData(device.user, null);

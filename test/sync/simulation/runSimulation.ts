@@ -15,6 +15,8 @@ const FAULT_PROBABILITY = 0.08;
 const ACTIVE_PIECE_COUNT = 60;
 /** The run has this many rounds, each followed by one disruption. */
 const ROUND_COUNT = 100;
+/** How often the run yields to the event loop. A longer run therefore uploads larger batches. */
+const YIELD_COUNT = 1_000;
 const BACKUP_ROUND = 30;
 const RESTORE_ROUND = 60;
 const MAX_FINAL_SYNC_COUNT = 20;
@@ -81,10 +83,10 @@ export async function runSimulation({
 }
 
 async function runRound(simulation: Simulation, round: number): Promise<void> {
-  const { server, inspectors, random } = simulation;
+  const { server, inspectors, random, recordCount } = simulation;
   while (getProgress(simulation) < round / ROUND_COUNT) {
     await random.pickElement(inspectors).inspectPiece(pickPieceCode(simulation));
-    await setImmediate();
+    if (random.pickBoolean(YIELD_COUNT / recordCount)) await setImmediate();
   }
   // One device catches up, while the others meet the disruption with requests in flight.
   await random.pickElement(inspectors).device.syncNow();
