@@ -105,25 +105,29 @@ emptyFactoryTest('Dashboard and summary states', async ({ openDevice, backend, f
   await saveScreenshot(device, 'dashboard-silent-device');
 });
 
-test('Dashboard and summary, right-to-left', async ({ openDevice }) => {
-  const device = await openDevice('manager');
-  const { page } = device;
-  await device.pressButton('Settings', /^Language/);
-  await device.getControl('radio', 'العربية').click();
-  await page.waitForFunction(() => JSON.stringify(localStorage).match(/language\W+ar\W/));
-  await page.reload();
+for (const [language, nativeName] of Object.entries({ ar: 'العربية', my: 'မြန်မာ' })) {
+  test(`Dashboard and summary in ${language}`, async ({ openDevice }) => {
+    const device = await openDevice('manager');
+    const { page } = device;
+    await device.pressButton('Settings', /^Language/);
+    await device.getControl('radio', nativeName).click();
+    await device.getControl('heading', 'Settings').waitFor({ state: 'hidden' });
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+    await page.reload();
 
-  await page.getByRole('tab').nth(1).click();
-  await page.getByRole('group').first().waitFor();
-  await saveScreenshot(device, 'dashboard-ar');
-  await device.pressButton(/10:00.*11:00/);
-  await page.mouse.wheel(0, 300);
-  await saveScreenshot(device, 'dashboard-hourly-ar');
+    await page.getByRole('tab').nth(1).click();
+    await page.getByRole('group').first().waitFor();
+    await saveScreenshot(device, `dashboard-${language}`);
+    await device.pressButton(/10:00.*11:00/);
+    await saveScreenshot(device, `dashboard-hourly-${language}`);
+    await page.mouse.wheel(0, 2000);
+    await saveScreenshot(device, `dashboard-ranking-${language}`);
 
-  await page.getByRole('tab').nth(2).click();
-  await page.locator('[role=tab]:nth-child(2):last-child').first().click();
-  await page.getByRole('table').waitFor();
-  await saveScreenshot(device, 'summary-ar');
-  await page.getByRole('columnheader').last().click();
-  await saveScreenshot(device, 'summary-scrolled-ar');
-});
+    await page.getByRole('tab').nth(2).click();
+    await page.locator('[role=tab]:nth-child(2):last-child').first().click();
+    await page.getByRole('table').waitFor();
+    await saveScreenshot(device, `summary-${language}`);
+    await page.getByRole('columnheader').last().click();
+    await saveScreenshot(device, `summary-scrolled-${language}`);
+  });
+}

@@ -183,6 +183,16 @@ describe('target', () => {
     expect(screen.getByDisplayValue('1400')).toBeOnTheScreen();
   });
 
+  it('replaces the target with a number from the keypad', async () => {
+    await openDashboard();
+    await pressButton('Set target');
+    await submitTarget('1400');
+
+    for (const name of ['Change target', '9', '00', 'Save target']) await pressButton(name);
+
+    expect(screen.getByText('/ 900')).toBeOnTheScreen();
+  });
+
   it('removes a target', async () => {
     await openDashboard();
     await pressButton('Set target');

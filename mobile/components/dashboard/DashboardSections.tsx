@@ -1,5 +1,6 @@
 import type { Dashboard } from '@topstitch/domain';
 import type { ReactElement, ReactNode } from 'react';
+import { useLayout } from '@/hooks/useLayout';
 import { EmptyShiftState } from './EmptyShiftState';
 import { FigureTiles } from './FigureTiles';
 import { HourlyCard } from './HourlyCard';
@@ -23,6 +24,13 @@ export function DashboardSections({
   onLinePress,
 }: DashboardSectionsProps): ReactElement {
   const hasInspections = dashboard.totals.inspectedCount > 0;
+  const areNoticesBesideChart = useLayout().isTablet && hasInspections;
+  const notices = (
+    <>
+      <RepeatingDefectNotices repeatingDefects={dashboard.repeatingDefects} />
+      <SilentDeviceNotices silentDevices={dashboard.silentDevices} />
+    </>
+  );
 
   return (
     <>
@@ -30,12 +38,14 @@ export function DashboardSections({
         <ProgressCard dashboard={dashboard} targetControl={targetControl} />
         <FigureTiles dashboard={dashboard} />
       </SectionPair>
-      <RepeatingDefectNotices repeatingDefects={dashboard.repeatingDefects} />
-      <SilentDeviceNotices silentDevices={dashboard.silentDevices} />
+      {!areNoticesBesideChart && notices}
       {hasInspections ? (
         <SectionPair>
           <HourlyCard dashboard={dashboard} />
-          <TopDefectTypesCard dashboard={dashboard} />
+          <>
+            {areNoticesBesideChart && notices}
+            <TopDefectTypesCard dashboard={dashboard} />
+          </>
         </SectionPair>
       ) : (
         <EmptyShiftState shiftStatus={dashboard.shiftStatus} />

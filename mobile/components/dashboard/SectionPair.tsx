@@ -12,7 +12,7 @@ export function SectionPair({ children }: PropsWithChildren): ReactElement {
     <View style={[{ gap }, isTablet && styles.row]}>
       {Children.map(
         children,
-        (section) => section && <View style={isTablet && styles.pane}>{section}</View>,
+        (section) => section && <View style={[{ gap }, isTablet && styles.pane]}>{section}</View>,
       )}
     </View>
   );

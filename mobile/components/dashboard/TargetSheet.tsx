@@ -1,11 +1,13 @@
 import { MAX_TARGET_PIECES, type Target } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText, BottomSheet, Button, Notice, TextField } from '@/components/ui';
-import { COLORS } from '@/constants/theme';
+import { COLORS, SPACING } from '@/constants/theme';
 import { useTargetForm } from '@/hooks/dashboard/useTargetForm';
 import { useFormatters } from '@/hooks/useFormatters';
 import { UnreachableError } from '@/services/api/apiErrors';
+import { DigitKeypad } from './DigitKeypad';
 
 interface TargetSheetProps {
   subtitle: string;
@@ -30,7 +32,22 @@ export function TargetSheet({
       subtitle={subtitle}
       onClose={onClose}
       footer={
-        <Button label={t('target.save')} isLoading={form.isSaving} onPress={form.saveTarget} />
+        <View style={styles.actions}>
+          {target.pieces > 0 && (
+            <Button
+              variant="dangerOutline"
+              label={t('target.remove')}
+              onPress={form.removeTarget}
+              style={styles.action}
+            />
+          )}
+          <Button
+            label={t('target.save')}
+            isLoading={form.isSaving}
+            onPress={form.saveTarget}
+            style={styles.action}
+          />
+        </View>
       }
     >
       {form.saveError && (
@@ -43,7 +60,8 @@ export function TargetSheet({
       )}
       <TextField
         autoFocus
-        selectTextOnFocus
+        showSoftInputOnFocus={false}
+        submitBehavior="submit"
         icon="flag-outline"
         inputMode="numeric"
         label={t('target.pieces')}
@@ -52,14 +70,19 @@ export function TargetSheet({
           form.isInvalid ? t('target.invalid', { max: formatCount(MAX_TARGET_PIECES) }) : undefined
         }
         onChangeText={form.setText}
-        onSubmitEditing={form.saveTarget}
       />
       <AppText size="label" color={COLORS.textSecondary}>
         {t('target.carriesForward', { date: formatDate(target.date) })}
       </AppText>
-      {target.pieces > 0 && (
-        <Button isCompact variant="plain" label={t('target.remove')} onPress={form.removeTarget} />
-      )}
+      <DigitKeypad
+        onDigits={form.appendDigits}
+        onBackspace={() => form.setText(form.text.slice(0, -1))}
+      />
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: SPACING.sm },
+  action: { flex: 1 },
+});

@@ -53,7 +53,7 @@ export function TopDefectTypesCard({ dashboard }: { dashboard: Dashboard }): Rea
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.md },
-  defect: { gap: SPACING.xs },
+  defect: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: { flex: 1 },
   share: { minWidth: 46, alignItems: 'flex-end' },

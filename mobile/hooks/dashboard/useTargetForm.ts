@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { normalizeDigits, targetSchema, type Target } from '@topstitch/domain';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useServices } from '@/hooks/useServices';
@@ -18,6 +19,8 @@ const targetFormSchema = z.object({
 interface TargetForm {
   text: string;
   setText: (text: string) => void;
+  /** The first digits replace the current target. */
+  appendDigits: (digits: string) => void;
   isInvalid: boolean;
   isSaving: boolean;
   saveError: Error | null;
@@ -41,10 +44,17 @@ export function useTargetForm(
     onSuccess: onSaved,
     gcTime: 0,
   });
+  const [isEdited, setIsEdited] = useState(false);
+
+  function setText(text: string): void {
+    setIsEdited(true);
+    field.onChange(text);
+  }
 
   return {
     text: field.value,
-    setText: field.onChange,
+    setText,
+    appendDigits: (digits) => setText(isEdited ? field.value + digits : digits),
     isInvalid: fieldState.invalid,
     isSaving: isPending,
     saveError: error,

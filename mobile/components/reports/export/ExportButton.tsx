@@ -8,12 +8,11 @@ import {
 } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Button, Icon, showToast, Touchable } from '@/components/ui';
-import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { Button, showToast } from '@/components/ui';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useServices } from '@/hooks/useServices';
 import { UnreachableError } from '@/services/api/apiErrors';
+import { IconChip } from '../IconChip';
 
 interface ExportButtonProps {
   report: ReportName;
@@ -54,40 +53,11 @@ export function ExportButton({
     gcTime: 0,
   });
 
-  if (hasLabel) {
-    return (
-      <Button
-        variant="outline"
-        icon="share-outline"
-        label={t('export.share')}
-        isLoading={isPending}
-        onPress={mutate}
-      />
-    );
-  }
-  return (
-    <Touchable
-      aria-label={t('export.share')}
-      aria-busy={isPending}
-      disabled={isPending}
-      hitSlop={SPACING.xs}
-      onPress={() => mutate()}
-      style={styles.iconButton}
-    >
-      {isPending ? <ActivityIndicator color={COLORS.text} /> : <Icon name="share-outline" />}
-    </Touchable>
-  );
+  const buttonProps = {
+    icon: 'share-outline',
+    label: t('export.share'),
+    isLoading: isPending,
+    onPress: mutate,
+  } as const;
+  return hasLabel ? <Button variant="outline" {...buttonProps} /> : <IconChip {...buttonProps} />;
 }
-
-const styles = StyleSheet.create({
-  iconButton: {
-    width: TOUCH_TARGET_SIZE - 2 * SPACING.xs,
-    height: TOUCH_TARGET_SIZE - 2 * SPACING.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: COLORS.border,
-    backgroundColor: COLORS.surface,
-  },
-});

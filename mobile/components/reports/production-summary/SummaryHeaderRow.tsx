@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '@/components/ui';
 import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import type { SummaryColumns } from '@/hooks/reports/production-summary/useSummaryColumns';
+import { useLanguage } from '@/hooks/useLanguage';
 import type {
   SummaryColumnKey,
   SummarySort,
@@ -22,17 +23,18 @@ export function SummaryHeaderRow({
   onSort,
 }: SummaryHeaderRowProps): ReactElement {
   const { t } = useTranslation('summary');
+  const { direction } = useLanguage();
 
   function renderSortButton(columnKey: SummaryColumnKey, heading: string): ReactElement {
     const isSorted = columnKey === sort.columnKey;
-    const isFigure = columnKey !== 'label';
+    const isEndAligned = columnKey !== 'label' && direction === 'ltr';
     return (
       <Touchable
         aria-label={t(`sort.${isSorted ? sort.direction : 'none'}`, { name: heading })}
         onPress={() => onSort(columnKey)}
         style={[
           styles.button,
-          isFigure ? styles.figureButton : styles.labelButton,
+          isEndAligned ? styles.endAlignedButton : styles.startAlignedButton,
           isSorted && styles.sortedButton,
         ]}
       >
@@ -41,7 +43,7 @@ export function SummaryHeaderRow({
           weight="semibold"
           numberOfLines={3}
           color={isSorted ? COLORS.text : COLORS.textSecondary}
-          style={[styles.heading, isFigure && styles.figureHeading]}
+          style={[styles.heading, isEndAligned && styles.endAlignedHeading]}
         >
           {heading}
         </AppText>
@@ -80,11 +82,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  labelButton: { paddingStart: SPACING.md, paddingEnd: SPACING.xs },
-  figureButton: { justifyContent: 'flex-end', paddingEnd: SPACING.md },
+  startAlignedButton: { paddingStart: SPACING.md, paddingEnd: SPACING.xs },
+  endAlignedButton: { justifyContent: 'flex-end', paddingEnd: SPACING.md },
   // The arrow replaces the padding, so sorting does not move the heading.
   sortedButton: { paddingEnd: 0 },
   heading: { flexShrink: 1 },
-  // React Native reads `right` as the end edge.
-  figureHeading: { textAlign: 'right' },
+  endAlignedHeading: { textAlign: 'right' },
 });

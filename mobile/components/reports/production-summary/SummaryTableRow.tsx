@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
 import type { SummaryColumns } from '@/hooks/reports/production-summary/useSummaryColumns';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useLayout } from '@/hooks/useLayout';
 import { FixedCell } from './FixedColumnScrollView';
 
@@ -27,6 +28,7 @@ export function SummaryTableRow({
 }: SummaryTableRowProps): ReactElement {
   const { t } = useTranslation('summary');
   const { joinDetails } = useFormatters();
+  const isRightToLeft = useLanguage().direction === 'rtl';
   const { isShort } = useLayout();
   const [firstLabel, ...otherLabels] = labels;
   const rowColors = isFooter ? FOOTER_COLORS : BODY_COLORS;
@@ -58,7 +60,15 @@ export function SummaryTableRow({
         )}
       </FixedCell>
       {cells.map(({ key, value }) => (
-        <View key={key} role="cell" style={[styles.figureCell, { width: columns.figureWidth }]}>
+        <View
+          key={key}
+          role="cell"
+          style={[
+            styles.figureCell,
+            isRightToLeft && styles.startAlignedCell,
+            { width: columns.figureWidth },
+          ]}
+        >
           <AppText
             kind="figure"
             size="label"
@@ -88,4 +98,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingEnd: SPACING.md,
   },
+  // Digits run left-to-right in every language, so numbers line up on their right.
+  startAlignedCell: { alignItems: 'flex-start', paddingStart: SPACING.md, paddingEnd: 0 },
 });

@@ -40,11 +40,16 @@ export interface SummaryColumns {
   formatFigure: (totals: Totals, key: keyof Totals) => string;
 }
 
+/** Leaves out the combining marks that have no width, which are frequent in Burmese and Bengali. */
+function countCharacters(text: string): number {
+  return text.replace(/\p{Mn}/gu, '').length;
+}
+
 /** A heading wraps between words, so only its longest word counts. */
 function estimateTextWidth(heading: string, cellCharacterCount: number): number {
   return Math.max(
     Math.max(cellCharacterCount, MIN_CHARACTER_COUNT) * CELL_CHARACTER_WIDTH,
-    ...heading.split(' ').map((word) => word.length * HEADING_CHARACTER_WIDTH),
+    ...heading.split(' ').map((word) => countCharacters(word) * HEADING_CHARACTER_WIDTH),
   );
 }
 
@@ -78,7 +83,7 @@ export function useSummaryColumns(
   const labelHeading = joinDetails(...groupBy.map((dimension) => t(`common:fields.${dimension}`)));
   const labelTextWidth = estimateTextWidth(
     labelHeading,
-    Math.max(countLabelCharacters(rows, groupBy), t('total').length),
+    Math.max(countLabelCharacters(rows, groupBy), countCharacters(t('total'))),
   );
   const labelWidth = Math.min(
     labelTextWidth * fontScale + SPACING.lg,
