@@ -28,14 +28,6 @@ export const test = browserTest.extend<object, { historyFactoryCode: string }>({
   factoryCode: ({ historyFactoryCode }, provide) => provide(historyFactoryCode),
 });
 
-/** The demo users have no language of their own, so the app follows the device's. */
-async function setDeviceLanguage({ page }: Device, language: string): Promise<void> {
-  await page.evaluate((languageTag) => {
-    Object.defineProperty(navigator, 'languages', { value: [languageTag], configurable: true });
-    dispatchEvent(new Event('languagechange'));
-  }, language);
-}
-
 /**
  * Once `expectedText` is on screen, writes `.output/screenshots/<project>/<name>.png` in English,
  * and `<name>.<language>.png` in each other language.
@@ -54,9 +46,9 @@ export async function saveScreenshot(
 
   for (const language of LANGUAGES) {
     const fileName = language === 'en' ? `${name}.png` : `${name}.${language}.png`;
-    await setDeviceLanguage(device, language);
+    await device.setLanguage(language);
     await device.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
     await device.page.screenshot({ path: path.join(directory, fileName) });
   }
-  await setDeviceLanguage(device, 'en');
+  await device.setLanguage('en');
 }

@@ -1,4 +1,11 @@
-import { createContext, useCallback, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** Shows `content` above every screen under the key `overlayId`, or removes it when null. */
@@ -24,14 +31,19 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <OverlayContext value={setOverlay}>
-        <View style={styles.screens} collapsable={false} aria-hidden={contentById.size > 0}>
-          {children}
+      <View style={styles.screens} collapsable={false} aria-hidden={contentById.size > 0}>
+        {children}
+      </View>
+      {[...contentById].map(([overlayId, content], index) => (
+        <View
+          key={overlayId}
+          style={StyleSheet.absoluteFill}
+          collapsable={false}
+          aria-hidden={index < contentById.size - 1}
+        >
+          {content}
         </View>
-        {[...contentById].map(([overlayId, content], index) => (
-          <View key={overlayId} style={StyleSheet.absoluteFill} collapsable={false} aria-hidden={index < contentById.size - 1}>
-            {content}
-          </View>
-        ))}
+      ))}
     </OverlayContext>
   );
 }

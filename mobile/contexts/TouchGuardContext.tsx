@@ -1,5 +1,14 @@
-import { createContext, useCallback, useContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
+import { COLORS } from '@/constants/theme';
 
 const GUARD_DURATION_MS = 300;
 
@@ -27,7 +36,12 @@ export function TouchGuardProvider({ children }: PropsWithChildren): ReactElemen
   return (
     <TouchGuardContext value={guardTouches}>
       {children}
-      {requestCount > 0 && <View testID="touch-guard" collapsable={false} style={StyleSheet.absoluteFill} />}
+      {requestCount > 0 && (
+        <View
+          testID="touch-guard"
+          style={[StyleSheet.absoluteFill, { backgroundColor: COLORS.touchBarrier }]}
+        />
+      )}
     </TouchGuardContext>
   );
 }

@@ -1,4 +1,4 @@
-import { cleanScannedCode, getCodeKey } from '@topstitch/domain';
+import { cleanScannedCode, getCodeKey, getLookupKeys } from '@topstitch/domain';
 
 const DUPLICATE_WINDOW_MS = 3000;
 
@@ -7,7 +7,6 @@ export type ScanSource = 'camera' | 'keyboard';
 /** Ignores a code that was read within the last 3 seconds. */
 export class DuplicateScanFilter {
   private readonly windowStartByKey = new Map<string, number>();
-  private lastAcceptedKey: string | null = null;
 
   /** A camera sighting restarts the window, so a label held under the camera is one scan. */
   acceptScan(scannedText: string, source: ScanSource): boolean {
@@ -19,13 +18,11 @@ export class DuplicateScanFilter {
     const key = getCodeKey(cleanScannedCode(scannedText));
     const isAccepted = key !== '' && !this.windowStartByKey.has(key);
     if (isAccepted || source === 'camera') this.windowStartByKey.set(key, timeMs);
-    if (isAccepted) this.lastAcceptedKey = key;
     return isAccepted;
   }
 
-  /** Restarts the last code's window, because its garment is still in front of the camera. */
-  restartWindow(): void {
-    if (this.lastAcceptedKey) this.windowStartByKey.set(this.lastAcceptedKey, performance.now());
+  restartWindow(code: string): void {
+    for (const key of getLookupKeys(code)) this.windowStartByKey.set(key, performance.now());
   }
 
   clearWindows(): void {

@@ -1,4 +1,6 @@
 const MAX_ZOOM_SCALE = 4;
+/** Leaves room for the pin of a marker on the image's edge. */
+const IMAGE_MARGIN = 10;
 
 export interface Point {
   x: number;
@@ -21,7 +23,10 @@ export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 
 /** Returns the frame of an image that is fitted and centred in `viewport`, then zoomed. */
 export function getImageFrame(viewport: Size, aspectRatio: number, zoom: Zoom): Frame {
-  const width = Math.min(viewport.width, viewport.height * aspectRatio);
+  const width = Math.max(
+    Math.min(viewport.width - 2 * IMAGE_MARGIN, (viewport.height - 2 * IMAGE_MARGIN) * aspectRatio),
+    0,
+  );
   const height = width / aspectRatio;
   return {
     x: ((viewport.width - width) / 2) * zoom.scale + zoom.x,

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { COLORS } from '@/constants/theme';
+import arabic from '@/locales/ar/common.json';
 import { createTestServices } from './createTestServices';
 import { renderApp } from './renderApp';
 import {
@@ -124,4 +125,15 @@ it('acceptance check 10: a typed code opens Inspection when camera permission is
   });
 
   expect(await screen.findByRole('heading', { name: 'Inspection' })).toBeOnTheScreen();
+});
+
+it('acceptance check 11: Home is right-to-left with Arabic text when the language is Arabic', async () => {
+  await renderApp();
+  await pressButton('Settings', 'Language');
+
+  await pressControl('radio', 'العربية');
+  await pressButton(arabic.goBack);
+
+  expect(screen.getByTestId('root-view')).toHaveStyle({ direction: 'rtl' });
+  expect(screen.getByRole('tab', { name: 'الرئيسية' })).toBeSelected();
 });

@@ -9,6 +9,7 @@ import {
   advanceTime,
   alterPiece,
   openTab,
+  passPiece,
   pressButton,
   pressControl,
   scanCode,
@@ -66,6 +67,16 @@ describe('defect list', () => {
     expect(syncApi.storedRecords[0].defects).toMatchObject([{ count: 2 }]);
   });
 
+  it('keeps the defects when Alter is changed to Reject', async () => {
+    const { syncApi } = await openDefectEntry();
+    await addDefect();
+
+    await pressControl('tab', 'Reject');
+    await pressButton(/^Continue to reject/, 'Take a photo', 'Save');
+
+    expect(syncApi.storedRecords).toMatchObject([{ result: 'rejected', defects: [{ count: 1 }] }]);
+  });
+
   it('searches the types of every category', async () => {
     await openDefectEntry();
     await tapMarker('Front body');
@@ -107,6 +118,7 @@ describe('photos', () => {
     const [firstPhotoId] = await photoStorage.listPhotoIds();
 
     await pressButton('View photo', 'Retake');
+    await advanceTime();
 
     expect(await photoStorage.listPhotoIds()).toEqual([expect.not.stringMatching(firstPhotoId)]);
   });
@@ -165,6 +177,19 @@ describe('draft', () => {
     await renderApp({ services });
 
     expect(await screen.findByText('Skipped stitch')).toBeOnTheScreen();
+  });
+
+  it('shows the result that another user gave its piece meanwhile', async () => {
+    const services = await openDefectEntry();
+    await addDefect();
+    screen.unmount();
+    await renderApp({ services, user: TEST_USERS.secondInspector });
+    await passPiece('B1-001');
+    screen.unmount();
+
+    await renderApp({ services });
+
+    expect(await screen.findByText('Already passed')).toBeOnTheScreen();
   });
 
   it('does not return when the app was killed right after its record was written', async () => {

@@ -59,6 +59,18 @@ describe('lookup', () => {
     expect(screen.getByText(/from Line 2. Your result counts for Line 4/)).toBeOnTheScreen();
   });
 
+  it('records a second piece under an unknown bundle label', async () => {
+    await setOffline(await renderApp(), true);
+    await scanCode('X-1');
+    await pressButton('Record offline', 'Pass & Measure', 'Save as passed');
+    await advanceTime(DUPLICATE_WINDOW_MS);
+
+    await scanCode('X-1');
+    await pressButton(/Inspect another piece/, 'Pass & Measure', 'Save as passed');
+
+    expect(await screen.findByLabelText('Passed 2')).toBeOnTheScreen();
+  });
+
   it('opens Re-inspection for an unknown code that was altered offline', async () => {
     await setOffline(await renderApp(), true);
     await scanCode('X-1');
@@ -119,6 +131,18 @@ describe('rereads', () => {
     await scanCode('B1-001');
 
     expect(screen.getByRole('heading', { name: 'Scan' })).toBeOnTheScreen();
+  });
+
+  it('accepts at once the code that was scanned too early', async () => {
+    await renderApp();
+    await scanCode('B1-001');
+    await scanCode('B1-002');
+    await advanceTime(DUPLICATE_WINDOW_MS);
+    await pressButton('Finish this piece', 'Pass & Measure', 'Save as passed');
+
+    await scanCode('B1-002');
+
+    expect(screen.getByText('B1-002 · Piece 2 of 20')).toBeOnTheScreen();
   });
 
   it('ignores the code of the open piece', async () => {
@@ -242,6 +266,14 @@ describe('work context', () => {
       expectedShift.id,
       expectedShift.id,
     ]);
+  });
+
+  it("sends the piece's operation, which the admin may change before the record syncs", async () => {
+    const { syncApi } = await renderApp();
+
+    await passPiece('B1-001');
+
+    expect(syncApi.storedRecords).toMatchObject([{ operation: 'Final check' }]);
   });
 
   it('files a record under the line, type and operation chosen on Home', async () => {

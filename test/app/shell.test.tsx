@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { TEST_USERS } from '../sync/testCatalog';
 import { createTestServices } from './createTestServices';
 import { renderApp } from './renderApp';
-import { addDefect, passPiece, pressButton, scanCode, setOffline } from './userActions';
+import {
+  addDefect,
+  passPiece,
+  pressButton,
+  pressControl,
+  scanCode,
+  setOffline,
+} from './userActions';
 
 it.each([
   ['inspector', ['Home', 'Scan', 'Repairs']],
@@ -73,5 +80,38 @@ describe('a crash in a screen', () => {
     await pressButton('Reopen Topstitch');
 
     expect(await screen.findByText('Collar · 1 photo')).toBeOnTheScreen();
+  });
+});
+
+describe('language', () => {
+  it("starts from the user's profile", async () => {
+    const services = createTestServices();
+    services.syncApi.server.updateUser(TEST_USERS.inspector.id, { locale: 'zh' });
+
+    await renderApp({ services });
+
+    expect(screen.getByRole('tab', { name: '首页' })).toBeOnTheScreen();
+  });
+
+  it('keeps the choice made on Sign-in for that user', async () => {
+    const services = await renderApp({ user: null });
+    await pressButton('English');
+    await pressControl('radio', '简体中文');
+    screen.unmount();
+
+    await renderApp({ services });
+
+    expect(screen.getByRole('tab', { name: '首页' })).toBeOnTheScreen();
+  });
+
+  it("does not apply one user's choice to the next user", async () => {
+    const services = await renderApp();
+    await pressButton('Settings', 'Language');
+    await pressControl('radio', '简体中文');
+    screen.unmount();
+
+    await renderApp({ services, user: TEST_USERS.secondInspector });
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { DefectEditor } from '@/components/defects/DefectEditor';
 import { DefectSaveButton } from '@/components/defects/DefectSaveButton';
 import { ActionPane } from '@/components/inspection/ActionPane';
+import { AnotherPieceButton } from '@/components/inspection/AnotherPieceButton';
 import { BundleSection } from '@/components/inspection/BundleSection';
 import { OutcomeButtons } from '@/components/inspection/OutcomeButtons';
 import { PieceCard } from '@/components/inspection/PieceCard';
@@ -72,6 +73,7 @@ export function InspectionScreen({ draft }: { draft: Draft }): ReactElement {
           <PieceCard subject={draft} />
           {!previousInspection && <PieceNotices draft={draft} />}
           {draft.bundle && <BundleSection draft={draft} bundle={draft.bundle} />}
+          {previousInspection && !draft.piece && <AnotherPieceButton code={draft.pieceCode} />}
           <LabelOfferBanner />
         </ActionPane>
         {isTablet && previousInspection && garmentStyle?.imageUrl && (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionPane } from '@/components/inspection/ActionPane';
+import { AnotherPieceButton } from '@/components/inspection/AnotherPieceButton';
 import { BundleSection } from '@/components/inspection/BundleSection';
 import { OutcomeButtons } from '@/components/inspection/OutcomeButtons';
 import { ReportedDefectsCard } from '@/components/repairs/ReportedDefectsCard';
@@ -10,11 +11,12 @@ import { ReportedGarmentCard } from '@/components/repairs/ReportedGarmentCard';
 import { Screen, ScrollContent } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useInspectionFlow } from '@/contexts/InspectionFlowContext';
+import { useDiscardConfirmation } from '@/hooks/inspection/useDiscardConfirmation';
 import { usePieceSubtitle } from '@/hooks/inspection/usePieceSubtitle';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useLayout } from '@/hooks/useLayout';
-import type { Draft } from '@/store/draft/draft';
+import { hasEntries, type Draft } from '@/store/draft/draft';
 import { pushStep } from '@/store/draft/draftEdits';
 import { editDraft } from '@/store/draft/draftThunks';
 
@@ -24,13 +26,14 @@ export function ReinspectionScreen({ draft }: { draft: Draft }): ReactElement | 
   const subtitle = usePieceSubtitle(draft);
   const { isTablet } = useLayout();
   const { saveResult, keepInRepair } = useInspectionFlow();
+  const { confirmDiscard, discardDialog } = useDiscardConfirmation();
   const garmentStyle = useCatalogIndex().styles.get(draft.bundle?.styleId ?? '');
   const ticket = draft.pieceState.openRepairTicket;
   if (!ticket) return null;
 
   const actionByResult: Record<InspectionResult, () => void> = {
     passed: () => saveResult('passed'),
-    altered: keepInRepair,
+    altered: () => confirmDiscard(hasEntries(draft), keepInRepair),
     rejected: () => dispatch(editDraft(pushStep('evidence'))),
   };
   const actions = (
@@ -60,8 +63,10 @@ export function ReinspectionScreen({ draft }: { draft: Draft }): ReactElement | 
           {draft.isBundleScan && draft.bundle && (
             <BundleSection draft={draft} bundle={draft.bundle} />
           )}
+          {!draft.piece && <AnotherPieceButton code={draft.pieceCode} />}
         </ActionPane>
       </View>
+      {discardDialog}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { cleanScannedCode } from '@topstitch/domain';
+import { cleanScannedCode, getCodeKey, getLookupKeys } from '@topstitch/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
@@ -24,7 +24,7 @@ export function RepairQueueScreen(): ReactElement {
   const { t } = useTranslation(['repairs', 'common']);
   const { joinDetails } = useFormatters();
   const { getTypeName, getLocationName } = useDefectNames();
-  const { openSubject } = useInspectionFlow();
+  const { openSubject, submitScan } = useInspectionFlow();
   const { lines, defectTypes } = useCatalogIndex();
   const { isTablet } = useLayout();
   const contentStyle = useContentStyle();
@@ -53,10 +53,16 @@ export function RepairQueueScreen(): ReactElement {
     openSubject(buildRepairSubject(repair));
   }
 
-  /** A scanner types into the search field while that has the focus. */
-  function openOnlyMatch(): void {
-    const [repair, ...otherRepairs] = matchingRepairs ?? [];
-    if (query !== '' && repair && otherRepairs.length === 0) openRepair(repair);
+  /** A scanner types into the search field while that has the focus, so a whole code is a scan. */
+  function submitQuery(): void {
+    const codes = repairs?.flatMap(({ pieceCode, bundle }) => [
+      pieceCode,
+      bundle?.code ?? pieceCode,
+    ]);
+    const isListedCode = codes?.some((code) => getLookupKeys(query).includes(getCodeKey(code)));
+    if (!isListedCode && matchingRepairs?.length) return;
+    setQuery('');
+    submitScan(query, 'keyboard');
   }
 
   function renderEmptyState(): ReactElement {
@@ -103,7 +109,7 @@ export function RepairQueueScreen(): ReactElement {
               placeholder={t('queue.search')}
               value={query}
               onChangeText={setQuery}
-              onSubmitEditing={openOnlyMatch}
+              onSubmitEditing={submitQuery}
             />
           ) : null
         }

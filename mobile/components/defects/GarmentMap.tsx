@@ -8,14 +8,8 @@ import { AppText, LeftToRightView } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useStyleImageUri } from '@/hooks/useStyleImageUri';
-import {
-  findNearestMarker,
-  getImageFrame,
-  getMarkerPoint,
-  NO_ZOOM,
-  panZoom,
-  scaleZoom,
-} from '@/utils/garmentGeometry';
+import { useZoomGesture } from '@/hooks/useZoomGesture';
+import { findNearestMarker, getImageFrame, getMarkerPoint } from '@/utils/garmentGeometry';
 import { sumDefectCounts } from '@/utils/sumDefectCounts';
 import { MarkerPin } from './MarkerPin';
 
@@ -53,7 +47,7 @@ export function GarmentMap({
   const { t } = useTranslation();
   const { formatName, joinDetails } = useFormatters();
   const [viewport, setViewport] = useState({ width: minHeight, height: minHeight });
-  const [zoom, setZoom] = useState(NO_ZOOM);
+  const { zoom, zoomGesture } = useZoomGesture(viewport);
   const isFront = side === 'front';
   const imageUri = useStyleImageUri(isFront ? garmentStyle.imageUrl : garmentStyle.backImageUrl);
   const aspectRatio = isFront ? garmentStyle.imageAspectRatio : garmentStyle.backImageAspectRatio;
@@ -82,20 +76,9 @@ export function GarmentMap({
       const marker = findNearestMarker(markers, imageFrame, event);
       if (marker) onMarkerPress?.(marker);
     });
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) =>
-      setZoom((previous) => scaleZoom(previous, scaleChange, { x: focalX, y: focalY }, viewport)),
-    );
-  const pan = Gesture.Pan()
-    .enabled(zoom.scale > 1)
-    .runOnJS(true)
-    .onChange(({ changeX, changeY }) =>
-      setZoom((previous) => panZoom(previous, { x: changeX, y: changeY }, viewport)),
-    );
 
   return (
-    <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), tap)}>
+    <GestureDetector gesture={Gesture.Race(zoomGesture, tap)}>
       <View
         accessible
         role="img"

@@ -8,8 +8,8 @@ import { useScanActions } from '@/hooks/inspection/useScanActions';
 import { useTaskQueue } from '@/hooks/inspection/useTaskQueue';
 import { useLabelPrinting } from '@/hooks/printing/useLabelPrinting';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { restoreDraft } from '@/store/draft/draftThunks';
 import { recoverPendingPhoto } from '@/store/draft/photoThunks';
+import { restoreDraft } from '@/store/draft/restoreDraft';
 import { voidRecord, type ResultRecord } from '@/store/draft/saveThunks';
 
 /** Connects every screen to the scan-to-save flow, and reopens the user's unfinished draft. */

@@ -2,6 +2,7 @@ import type { InspectionResult } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useContentStyle } from '@/hooks/useContentStyle';
+import { DEFECT_RESULTS } from '@/store/draft/draft';
 import { OutcomeButton } from './OutcomeButton';
 
 interface OutcomeButtonsProps {
@@ -30,7 +31,7 @@ export function OutcomeButtons({
         onPress={() => onPress('passed')}
       />
       <View style={[styles.row, { gap }]}>
-        {(['altered', 'rejected'] as const).map((result) => (
+        {DEFECT_RESULTS.map((result) => (
           <OutcomeButton
             key={result}
             outcome={result}

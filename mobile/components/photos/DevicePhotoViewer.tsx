@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
-import { Dimensions, useWindowDimensions } from 'react-native';
+import { Dimensions, Platform, useWindowDimensions } from 'react-native';
 import ImageViewing from 'react-native-image-viewing';
 import type { PhotoViewerProps } from '@/services/AppServices';
 import { PagedPhotoViewer } from './PagedPhotoViewer';
 
-const LAUNCH_WIDTH = Dimensions.get('window').width;
+const LAUNCH_SCREEN_WIDTH = Dimensions.get('screen').width;
 
-/** react-native-image-viewing measures the screen once, at launch, so it cannot serve after a rotation. */
+/** Uses react-native-image-viewing wherever it can show the photos, and the paged viewer elsewhere. */
 export function DevicePhotoViewer(props: PhotoViewerProps): ReactElement {
-  const { width } = useWindowDimensions();
-  return width === LAUNCH_WIDTH ? (
-    <ImageViewing visible {...props} />
-  ) : (
-    <PagedPhotoViewer {...props} />
-  );
+  const { width, height } = useWindowDimensions();
+  // The library supports portrait only, and measures the screen once, at launch.
+  const fitsWindow = width < height && width === LAUNCH_SCREEN_WIDTH;
+  // On Android it passes its source in the form for which React Native's Image drops headers.
+  const losesHeaders = Platform.OS === 'android' && props.images.some((image) => image.headers);
+
+  if (!fitsWindow || losesHeaders) return <PagedPhotoViewer {...props} />;
+  return <ImageViewing visible {...props} />;
 }

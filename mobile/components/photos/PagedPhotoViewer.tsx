@@ -1,11 +1,12 @@
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IconButton } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { PhotoViewerProps } from '@/services/AppServices';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 /** A full-screen viewer with previous and next buttons, which fits any window size. */
 export function PagedPhotoViewer({
@@ -26,8 +27,8 @@ export function PagedPhotoViewer({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onRequestClose}
     >
-      <View style={[styles.viewer, { direction }]}>
-        <Image source={images[index]} contentFit="contain" style={StyleSheet.absoluteFill} />
+      <GestureHandlerRootView style={[styles.viewer, { direction }]}>
+        <ZoomablePhoto key={index} source={images[index]} />
         <HeaderComponent imageIndex={index} />
         <View style={styles.pageButtons}>
           <View>
@@ -50,7 +51,7 @@ export function PagedPhotoViewer({
           )}
         </View>
         <FooterComponent imageIndex={index} />
-      </View>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
@@ -63,6 +64,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     padding: SPACING.sm,
+    pointerEvents: 'box-none',
   },
   pageButton: { backgroundColor: COLORS.backdrop },
 });

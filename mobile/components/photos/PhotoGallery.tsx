@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -36,9 +37,11 @@ export function PhotoGallery({
     photos.map((photo) => photo.photoId),
     'full',
   );
+  const barStyle = { direction, marginHorizontal: Math.max(insets.left, insets.right) };
 
   const renderHeader = ({ imageIndex }: { imageIndex: number }): ReactElement => (
-    <View style={[styles.header, { direction, paddingTop: insets.top + SPACING.xs }]}>
+    <View style={[styles.header, barStyle, { paddingTop: insets.top + SPACING.xs }]}>
+      <StatusBar style="light" />
       <AppText weight="semibold" color={COLORS.textOnDark}>
         {t('photos.position', { position: imageIndex + 1, total: photos.length })}
       </AppText>
@@ -55,7 +58,7 @@ export function PhotoGallery({
     const photo = photos[imageIndex];
     if (!photo) return null;
     return (
-      <View style={[styles.footer, { direction, paddingBottom: insets.bottom + SPACING.lg }]}>
+      <View style={[styles.footer, barStyle, { paddingBottom: insets.bottom + SPACING.lg }]}>
         <AppText weight="semibold" color={COLORS.textOnDark}>
           {photo.title}
         </AppText>

@@ -6,6 +6,9 @@ import { SPACING } from '@/constants/theme';
 import { PhotoGallery, type GalleryPhoto } from './PhotoGallery';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
+/** iOS cannot present the camera while the viewer's modal is still closing. */
+const MODAL_DISMISSAL_MS = 500;
+
 interface PhotoStripProps extends PropsWithChildren {
   photos: readonly GalleryPhoto[];
   size?: number;
@@ -27,7 +30,7 @@ export function PhotoStrip({ photos, size, editActions, children }: PhotoStripPr
         style={styles.action}
         onPress={() => {
           setOpenIndex(null);
-          editActions?.onRetake(photoId);
+          setTimeout(() => editActions?.onRetake(photoId), MODAL_DISMISSAL_MS);
         }}
       />
       <Button

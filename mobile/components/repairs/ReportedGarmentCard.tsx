@@ -39,7 +39,7 @@ export function ReportedGarmentCard({
         side={side}
         counts={defects}
         variant="pins"
-        minHeight={isShort ? 170 : 220}
+        minHeight={isShort ? 180 : 230}
       />
     </Card>
   );

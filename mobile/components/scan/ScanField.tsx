@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { Icon, IconButton } from '@/components/ui';
 import { MAX_FONT_SCALE } from '@/constants/fonts';
 import { COLORS, RADIUS, SPACING } from '@/constants/theme';
@@ -15,11 +15,11 @@ export function ScanField(): ReactElement {
   const inputStyle = useInputStyle();
   const [isKeyboardShown, setIsKeyboardShown] = useState(false);
 
-  // `showSoftInputOnFocus` applies at the next focus, which useScannerInput takes after a blur.
+  // Android applies `showSoftInputOnFocus` at the next focus, which follows each blur.
   useEffect(() => {
     if (!isKeyboardShown) return undefined;
     const input = inputRef.current;
-    input?.blur();
+    if (Platform.OS === 'android') input?.blur();
     const subscription = Keyboard.addListener('keyboardDidHide', () => setIsKeyboardShown(false));
     return () => {
       subscription.remove();
@@ -38,7 +38,7 @@ export function ScanField(): ReactElement {
         placeholder={t('field.placeholder')}
         placeholderTextColor={COLORS.textSecondary}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        enterKeyHint="go"
+        returnKeyType="go"
         showSoftInputOnFocus={isKeyboardShown}
         onPress={() => setIsKeyboardShown(true)}
         onSubmitEditing={(event) => {

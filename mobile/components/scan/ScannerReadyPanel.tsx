@@ -13,17 +13,17 @@ export function ScannerReadyPanel({ children }: PropsWithChildren): ReactElement
   return (
     <ScrollContent>
       {children}
-      {!(isShort && children) && (
-        <View style={styles.prompt}>
-          <Icon name="barcode-outline" size={isShort ? 64 : 96} color={COLORS.accent} />
-          <AppText size="title" weight="bold" color={COLORS.textOnDark} isCentered>
-            {t('scanner.title')}
-          </AppText>
+      <View style={styles.prompt}>
+        <Icon name="barcode-outline" size={isShort ? 48 : 96} color={COLORS.accent} />
+        <AppText size="title" weight="bold" color={COLORS.textOnDark} isCentered>
+          {t('scanner.title')}
+        </AppText>
+        {!isShort && (
           <AppText color={COLORS.textOnDarkSecondary} isCentered>
             {t('scanner.message')}
           </AppText>
-        </View>
-      )}
+        )}
+      </View>
     </ScrollContent>
   );
 }

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SignOutDialog } from '@/components/auth/SignOutDialog';
 import { Dialog, type ButtonProps } from '@/components/ui';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useUser } from '@/hooks/useUser';
-import { signOut } from '@/store/session/sessionThunks';
 import type { UserSettings } from '@/store/settings/settingsSlice';
 import { changeUserSettings, type ShiftStatus } from '@/store/settings/settingsThunks';
 
@@ -22,6 +22,8 @@ export function ShiftChangeDialog({
   const dispatch = useAppDispatch();
   const user = useUser();
   const { shift, shiftKey, runningShift } = shiftStatus;
+  const [isSwitchingUser, setIsSwitchingUser] = useState(false);
+  if (isSwitchingUser) return <SignOutDialog onClose={() => setIsSwitchingUser(false)} />;
 
   function continueWithSettings(changes: UserSettings): void {
     dispatch(changeUserSettings(changes));
@@ -46,7 +48,7 @@ export function ShiftChangeDialog({
     label: t('shiftChange.switchUser'),
     icon: 'people-outline',
     variant: 'outline',
-    onPress: () => void dispatch(signOut()),
+    onPress: () => setIsSwitchingUser(true),
   });
 
   return (

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { COLORS, MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useLayout } from '@/hooks/useLayout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -13,14 +14,13 @@ interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
 /** The frame of every signed-in screen: safe areas, header, keyboard avoidance and footer. */
 export function Screen({ footer, children, ...headerProps }: ScreenProps): ReactElement {
   const { isTablet } = useLayout();
-  const isAboveTabBar = headerProps.isTab && !isTablet;
+  const endEdge = useLanguage().direction === 'rtl' ? 'left' : 'right';
+  // The tab bar or the side rail covers one edge of a tab.
+  const tabEdges: Edge[] = isTablet ? ['top', 'bottom', endEdge] : ['top', 'left', 'right'];
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView
-        edges={isAboveTabBar ? ['top', 'left', 'right'] : undefined}
-        style={styles.screen}
-      >
+      <SafeAreaView edges={headerProps.isTab ? tabEdges : undefined} style={styles.screen}>
         <ScreenHeader {...headerProps} />
         <View style={styles.body}>{children}</View>
         {footer ? (

@@ -48,9 +48,8 @@ export function ScreenHeader({
             role="heading"
             size={isNarrow ? 'body' : 'title'}
             weight="bold"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.75}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.15}
           >
             {title}
           </AppText>
@@ -95,6 +94,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
   },
   narrowRow: { minHeight: 56, paddingHorizontal: SPACING.md },
   edgeButton: { marginHorizontal: -SPACING.md + 2 },

@@ -27,7 +27,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
     <TextField
       icon="search-outline"
       autoCapitalize="none"
-      enterKeyHint="search"
+      returnKeyType="search"
       trailing={props.value !== '' && clearButton}
       {...props}
     />

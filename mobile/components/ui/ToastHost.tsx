@@ -26,7 +26,7 @@ export interface ToastContent {
 /** Shows a banner over the header and announces it to screen readers. */
 export function showToast(content: ToastContent): void {
   const visibilityTime = content.durationMs ?? (content.action ? 8000 : 4000);
-  Toast.show({ type: 'banner', props: content, visibilityTime });
+  Toast.show({ props: content, visibilityTime });
   AccessibilityInfo.announceForAccessibility([content.title, content.message].join(' '));
 }
 
@@ -62,11 +62,14 @@ function ToastBanner({ props, isVisible }: ToastConfigParams<ToastContent>): Rea
   );
 }
 
-const TOAST_CONFIG: ToastConfig = { banner: (params) => <ToastBanner {...params} /> };
+// Until the first toast, the library renders the default type with empty props.
+const TOAST_CONFIG: ToastConfig = {
+  banner: (params) => 'title' in params.props && <ToastBanner {...params} />,
+};
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.xs} />;
+  return <Toast type="banner" config={TOAST_CONFIG} topOffset={insets.top + SPACING.xs} />;
 }
 
 const styles = StyleSheet.create({

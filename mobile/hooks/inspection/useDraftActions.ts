@@ -83,7 +83,7 @@ export function useDraftActions(enqueueTask: EnqueueTask): DraftActions {
       enqueueDraftTask('save', async (draft) => {
         if (draft.pendingVoid) await dispatch(saveRecords([draft.pendingVoid]));
         confirmOutcome('altered', draft.pieceCode);
-        dispatch(closeDraft());
+        await leaveSavedDraft(draft);
       }),
 
     takePhoto(target) {

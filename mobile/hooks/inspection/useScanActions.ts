@@ -6,7 +6,7 @@ import { useAppSelector } from '@/hooks/useAppSelector';
 import { useRuntime } from '@/hooks/useRuntime';
 import { playHaptic } from '@/services/device/playHaptic';
 import type { DraftSubject } from '@/store/draft/draft';
-import { selectDraft } from '@/store/draft/draftSlice';
+import { selectDraft, selectScannedCode } from '@/store/draft/draftSlice';
 import { closeDraft, openDraft } from '@/store/draft/draftThunks';
 import { saveDraft } from '@/store/draft/saveThunks';
 import { buildLookupSubject, getOpenDraftAction } from '@/store/draft/scanRules';
@@ -43,11 +43,13 @@ export function useScanActions(enqueueTask: EnqueueTask): ScanActions {
   const { confirmRecord } = useResultFeedback();
   const [prompt, setPrompt] = useState<ScanPrompt | null>(null);
   const [duplicateFilter] = useState(() => new DuplicateScanFilter());
-  const hasDraft = useAppSelector((state) => selectDraft(state) !== undefined);
+  const openCode = useAppSelector(selectScannedCode);
 
+  // When a draft closes, its label is still in front of the camera.
   useEffect(() => {
-    if (!hasDraft) duplicateFilter.restartWindow();
-  }, [duplicateFilter, hasDraft]);
+    if (openCode === undefined) return undefined;
+    return () => duplicateFilter.restartWindow(openCode);
+  }, [duplicateFilter, openCode]);
 
   function showPrompt(nextPrompt: ScanPrompt): void {
     playHaptic(nextPrompt.kind === 'notRegistered' ? 'error' : 'warning');

@@ -1,41 +1,33 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type RefObject } from 'react';
+import { useLayoutEffect, useState, type RefObject } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import { useInspectionFlow } from '@/contexts/InspectionFlowContext';
-import { isKeyboardFocusLocked, setScanInProgress } from '@/utils/keyboardFocus';
+import { setScanInProgress } from '@/utils/keyboardFocus';
 import { ScannerTextBuffer } from '@/utils/ScannerTextBuffer';
+import { useScannerFocus } from './useScannerFocus';
 
-/** Navigation, dialogs and backgrounding each drop the focus, and no one event reports them all. */
-const FOCUS_POLL_INTERVAL_MS = 150;
-
-/** Returns the props that make the input `inputRef` read a keyboard-wedge scanner while its screen is shown. */
+/** Returns the props that make the input `inputRef` read a keyboard-wedge scanner. */
 export function useScannerInput(inputRef: RefObject<TextInput | null>): TextInputProps {
   const { submitScan } = useInspectionFlow();
-  const isScreenFocused = useIsFocused();
+  const focusProps = useScannerFocus(inputRef);
   const [buffer] = useState(() => new ScannerTextBuffer());
+  // Zero while the field holds part of a code.
+  const [clearRequestCount, setClearRequestCount] = useState(0);
 
-  const takeFocus = useCallback(() => {
-    const input = inputRef.current;
-    if (input && !input.isFocused() && !isKeyboardFocusLocked()) input.focus();
-  }, [inputRef]);
-
-  useEffect(() => {
-    if (!isScreenFocused) return undefined;
-    takeFocus();
-    const interval = setInterval(takeFocus, FOCUS_POLL_INTERVAL_MS);
-    return () => clearInterval(interval);
-  }, [isScreenFocused, takeFocus]);
+  // The native view ignores `clear()` until the input has rendered its latest change event.
+  useLayoutEffect(() => {
+    if (clearRequestCount === 0) return;
+    inputRef.current?.clear();
+    buffer.expectClear();
+  }, [buffer, clearRequestCount, inputRef]);
 
   function submitCodes(codes: string[], remainder: string): void {
     setScanInProgress(remainder !== '');
-    if (remainder === '') {
-      inputRef.current?.clear();
-      buffer.expectClear();
-    }
+    setClearRequestCount((count) => (remainder === '' ? count + 1 : 0));
     for (const code of codes) submitScan(code, 'keyboard');
   }
 
   return {
+    ...focusProps,
     autoCapitalize: 'none',
     autoComplete: 'off',
     autoCorrect: false,

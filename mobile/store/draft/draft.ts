@@ -9,6 +9,8 @@ import type {
 import { evaluateMeasurement } from '@/utils/evaluateMeasurement';
 import { sumDefectCounts } from '@/utils/sumDefectCounts';
 
+export const DEFECT_RESULTS = ['altered', 'rejected'] as const;
+
 export type DraftStep = 'inspection' | 'measurement' | 'defects' | 'evidence' | 'reinspection';
 
 export interface MeasurementEntry {
@@ -43,7 +45,7 @@ export interface Draft extends DraftSubject {
   /** The back stack; the last step is on screen. */
   steps: DraftStep[];
   /** The result that Defect Entry leads to. */
-  defectResult: 'altered' | 'rejected';
+  defectResult: (typeof DEFECT_RESULTS)[number];
   defects: Defect[];
   measurementEntries: MeasurementEntry[];
   photoIds: string[];

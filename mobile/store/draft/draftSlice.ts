@@ -27,6 +27,12 @@ export function selectDraft(state: RootState): Draft | undefined {
   return user ? state.draft[user.id] : undefined;
 }
 
+/** Returns the code of the label that opened the user's draft. */
+export function selectScannedCode(state: RootState): string | undefined {
+  const draft = selectDraft(state);
+  return draft?.isBundleScan ? draft.bundle?.code : draft?.pieceCode;
+}
+
 /** Returns the photo ids of every user's draft. */
 export function selectDraftPhotoIds(state: RootState): string[] {
   return Object.values(state.draft).flatMap(getDraftPhotoIds);

@@ -7,10 +7,10 @@ import {
 } from '@topstitch/domain';
 import { selectCatalog } from '../catalog/catalogSlice';
 import { selectUser } from '../session/sessionSlice';
-import { hasSavedRecord, loadBundleState } from '../sync/syncThunks';
+import { hasSavedRecord } from '../sync/syncThunks';
 import type { AppThunk } from '../types';
 import { buildVoidRecord } from './buildRecords';
-import { getDraftPhotoIds, getFirstStep, hasEntries, type Draft, type DraftSubject } from './draft';
+import { getDraftPhotoIds, getFirstStep, type Draft, type DraftSubject } from './draft';
 import { draftRemoved, draftStored, selectDraft } from './draftSlice';
 import { getRecordContext } from './getRecordContext';
 
@@ -102,25 +102,5 @@ export function changeResult(voidedRecordId: string): AppThunk {
         return { pendingVoid, pieceState, steps: [getFirstStep(pieceState)] };
       }),
     );
-  };
-}
-
-/** Prepares the draft that an app kill or an expired session left. Returns true if there is one. */
-export function restoreDraft(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
-    const draft = selectDraft(getState());
-    if (!draft) return false;
-    if (await dispatch(hasSavedRecord(draft.recordId))) {
-      dispatch(closeDraft());
-      return false;
-    }
-
-    // Another user may have inspected the piece meanwhile.
-    if (draft.bundle && !hasEntries(draft) && !draft.pendingPhotoTarget) {
-      const bundleState = await dispatch(loadBundleState(draft.bundle.id));
-      const pieceState = bundleState?.pieces.find(({ id }) => id === draft.piece?.id);
-      if (pieceState) dispatch(openDraft({ ...draft, pieceState }));
-    }
-    return true;
   };
 }

@@ -59,6 +59,7 @@ export function savePasses(pieces: readonly Piece[]): AppThunk<Promise<void>> {
     const records = pieces.map((piece) =>
       buildPassRecord(
         { id: context.createUuid(), pieceCode: piece.code, pieceId: piece.id },
+        piece.operation,
         context,
       ),
     );

@@ -38,7 +38,7 @@ export function buildRepairSubject({ pieceCode, piece, bundle, ticket }: OpenRep
   return { ...buildUnknownSubject(pieceCode, pieceState), piece, bundle };
 }
 
-function buildUnknownSubject(pieceCode: string, pieceState: PieceState): DraftSubject {
+export function buildUnknownSubject(pieceCode: string, pieceState: PieceState): DraftSubject {
   return {
     pieceCode,
     piece: null,
@@ -88,7 +88,9 @@ export function buildNextSubject(
 ): DraftSubject | null {
   const { bundle, pieces } = bundleState;
   if (draft.pieceState.openRepairTicket) {
-    const hasOtherRepairs = pieces.some(({ openRepairTicket }) => openRepairTicket);
+    const hasOtherRepairs = pieces.some(
+      ({ id, openRepairTicket }) => openRepairTicket && id !== draft.piece?.id,
+    );
     if (hasOtherRepairs) return buildBundleSubject(bundleState, stage);
   }
   const [nextPiece] = listRemainingPieces(pieces, stage, draft.piece?.pieceNumber);

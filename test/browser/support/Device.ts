@@ -107,6 +107,14 @@ export class Device {
     await this.page.context().setOffline(isOffline);
   }
 
+  /** Sets the system language, which the app follows because demo users have none of their own. */
+  async setLanguage(language: string): Promise<void> {
+    await this.page.evaluate((languageTag) => {
+      Object.defineProperty(navigator, 'languages', { value: [languageTag], configurable: true });
+      dispatchEvent(new Event('languagechange'));
+    }, language);
+  }
+
   /** Presses a button that saves, and waits until its screen has gone. */
   async pressSave(name: string | RegExp): Promise<void> {
     await this.pressButton(name);

@@ -1,8 +1,7 @@
 import { startPreviewServer } from './startPreviewServer';
 
-/** Serves the preview to the workers, unless `PREVIEW_URL` names one that is already running. */
-export default async function setUpPreview(): Promise<(() => void) | undefined> {
-  if (process.env.PREVIEW_URL) return undefined;
+/** Passes the preview's address to the workers, and returns the teardown. */
+export default async function setUpPreview(): Promise<() => void> {
   const preview = await startPreviewServer();
   process.env.PREVIEW_URL = preview.url;
   return preview.close;

@@ -10,8 +10,10 @@ import { REPOSITORY_DIRECTORY } from '../../../dev/paths';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'dev/browser/.output');
 
-/** Builds the browser preview for production and serves it on loopback. */
+/** Builds the browser preview for production and serves it, unless `PREVIEW_URL` names one. */
 export async function startPreviewServer(): Promise<{ url: string; close: () => void }> {
+  if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, close: () => undefined };
+
   await promisify(execFile)(
     'npx',
     ['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY],
