@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { z } from 'zod';
 import { DEFAULT_POOL_SIZE } from './database/createPool';
 
@@ -48,6 +49,11 @@ const environmentSchema = z
     error: 'and TLS_KEY_FILE must be set together',
   });
 export type ServerConfig = z.infer<typeof environmentSchema>;
+
+/** Loads `.env` from the working directory, if there is one. Variables that are set win. */
+export function loadEnvironmentFile(): void {
+  if (existsSync('.env')) process.loadEnvFile();
+}
 
 /** An empty variable counts as unset. The error lists every problem, but no value. */
 export function parseServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {

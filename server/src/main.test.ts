@@ -1,3 +1,6 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { TEST_PASSWORD } from '@test/server/createTestUser';
 import { it } from '@test/server/factoryFixtures';
 import { startServerProcess } from '@test/server/startServerProcess';
@@ -49,6 +52,16 @@ describe('server process', () => {
 
     expect((await response).status).toBe(200);
     expect(await exitCode).toBe(0);
+  });
+
+  it('reads from .env the variables that the environment lacks', async () => {
+    const directory = await mkdtemp(path.join(tmpdir(), 'topstitch-environment-'));
+    onTestFinished(() => rm(directory, { recursive: true }));
+    await writeFile(path.join(directory, '.env'), 'DATABASE_URL=invalid\nPORT=invalid\n');
+
+    const startup = startServerProcess({ DATABASE_URL: undefined, PORT: '0' }, directory);
+
+    await expect(startup).rejects.toThrow(/:\n {2}DATABASE_URL must start with postgres:\/\/\n$/);
   });
 
   it('exits with one message when the configuration is invalid', async () => {

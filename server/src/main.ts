@@ -1,6 +1,6 @@
 import { access, constants, mkdir, readFile } from 'node:fs/promises';
 import type { FastifyInstance } from 'fastify';
-import { parseServerConfig, type ServerConfig } from './config';
+import { loadEnvironmentFile, parseServerConfig, type ServerConfig } from './config';
 import { createServer, type ServerOptions } from './createServer';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -34,6 +34,7 @@ async function shutDownServer(server: FastifyInstance, signal: NodeJS.Signals): 
 }
 
 async function startServer(): Promise<void> {
+  loadEnvironmentFile();
   const config = parseServerConfig(process.env);
   await preparePhotoDirectory(config.PHOTO_DIRECTORY);
   const server = await createServer({

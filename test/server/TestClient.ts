@@ -37,8 +37,8 @@ export class TestClient {
   }
 
   /** Uploads one batch and returns the response body, whatever each record's status. */
-  async uploadBatch(records: unknown[]): Promise<BatchResponse> {
-    const response = await this.post('/inspections/batch', { records });
+  async uploadBatch(records: unknown[], unavailablePhotoIds?: string[]): Promise<BatchResponse> {
+    const response = await this.post('/inspections/batch', { records, unavailablePhotoIds });
     if (response.statusCode !== 200) throw new Error(`batch upload failed: ${response.body}`);
     return response.json<BatchResponse>();
   }

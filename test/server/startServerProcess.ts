@@ -1,9 +1,16 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import path from 'node:path';
 import { REPOSITORY_DIRECTORY } from '../../dev/paths';
 
-/** As in `npm start`, without the developer's `.env`. */
-const NODE_ARGUMENTS = ['--max-old-space-size=1024', '--import', 'tsx', 'server/src/main.ts'];
+const SOURCE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'server/src');
+/** As in `npm start`. */
+const NODE_ARGUMENTS = [
+  '--max-old-space-size=1024',
+  `--import=${createRequire(import.meta.url).resolve('tsx')}`,
+  path.join(SOURCE_DIRECTORY, 'main.ts'),
+];
 const LISTENING_PATTERN = /Server listening at (https?:\/\/[\d.:]+)/;
 const MAX_OUTPUT_LENGTH = 100_000;
 
@@ -16,10 +23,16 @@ interface ServerProcess {
   stop: () => Promise<number | null>;
 }
 
-/** Starts the production entry on a free loopback port. Rejects with its output if it exits. */
-export function startServerProcess(variables: Record<string, string>): Promise<ServerProcess> {
+/**
+ * Starts the production entry on a free loopback port. Rejects with its output if it exits. The
+ * default `workingDirectory` keeps the developer's `.env` from being loaded.
+ */
+export function startServerProcess(
+  variables: Record<string, string | undefined>,
+  workingDirectory = SOURCE_DIRECTORY,
+): Promise<ServerProcess> {
   const child = spawn(process.execPath, NODE_ARGUMENTS, {
-    cwd: REPOSITORY_DIRECTORY,
+    cwd: workingDirectory,
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', ...variables },
   });
   const exitCode = once(child, 'close').then(() => child.exitCode);

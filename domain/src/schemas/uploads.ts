@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_BATCH_SIZE } from '../limits';
 import { bundleDataSchema } from './bundles';
 import { apiErrorSchema } from './errors';
-import { timestampSchema } from './primitives';
+import { idSchema, timestampSchema } from './primitives';
 import { qualityRecordSchema } from './records';
 
 export const photoUploadResponseSchema = z.object({ remoteKey: z.string() });
@@ -10,6 +10,8 @@ export const photoUploadResponseSchema = z.object({ remoteKey: z.string() });
 /** Records are validated one by one after this schema, so that an invalid record fails alone. */
 export const batchRequestSchema = z.object({
   records: z.array(z.unknown()).max(MAX_BATCH_SIZE, `must have at most ${MAX_BATCH_SIZE} records`),
+  /** Photos whose file is gone or was refused. Their records are stored without them. */
+  unavailablePhotoIds: z.array(idSchema).default([]),
 });
 
 /** `status` is the HTTP status that the record would get as a single upload. */

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { loadEnvironmentFile } from '../config';
 import {
   DatabaseConnectionError,
   getErrorCode,
@@ -14,7 +14,7 @@ process.stdout.on('error', (error) => {
 });
 
 try {
-  if (existsSync('.env')) process.loadEnvFile();
+  loadEnvironmentFile();
   // npm runs scripts in the repository root. Relative paths mean the directory it was run from.
   const { npm_lifecycle_event: scriptName, INIT_CWD: initialDirectory } = process.env;
   if (scriptName === 'admin' && initialDirectory) process.chdir(initialDirectory);

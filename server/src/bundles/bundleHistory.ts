@@ -16,7 +16,7 @@ export interface InspectionEntry extends Pick<
 
 export type ReinspectionEntry = Pick<
   Row<'reinspections'>,
-  EntryColumn | 'inspectionId' | 'outcome'
+  EntryColumn | 'inspectionId' | 'outcome' | 'isRedundant'
 >;
 
 /** A piece with its records in order of arrival. Its tickets and figures all derive from this. */

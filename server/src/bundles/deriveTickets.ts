@@ -14,9 +14,9 @@ function deriveTicket(piece: PieceHistory, ticketId: string): DerivedTicket | un
   const [firstInspection] = inspections;
   if (!firstInspection) return undefined;
 
-  const firstOutcome = piece.reinspections.find(
-    ({ isVoided, inspectionId }) =>
-      !isVoided && allInspections.some(({ id }) => id === inspectionId),
+  const reinspection = piece.reinspections.find(
+    ({ isVoided, isRedundant, inspectionId }) =>
+      !isVoided && !isRedundant && allInspections.some(({ id }) => id === inspectionId),
   );
   return {
     firstInspection,
@@ -28,17 +28,17 @@ function deriveTicket(piece: PieceHistory, ticketId: string): DerivedTicket | un
       lineId: firstInspection.dimensions.lineId,
       inspectorId: firstInspection.inspectorId,
       createdAt: firstInspection.createdAt,
-      state: firstOutcome?.outcome ?? 'open',
-      reinspectionId: firstOutcome?.id ?? null,
-      closedBy: firstOutcome?.inspectorId ?? null,
-      closedAt: firstOutcome?.createdAt ?? null,
+      state: reinspection?.outcome ?? 'open',
+      reinspectionId: reinspection?.id ?? null,
+      closedBy: reinspection?.inspectorId ?? null,
+      closedAt: reinspection?.createdAt ?? null,
     },
   };
 }
 
 /**
  * Returns the piece's repair tickets, oldest first. Voided records do not count: a ticket exists
- * while it has an altered inspection, and its first reinspection decides its state.
+ * while it has an altered inspection, and the reinspection that ended it decides its state.
  */
 export function deriveTickets(piece: PieceHistory): DerivedTicket[] {
   const ticketIds = new Set(piece.inspections.flatMap((entry) => entry.repairTicketId ?? []));

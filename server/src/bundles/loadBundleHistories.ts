@@ -35,7 +35,8 @@ const inspectionsOfPiece = sql`
 const reinspectionsOfPiece = sql`
   select json_agg(json_build_object(
     'id', id, 'inspectorId', inspector_id, 'createdAt', ${formatTimestamp('created_at')},
-    'isVoided', is_voided, 'inspectionId', inspection_id, 'outcome', outcome
+    'isVoided', is_voided, 'inspectionId', inspection_id, 'outcome', outcome,
+    'isRedundant', is_redundant
   ) order by sequence_number)
   from reinspections
   where piece_id = pieces.id

@@ -52,6 +52,8 @@ interface InspectionsTable extends VoidableRecordColumns, DimensionColumns {
 interface ReinspectionsTable extends VoidableRecordColumns {
   inspectionId: string;
   outcome: 'closed' | 'rejected';
+  /** The ticket had already ended when this record arrived, so its outcome never counts. */
+  isRedundant: Generated<boolean>;
 }
 
 /**

@@ -10,6 +10,8 @@ export interface UploadContext {
   deviceId: string | null;
   allowedInspectorIds: readonly string[];
   receivedAt: Date;
+  /** The photos that the device cannot supply. */
+  unavailablePhotoIds?: ReadonlySet<string>;
 }
 
 export type FailedRecordEntry = Pick<

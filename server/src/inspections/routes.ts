@@ -21,13 +21,18 @@ export const inspectionRoutes: RoutePlugin = async (server, dependencies) => {
   const { database, catalogCache, getCurrentTime, publishDashboardUpdate } = dependencies;
   server.addHook('onRequest', requireUploader);
 
-  async function uploadRecords(session: Session, records: QualityRecord[]): Promise<IngestOutcome> {
+  async function uploadRecords(
+    session: Session,
+    records: QualityRecord[],
+    unavailablePhotoIds: string[] = [],
+  ): Promise<IngestOutcome> {
     const outcome = await ingestRecords(database, {
       factoryCatalog: await catalogCache.getCatalog(session),
       uploaderId: session.user.id,
       deviceId: session.deviceId,
       allowedInspectorIds: session.allowedInspectorIds,
       receivedAt: getCurrentTime(),
+      unavailablePhotoIds: new Set(unavailablePhotoIds),
       records,
     });
     publishDashboardUpdate(session.factory.id, outcome.changedLineIds);
@@ -68,7 +73,11 @@ export const inspectionRoutes: RoutePlugin = async (server, dependencies) => {
     async ({ session, body }) => {
       const parseResults = body.records.map((record) => qualityRecordSchema.safeParse(record));
       const validRecords = parseResults.flatMap(({ data }) => data ?? []);
-      const { errors, bundles } = await uploadRecords(session, validRecords);
+      const { errors, bundles } = await uploadRecords(
+        session,
+        validRecords,
+        body.unavailablePhotoIds,
+      );
 
       const results = parseResults.map(({ data: record, error }, index) => {
         if (record) return toUploadResult(record.id, errors.get(record));

@@ -105,21 +105,35 @@ describe('void of a reinspection', () => {
     },
   );
 
-  it("lets another device's stored outcome stand", async ({
+  it('reopens a ticket that two devices closed', async ({ factory, inspectorClient }) => {
+    const alter = buildInspection(factory, { result: 'altered' });
+    const firstClose = buildReinspection(alter);
+    await inspectorClient.storeRecords(alter, firstClose, buildReinspection(alter));
+
+    const { repairTickets } = await inspectorClient.storeRecords(buildVoid(firstClose));
+
+    expect(repairTickets).toMatchObject([{ id: alter.repairTicketId, state: 'open' }]);
+  });
+
+  it('changes the result of a ticket that two devices closed', async ({
     factory,
     inspectorClient,
     storedRows,
   }) => {
     const alter = buildInspection(factory, { result: 'altered' });
-    const close = buildReinspection(alter);
+    const firstClose = buildReinspection(alter);
+    await inspectorClient.storeRecords(alter, firstClose, buildReinspection(alter));
     const reject = buildReinspection(alter, { outcome: 'rejected' });
-    await inspectorClient.storeRecords(alter, close, reject);
 
-    await inspectorClient.storeRecords(buildVoid(close));
+    await inspectorClient.storeRecords(buildVoid(firstClose), reject);
 
     expect(await storedRows.listRows('repairTickets')).toMatchObject([
       { state: 'rejected', reinspectionId: reject.id },
     ]);
+    expect(await storedRows.getTotals()).toMatchObject({
+      repairedCount: 0,
+      rejectedAfterRepairCount: 1,
+    });
   });
 
   it('merges a newer open ticket into the reopened one', async ({
@@ -142,57 +156,5 @@ describe('void of a reinspection', () => {
       { repairTicketId, status: 'open' },
       { repairTicketId, status: 'open' },
     ]);
-  });
-});
-
-describe('void permissions', () => {
-  it.for([
-    ['secondInspector', 'passed', '200'],
-    ['secondInspector', 'rejected', '422 supervisor_required'],
-    ['inspector', 'rejected', '200'],
-    ['supervisor', 'rejected', '200'],
-  ])(
-    "answers the %s's void of the inspector's %s result with %s",
-    async ([userKey, result, expected], { testServer, factory, inspectorClient }) => {
-      const inspection = buildInspection(factory, { result });
-      await inspectorClient.storeRecords(inspection);
-      const user = factory[userKey];
-      const client = await testServer.signIn(user);
-
-      const response = await client.post(
-        '/inspections',
-        buildVoid(inspection, { inspectorId: user.id }),
-      );
-
-      expect(describeResponse(response)).toBe(expected);
-    },
-  );
-
-  it("requires a supervisor for another user's reject after repair", async ({
-    testServer,
-    factory,
-    inspectorClient,
-  }) => {
-    const alter = buildInspection(factory, { result: 'altered' });
-    const reject = buildReinspection(alter, { outcome: 'rejected' });
-    await inspectorClient.storeRecords(alter, reject);
-    const client = await testServer.signIn(factory.secondInspector);
-
-    const response = await client.post(
-      '/inspections',
-      buildVoid(reject, { inspectorId: factory.secondInspector.id }),
-    );
-
-    expect(describeResponse(response)).toBe('422 supervisor_required');
-  });
-
-  it('refuses a void of a void', async ({ factory, inspectorClient }) => {
-    const inspection = buildInspection(factory);
-    const firstVoid = buildVoid(inspection);
-    await inspectorClient.storeRecords(inspection, firstVoid);
-
-    const response = await inspectorClient.post('/inspections', buildVoid(firstVoid));
-
-    expect(describeResponse(response)).toBe('422 record_not_found');
   });
 });

@@ -44,6 +44,7 @@ export async function createRecordTables(database: Kysely<unknown>): Promise<voi
       sequence_number bigint generated always as identity,
       inspection_id uuid not null references inspections,
       outcome text not null check (outcome in ('closed', 'rejected')),
+      is_redundant boolean not null default false,
       photo_ids uuid[] not null default '{}',
       is_voided boolean not null default false
     );

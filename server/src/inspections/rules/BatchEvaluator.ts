@@ -6,7 +6,8 @@ import { applyRecord } from './applyRecord';
 import { FailedRecordRegistry } from './FailedRecordRegistry';
 import { PieceRegistry } from './PieceRegistry';
 import { getParentRecordId, hashRecord } from './recordFields';
-import { authorizeVoid, validateRecord } from './validateRecord';
+import { resolvePhotos } from './resolvePhotos';
+import { authorizeRejectVoid, validateRecord } from './validateRecord';
 
 /** Records refused with this status are kept for supervisors, and devices resend them. */
 const KEPT_FAILURE_STATUS = 422;
@@ -90,21 +91,22 @@ export class BatchEvaluator {
       throw new ApiError('record_deleted', `record ${id} was deleted by a supervisor`);
     }
 
-    validateRecord(record, this.context.factoryCatalog, this.photoIds);
-    const pieceId = applyRecord(record, this.pieces, this.context).after.id;
+    validateRecord(record, this.context.factoryCatalog);
+    const resolvedRecord = resolvePhotos(record, this.photoIds, this.context.unavailablePhotoIds);
+    const pieceId = applyRecord(resolvedRecord, this.pieces, this.context).after.id;
     this.pieces.linkRecord(id, pieceId);
     this.contentHashesById.set(id, contentHash);
     this.failures.removeFailure(id);
-    this.newRecords.push({ record, pieceId, contentHash });
+    this.newRecords.push({ record: resolvedRecord, pieceId, contentHash });
   }
 
   /** A void cancels a failed parent. A record whose parent is voided or deleted shares that state. */
   private applyToFailedParent(record: QualityRecord): void {
     const parent = this.failures.findParent(record);
     if (record.recordType === 'void' && parent?.state === 'failed') {
-      const { inspectorId } = parent.record;
-      const target = { inspectorId, isReject: isRejectRecord(parent.record) };
-      authorizeVoid(record, target, this.context.factoryCatalog);
+      if (isRejectRecord(parent.record)) {
+        authorizeRejectVoid(record, parent.record.inspectorId, this.context.factoryCatalog);
+      }
       this.failures.voidFailure(parent.id);
     }
     this.failures.inheritParentState(record);

@@ -4,13 +4,15 @@ import type {
   ReinspectionRecord,
   VoidRecord,
 } from '@topstitch/domain';
+import type { PieceHistory } from '../../bundles/bundleHistory';
+import { deriveTickets } from '../../bundles/deriveTickets';
 import { ApiError } from '../../http/ApiError';
 import type { UploadContext } from '../ingestTypes';
 import { deriveInspection } from './deriveInspection';
 import type { PieceRegistry, TrackedPiece } from './PieceRegistry';
 import { addInspection, addReinspection, voidRecord } from './pieceTransitions';
 import { getEffectiveTime } from './recordFields';
-import { authorizeVoid } from './validateRecord';
+import { authorizeRejectVoid } from './validateRecord';
 
 function applyInspection(
   record: InspectionRecord,
@@ -32,15 +34,26 @@ function applyReinspection(
   const { id, inspectionId, inspectorId, outcome } = record;
   const piece = pieces.findPieceOfRecord(inspectionId);
   const inspection = piece?.after.inspections.find((entry) => entry.id === inspectionId);
-  if (!piece || inspection?.result !== 'altered') {
+  if (!piece || !inspection?.repairTicketId) {
     const message = `inspectionId ${inspectionId} is not a stored altered inspection`;
     throw new ApiError('record_not_found', message);
   }
 
   const createdAt = getEffectiveTime(record, receivedAt);
   const reinspection = { id, inspectionId, inspectorId, outcome, createdAt, isVoided: false };
-  piece.after = addReinspection(piece.after, reinspection);
+  piece.after = addReinspection(piece.after, reinspection, inspection.repairTicketId);
   return piece;
+}
+
+/** Returns the rejects that count: at an inspection, or as the outcome of a ticket. */
+function getCountedRejects(piece: PieceHistory): { id: string; inspectorId: string }[] {
+  const outcomeIds = deriveTickets(piece).map(({ fields }) => fields.reinspectionId);
+  return [
+    ...piece.inspections.filter(({ result, isVoided }) => result === 'rejected' && !isVoided),
+    ...piece.reinspections.filter(
+      ({ id, outcome }) => outcome === 'rejected' && outcomeIds.includes(id),
+    ),
+  ];
 }
 
 function applyVoid(
@@ -51,17 +64,18 @@ function applyVoid(
   const { voidedRecordId } = record;
   const piece = pieces.findPieceOfRecord(voidedRecordId);
   const entries = piece ? [...piece.after.inspections, ...piece.after.reinspections] : [];
-  const target = entries.find(({ id }) => id === voidedRecordId);
-  if (!piece || !target) {
+  if (!piece || !entries.some(({ id }) => id === voidedRecordId)) {
     const message = `voidedRecordId ${voidedRecordId} is not a stored inspection or reinspection`;
     throw new ApiError('record_not_found', message);
   }
 
-  if (!target.isVoided) {
-    const isReject = ('result' in target ? target.result : target.outcome) === 'rejected';
-    authorizeVoid(record, { inspectorId: target.inspectorId, isReject }, factoryCatalog);
-    piece.after = voidRecord(piece.after, voidedRecordId);
+  // Voiding an alter can withdraw its ticket, and with it a reject at reinspection.
+  const voidedPiece = voidRecord(piece.after, voidedRecordId);
+  const remainingRejectIds = getCountedRejects(voidedPiece).map(({ id }) => id);
+  for (const { id, inspectorId } of getCountedRejects(piece.after)) {
+    if (!remainingRejectIds.includes(id)) authorizeRejectVoid(record, inspectorId, factoryCatalog);
   }
+  piece.after = voidedPiece;
   return piece;
 }
 

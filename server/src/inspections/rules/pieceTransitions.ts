@@ -12,11 +12,14 @@ export function addInspection(
   return { ...piece, inspections: [...piece.inspections, { ...inspection, repairTicketId }] };
 }
 
+/** Only a reinspection that finds its ticket open ends it. */
 export function addReinspection(
   piece: PieceHistory,
-  reinspection: ReinspectionEntry,
+  reinspection: Omit<ReinspectionEntry, 'isRedundant'>,
+  ticketId: string,
 ): PieceHistory {
-  return { ...piece, reinspections: [...piece.reinspections, reinspection] };
+  const isRedundant = !getOpenTicketIds(piece).includes(ticketId);
+  return { ...piece, reinspections: [...piece.reinspections, { ...reinspection, isRedundant }] };
 }
 
 /** A void can reopen a ticket of a piece that has another open one. The older takes over both. */

@@ -1,6 +1,5 @@
 import {
   findRecordViolation,
-  getRecordPhotoIds,
   type InspectionRecord,
   type QualityRecord,
   type RecordViolation,
@@ -53,29 +52,20 @@ function isPhotoRequired(record: QualityRecord, factoryCatalog: FactoryCatalog):
  * Throws unless the record is valid on its own. What an admin can change while a record is pending
  * is not checked: archiving, line assignments, inspection types and the style of a bundle.
  */
-export function validateRecord(
-  record: QualityRecord,
-  catalog: FactoryCatalog,
-  storedPhotoIds: ReadonlySet<string>,
-): void {
+export function validateRecord(record: QualityRecord, catalog: FactoryCatalog): void {
   if (record.recordType === 'inspection') validateInspection(record, catalog);
 
   const violation = findRecordViolation(record, isPhotoRequired(record, catalog));
   if (violation) throw new ApiError(violation, VIOLATION_MESSAGES[violation]);
-
-  const missingPhotoId = getRecordPhotoIds(record).find((id) => !storedPhotoIds.has(id));
-  if (missingPhotoId) {
-    throw new ApiError('photo_not_found', `photo ${missingPhotoId} must be uploaded first`);
-  }
 }
 
 /** Throws when someone other than a supervisor voids another user's reject. */
-export function authorizeVoid(
+export function authorizeRejectVoid(
   record: VoidRecord,
-  target: { inspectorId: string; isReject: boolean },
+  rejectInspectorId: string,
   catalog: FactoryCatalog,
 ): void {
-  if (!target.isReject || target.inspectorId === record.inspectorId) return;
+  if (rejectInspectorId === record.inspectorId) return;
   if (catalog.usersById.get(record.inspectorId)?.role === 'supervisor') return;
   throw new ApiError('supervisor_required', "only a supervisor can void another user's reject");
 }

@@ -1,4 +1,5 @@
 import type { InspectionRecord } from '@topstitch/domain';
+import { indexById } from '../../collections';
 import type { RecordColumns } from '../../database/recordTables';
 import type { NewRow, Row } from '../../database/tables';
 import type { BatchChanges, NewRecord, UploadContext } from '../ingestTypes';
@@ -70,6 +71,12 @@ function buildDefectRows(
   }));
 }
 
+function getEntry<Entry>(entriesById: Map<string, Entry>, recordId: string): Entry {
+  const entry = entriesById.get(recordId);
+  if (!entry) throw new Error(`record ${recordId} is missing from its piece's history`);
+  return entry;
+}
+
 /** Returns the rows to insert for the batch's new records, in order of arrival. */
 export function buildRecordRows(context: UploadContext, changes: BatchChanges): RecordRows {
   const rows: RecordRows = {
@@ -82,8 +89,8 @@ export function buildRecordRows(context: UploadContext, changes: BatchChanges): 
   const statesById = new Map(
     changes.pieceChanges.flatMap(getNewInspections).map((state) => [state.inspection.id, state]),
   );
-  const voidedRecordIds = changes.newRecords.flatMap(({ record }) =>
-    record.recordType === 'void' ? record.voidedRecordId : [],
+  const reinspectionsById = indexById(
+    changes.pieceChanges.flatMap(({ after }) => after.reinspections),
   );
 
   for (const newRecord of changes.newRecords) {
@@ -92,12 +99,10 @@ export function buildRecordRows(context: UploadContext, changes: BatchChanges): 
     if (record.recordType === 'void') {
       rows.voids.push({ ...columns, voidedRecordId: record.voidedRecordId });
     } else if (record.recordType === 'reinspection') {
-      const { inspectionId, outcome, photoIds } = record;
-      const isVoided = voidedRecordIds.includes(record.id);
-      rows.reinspections.push({ ...columns, inspectionId, outcome, photoIds, isVoided });
+      const reinspection = getEntry(reinspectionsById, record.id);
+      rows.reinspections.push({ photoIds: record.photoIds, ...columns, ...reinspection });
     } else {
-      const state = statesById.get(record.id);
-      if (!state) throw new Error(`inspection ${record.id} is missing from its piece's history`);
+      const state = getEntry(statesById, record.id);
       rows.inspections.push(buildInspectionRow(columns, record, state));
       rows.defects.push(...buildDefectRows(columns, state));
       rows.measurements.push(...deriveMeasurements(record, context.factoryCatalog));
