@@ -9,7 +9,7 @@ const OFFLINE_SIGN_IN_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
 const MAX_FAILED_ATTEMPT_COUNT = 10;
 const FAILED_ATTEMPT_WINDOW_MS = 5 * 60 * 1000;
 
-export interface OfflineAccount {
+interface OfflineAccount {
   account: Account;
   verifier: PasswordVerifier;
 }
