@@ -124,10 +124,14 @@ export class FakeServer {
 
   /** Ingests `records`. A test can call it to act as another device. */
   storeRecords(...records: QualityRecord[]): BatchResponse {
+    return this.storeBatch(records, []);
+  }
+
+  storeBatch(records: QualityRecord[], unavailablePhotoIds: string[]): BatchResponse {
     const bundleIds = new Set<string>();
     const results = records.map((record) => {
       const piece = this.findPiece(record);
-      const result = this.storeRecord(record, piece);
+      const result = this.storeRecord(record, piece, unavailablePhotoIds);
       if (piece && result.status === 200) bundleIds.add(piece.bundleId);
       return result;
     });
@@ -137,13 +141,20 @@ export class FakeServer {
     };
   }
 
-  private storeRecord(record: QualityRecord, piece: Piece | undefined): UploadResult {
+  private storeRecord(
+    record: QualityRecord,
+    piece: Piece | undefined,
+    unavailablePhotoIds: string[],
+  ): UploadResult {
     const { id } = record;
     const bundleState = piece && this.bundles.get(piece.bundleId);
     if (this.records.has(id)) return { id, status: 200 };
     if (this.deletedRecordIds.has(id)) return this.refuseRecord(record, 'record_deleted');
     if (!bundleState) return this.refuseRecord(record, 'piece_not_found');
-    if (getRecordPhotoIds(record).some((photoId) => !this.photoIds.has(photoId))) {
+    const missingPhotoIds = getRecordPhotoIds(record).filter(
+      (photoId) => !this.photoIds.has(photoId),
+    );
+    if (missingPhotoIds.some((photoId) => !unavailablePhotoIds.includes(photoId))) {
       return this.refuseRecord(record, 'photo_not_found');
     }
 

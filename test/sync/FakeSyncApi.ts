@@ -103,8 +103,13 @@ export class FakeSyncApi implements SyncApi {
     await this.sendAsUser('uploadPhoto', () => this.server.photoIds.add(photoId));
   }
 
-  uploadRecords(records: QualityRecord[]): Promise<BatchResponse> {
-    return this.sendAsUser('uploadRecords', () => this.server.storeRecords(...records));
+  uploadRecords(
+    records: QualityRecord[],
+    unavailablePhotoIds: string[] = [],
+  ): Promise<BatchResponse> {
+    return this.sendAsUser('uploadRecords', () =>
+      this.server.storeBatch(records, unavailablePhotoIds),
+    );
   }
 
   fetchFailedRecords(): Promise<FailedRecord[]> {

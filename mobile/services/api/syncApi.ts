@@ -32,7 +32,7 @@ export interface SyncApi {
   fetchBundleByCode(code: string): Promise<BundleData | null>;
   fetchImageDataUri(imageUrl: string): Promise<string>;
   uploadPhoto(photoId: string, file: UploadFile): Promise<void>;
-  uploadRecords(records: QualityRecord[]): Promise<BatchResponse>;
+  uploadRecords(records: QualityRecord[], unavailablePhotoIds?: string[]): Promise<BatchResponse>;
   fetchFailedRecords(): Promise<FailedRecord[]>;
   deleteFailedRecord(recordId: string): Promise<void>;
 }
@@ -73,8 +73,12 @@ export function createSyncApi(httpClient: HttpClient): SyncApi {
       await httpClient.postJson('/photos', form, photoUploadResponseSchema, options);
     },
 
-    uploadRecords: (records) =>
-      httpClient.postJson('/inspections/batch', { records }, batchResponseSchema),
+    uploadRecords: (records, unavailablePhotoIds) =>
+      httpClient.postJson(
+        '/inspections/batch',
+        { records, unavailablePhotoIds },
+        batchResponseSchema,
+      ),
 
     async fetchFailedRecords() {
       const response = await httpClient.getJson('/failed-records', failedRecordsResponseSchema);

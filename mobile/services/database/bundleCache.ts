@@ -1,6 +1,7 @@
 import { getCodeKey, type BundleState } from '@topstitch/domain';
 import type { SqlConnection } from '../device/types';
 import { getDownloadNumber } from './downloadStates';
+import { requeueFailedRecordsOfBundles } from './outbox';
 import { JSON_LIST, selectValues } from './selectRows';
 
 /** Replaces each bundle whole, unless the cached version is the same or newer. */
@@ -23,6 +24,8 @@ export async function storeBundles(
   if (newerStates.length > 0) {
     await upsertBundleRows(sql, factoryId, newerStates);
     await replacePieceRows(sql, newerStates);
+    // They must reach the server ahead of any record that is saved for the new bundle state.
+    await requeueFailedRecordsOfBundles(sql, factoryId, newerStates);
   }
 
   // Only a bundle that a pull has delivered since the last full download is kept up to date.

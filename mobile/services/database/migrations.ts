@@ -79,11 +79,12 @@ const CREATE_OUTBOX_TABLES = `
   CREATE TABLE photos (
     record_id TEXT NOT NULL,
     id TEXT NOT NULL,
-    is_pending INTEGER NOT NULL DEFAULT 1,
+    upload_state TEXT NOT NULL DEFAULT 'pending'
+      CHECK (upload_state IN ('pending', 'sent', 'unavailable')),
     attempt_count INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (record_id, id)
   );
-  CREATE INDEX pending_photos ON photos (attempt_count) WHERE is_pending = 1;
+  CREATE INDEX pending_photos ON photos (attempt_count) WHERE upload_state = 'pending';
 
   -- Kept by triggers, so that the pending count costs the same with any backlog.
   CREATE TABLE record_counts (

@@ -1,6 +1,13 @@
-import { getCodeKey, getRecordPhotoIds, type QualityRecord } from '@topstitch/domain';
+import {
+  getCodeKey,
+  getLookupKeys,
+  getRecordPhotoIds,
+  type BundleState,
+  type QualityRecord,
+} from '@topstitch/domain';
 import type { SqlConnection } from '../device/types';
 import { getPieceKey, getPossiblePieceKeys } from './pieceKeys';
+import { countRecords } from './recordQueries';
 import { JSON_LIST, selectBodies } from './selectRows';
 
 export interface RecordFailure {
@@ -68,7 +75,7 @@ export function listUploadableRecords(
        WHERE (blocker.piece_key = records.piece_key OR blocker.code_key = records.code_key)
          AND blocker.factory_id = records.factory_id AND blocker.sequence <= records.sequence
          AND (blocker.id IN ${JSON_LIST}
-           OR EXISTS (SELECT 1 FROM photos WHERE record_id = blocker.id AND is_pending = 1))
+           OR EXISTS (SELECT 1 FROM photos WHERE record_id = blocker.id AND upload_state = 'pending'))
      ) ORDER BY sequence LIMIT ?`,
     [factoryId, JSON.stringify(deferredIds), limit],
   );
@@ -109,7 +116,7 @@ export async function deleteRecords(sql: SqlConnection, recordIds: string[]): Pr
 /** Queues the failed records for one more upload, with the photos that the server lacks. */
 export async function requeueFailedRecords(sql: SqlConnection, factoryId: string): Promise<void> {
   await sql.runAsync(
-    `UPDATE photos SET is_pending = 1 WHERE record_id IN (
+    `UPDATE photos SET upload_state = 'pending' WHERE record_id IN (
        SELECT id FROM records
        WHERE factory_id = ? AND state = 'failed' AND error_code = 'photo_not_found'
      )`,
@@ -120,10 +127,30 @@ export async function requeueFailedRecords(sql: SqlConnection, factoryId: string
   ]);
 }
 
+/** Queues the failed records that name one of `bundleStates` or of their pieces. */
+export async function requeueFailedRecordsOfBundles(
+  sql: SqlConnection,
+  factoryId: string,
+  bundleStates: BundleState[],
+): Promise<void> {
+  const { failedCount } = await countRecords(sql, factoryId);
+  if (failedCount === 0) return;
+
+  const codeKeys = bundleStates
+    .flatMap(({ bundle, pieces }) => [bundle, ...pieces])
+    .flatMap(({ code }) => getLookupKeys(code));
+  await sql.runAsync(
+    `UPDATE records SET is_queued = 1
+     WHERE factory_id = ? AND state = 'failed' AND code_key IN ${JSON_LIST}`,
+    [factoryId, JSON.stringify(codeKeys)],
+  );
+}
+
 /** Queues every record and photo of the factory, for a server that was restored from a backup. */
 export async function requeueAllRecords(sql: SqlConnection, factoryId: string): Promise<void> {
   await sql.runAsync(
-    'UPDATE photos SET is_pending = 1 WHERE record_id IN (SELECT id FROM records WHERE factory_id = ?)',
+    `UPDATE photos SET upload_state = 'pending'
+     WHERE record_id IN (SELECT id FROM records WHERE factory_id = ?)`,
     [factoryId],
   );
   await sql.runAsync(

@@ -1,5 +1,9 @@
+import { getRecordPhotoIds, type QualityRecord } from '@topstitch/domain';
 import type { SqlConnection } from '../device/types';
 import { JSON_LIST, selectValues } from './selectRows';
+
+/** An `unavailable` photo has no file, or one that the server refuses. */
+export type PhotoUploadState = 'pending' | 'sent' | 'unavailable';
 
 export interface PhotoRow {
   id: string;
@@ -14,7 +18,7 @@ export async function findNextPendingPhoto(
   const [photo] = await sql.getAllAsync<PhotoRow>(
     `SELECT photos.id, record_id AS recordId
      FROM photos CROSS JOIN records ON records.id = record_id
-     WHERE is_pending = 1 AND factory_id = ? ORDER BY attempt_count, photos.rowid LIMIT 1`,
+     WHERE upload_state = 'pending' AND factory_id = ? ORDER BY attempt_count, photos.rowid LIMIT 1`,
     [factoryId],
   );
   return photo ?? null;
@@ -23,12 +27,28 @@ export async function findNextPendingPhoto(
 export async function recordPhotoAttempt(
   sql: SqlConnection,
   photo: PhotoRow,
-  { isPending }: { isPending: boolean },
+  uploadState: PhotoUploadState,
 ): Promise<void> {
   await sql.runAsync(
-    `UPDATE photos SET is_pending = ?, attempt_count = attempt_count + 1
+    `UPDATE photos SET upload_state = ?, attempt_count = attempt_count + 1
      WHERE record_id = ? AND id = ?`,
-    [Number(isPending), photo.recordId, photo.id],
+    [uploadState, photo.recordId, photo.id],
+  );
+}
+
+/** Includes the photos that low storage deleted, which have no row. */
+export function listUnavailablePhotoIds(
+  sql: SqlConnection,
+  records: QualityRecord[],
+): Promise<string[]> {
+  return selectValues(
+    sql,
+    `SELECT value FROM json_each(?)
+     EXCEPT SELECT id FROM photos WHERE record_id IN ${JSON_LIST} AND upload_state != 'unavailable'`,
+    [
+      JSON.stringify(records.flatMap(getRecordPhotoIds)),
+      JSON.stringify(records.map(({ id }) => id)),
+    ],
   );
 }
 

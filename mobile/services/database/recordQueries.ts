@@ -24,8 +24,12 @@ export interface UnsyncedRecord {
   pendingPhotoCount: number;
 }
 
+/** A void that needs a supervisor cancels nothing, unlike a failure that a resend resolves. */
+const IS_AUTHORIZED = `error_code IS NOT 'supervisor_required'`;
+
 const IS_NOT_VOIDED = `NOT EXISTS (
   SELECT 1 FROM records AS later WHERE later.target_record_id = records.id AND later.record_type = 'void'
+    AND later.${IS_AUTHORIZED}
 )`;
 
 export async function countRecords(sql: SqlConnection, factoryId: string): Promise<RecordCounts> {
@@ -47,6 +51,7 @@ export function listUnacknowledgedRecords(
     sql,
     `SELECT body FROM records INDEXED BY records_by_piece
      WHERE piece_key IN ${JSON_LIST} AND state != 'acknowledged' AND factory_id = ?
+       AND ${IS_AUTHORIZED}
      ORDER BY sequence`,
     [JSON.stringify(pieceKeys), factoryId],
   );
@@ -108,7 +113,7 @@ export async function listUnsyncedRecords(
     `SELECT body, error_code AS errorCode,
        (SELECT target.body ->> 'lineId' FROM records AS target
         WHERE target.id = coalesce(records.target_record_id, records.id)) AS lineId,
-       (SELECT count(*) FROM photos WHERE record_id = records.id AND is_pending = 1) AS pendingPhotoCount
+       (SELECT count(*) FROM photos WHERE record_id = records.id AND upload_state = 'pending') AS pendingPhotoCount
      FROM records WHERE factory_id = ? AND ${condition} ORDER BY sequence LIMIT ?`,
     [factoryId, limit],
   );

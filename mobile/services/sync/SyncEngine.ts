@@ -88,6 +88,7 @@ export class SyncEngine {
     return resolveScannedText(this.context, scannedText, {
       isOnline: this.reporter.isOnline && this.context.tokenHolder.token !== null,
       onUnreachable: () => this.handleConnectionLoss(),
+      onBundleStored: () => this.uploader.handleStoredBundles(),
     });
   }
 
@@ -136,6 +137,7 @@ export class SyncEngine {
     const { pendingCount } = await reporter.reportCounts();
     if (pendingCount === 0) reporter.reportSyncTime();
     if (wasOffline || page.startsFullDownload) this.uploader.uploadNow();
+    else if (page.hasBundleChanges) this.uploader.handleStoredBundles();
     if (wasOffline || page.hasBundleChanges || page.update.catalog)
       void this.imageTask.requestRun();
   }

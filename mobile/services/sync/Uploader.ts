@@ -53,6 +53,11 @@ export class Uploader {
     }
   }
 
+  /** Storing a bundle queues its failed records again. */
+  handleStoredBundles(): void {
+    this.recordTask.requestRunUnlessBackingOff();
+  }
+
   private async uploadRecords(): Promise<void> {
     const { context, reporter } = this;
     if (context.tokenHolder.token === null) return;

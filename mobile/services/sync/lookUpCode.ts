@@ -18,16 +18,17 @@ export type LookupResult =
   | { kind: 'notRegistered'; code: string }
   | { kind: 'unknownOffline'; code: string; pieceState: PieceState };
 
-interface Connectivity {
+interface LookupOptions {
   isOnline: boolean;
   onUnreachable: () => void;
+  onBundleStored: () => void;
 }
 
 /** Resolves `scannedText` from the cache. Online, a miss or an out-of-scope hit asks the server. */
 export async function resolveScannedText(
   context: SyncContext,
   scannedText: string,
-  { isOnline, onUnreachable }: Connectivity,
+  { isOnline, onUnreachable, onBundleStored }: LookupOptions,
 ): Promise<LookupResult> {
   const { database, factoryId } = context;
   const code = cleanScannedCode(scannedText);
@@ -39,6 +40,7 @@ export async function resolveScannedText(
     isOnline && !cachedMatch?.isInScope
       ? await refreshBundleByCode(context, scannedText, onUnreachable)
       : null;
+  if (serverMatch?.bundleId) onBundleStored();
   const bundleId = (serverMatch ?? cachedMatch)?.bundleId;
 
   return database.runRead(async (sql) => {

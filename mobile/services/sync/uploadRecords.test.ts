@@ -167,14 +167,33 @@ describe('failed records', () => {
     expect(device.summary).toMatchObject({ pendingCount: 0, failedCount: 1 });
   });
 
-  it('resolves a failed record within 5 minutes of the import of its bundle', async () => {
+  it('resends a failed record when a pull brings its piece', async () => {
     const { device, syncApi, server, record } = await createDeviceWithFailedRecord();
 
     server.storeBundles(buildBundle('B9'));
-    await vi.advanceTimersByTimeAsync(5 * MINUTE_MS);
+    await vi.advanceTimersByTimeAsync(MINUTE_MS);
 
     expect(syncApi.storedRecords).toEqual([record]);
     expect(device.summary.failedCount).toBe(0);
+  });
+
+  it('resends a failed record when a lookup brings its piece', async () => {
+    const { device, syncApi, server, record } = await createDeviceWithFailedRecord();
+    server.storeBundles(buildBundle('B9'));
+
+    await device.lookUpCode('B9');
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(syncApi.storedRecords).toEqual([record]);
+  });
+
+  it('does not resend a failed record when a pull brings another bundle', async () => {
+    const { syncApi, server } = await createDeviceWithFailedRecord();
+
+    server.storeBundles(buildBundle('B8'));
+    await vi.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(syncApi.countRequests('uploadRecords')).toBe(1);
   });
 
   it('resends a failed record ahead of a later record of its piece', async () => {

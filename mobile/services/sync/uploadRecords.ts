@@ -13,6 +13,7 @@ import {
   markRecordsFailed,
   type RecordFailure,
 } from '../database/outbox';
+import { listUnavailablePhotoIds } from '../database/photoQueue';
 import type { SyncContext } from './syncContext';
 
 /** A whole request with one of these statuses may succeed with fewer records. */
@@ -39,12 +40,13 @@ export async function uploadQueuedRecords(
   let limit = MAX_BATCH_SIZE;
 
   while (true) {
-    const records = await database.runRead((sql) =>
-      listUploadableRecords(sql, factoryId, { deferredIds, limit }),
-    );
+    const { records, unavailablePhotoIds } = await database.runRead(async (sql) => {
+      const batch = await listUploadableRecords(sql, factoryId, { deferredIds, limit });
+      return { records: batch, unavailablePhotoIds: await listUnavailablePhotoIds(sql, batch) };
+    });
     if (records.length === 0 || signal.aborted) break;
 
-    const response = await sendBatch(context, records);
+    const response = await sendBatch(context, records, unavailablePhotoIds);
     if (!response) {
       limit = Math.ceil(records.length / 2);
       continue;
@@ -66,9 +68,10 @@ export async function uploadQueuedRecords(
 async function sendBatch(
   { syncApi }: SyncContext,
   records: QualityRecord[],
+  unavailablePhotoIds: string[],
 ): Promise<BatchResponse | null> {
   try {
-    return await syncApi.uploadRecords(records);
+    return await syncApi.uploadRecords(records, unavailablePhotoIds);
   } catch (error) {
     if (!isPermanentError(error)) throw error;
     const { status, code, message } = error;

@@ -37,12 +37,13 @@ export async function findServerViolations(
   database: Database,
   savedRecords: QualityRecord[],
 ): Promise<string[]> {
-  // A record that is voided while failed stays, with its void, in `failed_records`.
+  // A record that is voided while failed stays, with its void, in `failed_records`. So does a
+  // refused void that a supervisor deleted.
   const { rows } = await sql<{ id: string; inspectorId: string }>`
     select id, inspector_id from inspections
     union all select id, inspector_id from reinspections
     union all select id, inspector_id from voids
-    union all select id, (record ->> 'inspectorId')::uuid from failed_records where state = 'voided'`.execute(
+    union all select id, (record ->> 'inspectorId')::uuid from failed_records where state != 'failed'`.execute(
     database,
   );
   const inspectorIdsByRecordId = new Map(rows.map(({ id, inspectorId }) => [id, inspectorId]));

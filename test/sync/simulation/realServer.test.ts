@@ -93,6 +93,56 @@ it('brings back a record whose bundle is imported again after a restore', async 
   expect((await device.lookUpPiece('B7-001')).openRepairTicket).not.toBeNull();
 });
 
+it('brings back a record whose photo was pruned before a restore', async () => {
+  const factory = await server.queryDatabase(createTestFactory);
+  const device = await signInOnNewDevice(factory);
+  await server.createBackup();
+  const photoIds = [await device.takePhoto()];
+  await device.saveRecords(buildAlter(factory, factory.bundle.pieces[0], { photoIds }));
+  await device.syncNow();
+  device.services.photoStorage.freeBytes = 0;
+  await device.syncNow();
+
+  await server.restoreBackup();
+  await device.syncNow();
+
+  expect(await listRows(factory, 'inspections')).toMatchObject([{ photoIds: [] }]);
+});
+
+it("stores a failed record of a bundle's code once a scan finds the bundle", async () => {
+  const factory = await server.queryDatabase(createTestFactory);
+  const device = await signInOnNewDevice(factory);
+  await device.saveRecords(buildAlter(factory, { code: 'B7' }));
+  await device.syncNow();
+  await importBundle(factory, 'B7');
+
+  await device.lookUpCode('B7');
+
+  await vi.waitFor(() => expect(device.summary.failedCount).toBe(0), 30_000);
+  expect((await device.lookUpPiece('B7-001')).openRepairTicket).not.toBeNull();
+});
+
+it("shows another user's reject after an Undo of the alter is refused", async () => {
+  const factory = await server.queryDatabase(createTestFactory);
+  const firstDevice = await signInOnNewDevice(factory);
+  const secondDevice = await signInOnNewDevice(factory, factory.secondInspector);
+  const alter = buildAlter(factory, factory.bundle.pieces[0]);
+  await firstDevice.saveRecords(alter);
+  await firstDevice.syncNow();
+  await secondDevice.saveRecords(
+    buildReinspection(alter, { outcome: 'rejected', inspectorId: factory.secondInspector.id }),
+  );
+  await secondDevice.syncNow();
+
+  await firstDevice.saveRecords(buildVoid(alter));
+  await firstDevice.syncNow();
+
+  expect(firstDevice.summary.failedCount).toBe(1);
+  expect((await firstDevice.lookUpPiece('B1-001')).latestInspections).toMatchObject([
+    { endedRepairTicket: { state: 'rejected' } },
+  ]);
+});
+
 it("shows another device's ticket after a socket event", async () => {
   const factory = await server.queryDatabase(createTestFactory);
   const firstDevice = await signInOnNewDevice(factory);

@@ -1,4 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
+import {
+  deleteFailedRecord,
+  listFailedRecords,
+} from '@topstitch/server/failed-records/failedRecordQueries';
 import type { TestPiece } from '../../server/createTestBundle';
 import type { TestFactory } from '../../server/createTestFactory';
 import { createConnectedDevice, getFactoryCredentials } from './createConnectedDevice';
@@ -128,8 +132,19 @@ function pickPieceCode(simulation: Simulation): string {
   return random.pickElement(pieces.slice(firstIndex, firstIndex + ACTIVE_PIECE_COUNT)).code;
 }
 
+/** Does what a supervisor does with an Undo that met another user's reject. */
+async function deleteRefusedVoids({ server, factory }: Simulation): Promise<void> {
+  await server.queryDatabase(async (database) => {
+    for (const { id, error } of await listFailedRecords(database, factory.supervisor)) {
+      if (error.code === 'supervisor_required')
+        await deleteFailedRecord(database, factory.supervisor, id);
+    }
+  });
+}
+
 /** After a restore, a record can wait for one of another device, so this takes several passes. */
-async function syncUntilSettled({ inspectors, factory }: Simulation): Promise<void> {
+async function syncUntilSettled(simulation: Simulation): Promise<void> {
+  const { inspectors, factory } = simulation;
   for (const inspector of inspectors) {
     const { device } = inspector;
     inspector.setOffline(false);
@@ -143,5 +158,6 @@ async function syncUntilSettled({ inspectors, factory }: Simulation): Promise<vo
     );
     await Promise.all(inspectors.map(({ device }) => device.syncNow()));
     if (isSettled) return;
+    await deleteRefusedVoids(simulation);
   }
 }
