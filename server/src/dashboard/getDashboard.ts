@@ -40,13 +40,19 @@ function getShiftStatus(plan: ShiftPlan | undefined, nowMs: number): Dashboard['
 
 export async function getDashboard(database: Database, scope: DashboardScope): Promise<Dashboard> {
   const { nowMs, factoryCatalog } = scope;
-  const [lineRows, hourRows, targets, openRepairCount] = await Promise.all([
+  const [
+    lineRows,
+    hourRows,
+    targets,
+    openRepairCount,
+    topDefectTypes,
+    repeatingDefects,
+    silentDevices,
+  ] = await Promise.all([
     loadLineShiftCounts(database, scope),
     loadHourCounts(database, scope),
     loadEffectiveTargets(database, scope),
     countOpenRepairs(database, scope),
-  ]);
-  const [topDefectTypes, repeatingDefects, silentDevices] = await Promise.all([
     loadTopDefectTypes(database, scope),
     loadRepeatingDefects(database, scope),
     loadSilentDevices(database, scope),
