@@ -12,7 +12,8 @@ export interface ShiftOccurrence {
 
 /** Converts `HH:mm` to milliseconds since midnight. */
 export function parseTimeOfDayMs(timeOfDay: string): number {
-  const [hours = 0, minutes = 0] = timeOfDay.split(':').map(Number);
+  const hours = Number(timeOfDay.slice(0, 2));
+  const minutes = Number(timeOfDay.slice(3, 5));
   return (hours * 60 + minutes) * MINUTE_MS;
 }
 

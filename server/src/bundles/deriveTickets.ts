@@ -41,6 +41,7 @@ function deriveTicket(piece: PieceHistory, ticketId: string): DerivedTicket | un
  * while it has an altered inspection, and the reinspection that ended it decides its state.
  */
 export function deriveTickets(piece: PieceHistory): DerivedTicket[] {
+  if (piece.inspections.every((entry) => !entry.repairTicketId)) return [];
   const ticketIds = new Set(piece.inspections.flatMap((entry) => entry.repairTicketId ?? []));
   return [...ticketIds].flatMap((ticketId) => deriveTicket(piece, ticketId) ?? []);
 }

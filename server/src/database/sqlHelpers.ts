@@ -9,28 +9,43 @@ export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
   return sql`any(${values})`;
 }
 
+const snakeCaseNames = new Map<string, string>();
+
 function toSnakeCase(key: string): string {
-  return key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+  let name = snakeCaseNames.get(key);
+  if (!name) {
+    name = key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+    snakeCaseNames.set(key, name);
+  }
+  return name;
 }
 
-/** Returns `rows` as a relation with the column types of `table`, sent as one JSON parameter. */
+function pickColumns<PartialRow>(row: PartialRow, keys: (keyof PartialRow & string)[]): object {
+  const columns: Record<string, unknown> = {};
+  for (const key of keys) columns[toSnakeCase(key)] = row[key];
+  return columns;
+}
+
+/**
+ * Returns `rows` as a relation with the column types of `table`, sent as JSON. A value that all rows
+ * share, as most of a batch's are, is sent once.
+ */
 export function toRecordset<PartialRow extends object>(
   table: keyof Tables,
   rows: readonly PartialRow[],
 ): RawBuilder<PartialRow> {
-  const keys = Object.keys(rows[0] ?? {}) as (keyof PartialRow & string)[];
-  const columns = keys.map((key) => ({ key, name: toSnakeCase(key) }));
-  const snakeCaseRows = rows.map((row) => {
-    const snakeCaseRow: Record<string, unknown> = {};
-    for (const { key, name } of columns) snakeCaseRow[name] = row[key];
-    return snakeCaseRow;
-  });
-  const rowType = sql.table(toSnakeCase(table));
-  return sql`json_populate_recordset(null::${rowType}, ${JSON.stringify(snakeCaseRows)})`;
+  const firstRow = rows[0] ?? ({} as PartialRow);
+  const keys = Object.keys(firstRow) as (keyof PartialRow & string)[];
+  const varyingKeys = keys.filter((key) => rows.some((row) => row[key] !== firstRow[key]));
+  const sharedKeys = keys.filter((key) => !varyingKeys.includes(key));
+  return sql`json_populate_recordset(
+    json_populate_record(null::${sql.table(toSnakeCase(table))}, ${JSON.stringify(pickColumns(firstRow, sharedKeys))}),
+    ${JSON.stringify(rows.map((row) => pickColumns(row, varyingKeys)))}
+  )`;
 }
 
 /**
- * Builds a multi-row insert with one parameter, so the row count has no limit. Returns null for no
+ * Builds a multi-row insert with two parameters, so the row count has no limit. Returns null for no
  * rows. Every row must have the keys of the first, and none can hold a Buffer.
  */
 export function buildInsert<Table extends keyof Tables>(

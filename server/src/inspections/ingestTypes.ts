@@ -36,8 +36,10 @@ export interface StoredState {
 }
 
 export interface NewRecord {
+  /** With its effective time and only its stored photos. */
   record: QualityRecord;
   pieceId: string;
+  /** Of the record as the device sent it. */
   contentHash: string;
 }
 

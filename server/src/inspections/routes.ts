@@ -15,11 +15,14 @@ import type { RoutePlugin } from '../http/RouteDependencies';
 import { describeAcceptedRecord } from './describeAcceptedRecord';
 import { ingestRecords, toUploadResult, type IngestOutcome } from './ingestRecords';
 
+const recordSchema = z.compile(qualityRecordSchema);
 const identifiedSchema = z.object({ id: shortTextSchema });
 
 export const inspectionRoutes: RoutePlugin = async (server, dependencies) => {
   const { database, catalogCache, getCurrentTime, publishDashboardUpdate } = dependencies;
   server.addHook('onRequest', requireUploader);
+  // These responses are built field by field and type-checked, so they skip runtime validation.
+  server.setSerializerCompiler(() => (body) => JSON.stringify(body));
 
   async function uploadRecords(
     session: Session,
@@ -44,7 +47,7 @@ export const inspectionRoutes: RoutePlugin = async (server, dependencies) => {
     {
       schema: {
         summary: 'Upload one inspection, reinspection or void',
-        body: qualityRecordSchema,
+        body: recordSchema,
         response: { 200: recordResponseSchema },
       },
     },
@@ -71,7 +74,7 @@ export const inspectionRoutes: RoutePlugin = async (server, dependencies) => {
       },
     },
     async ({ session, body }) => {
-      const parseResults = body.records.map((record) => qualityRecordSchema.safeParse(record));
+      const parseResults = body.records.map((record) => recordSchema.safeParse(record));
       const validRecords = parseResults.flatMap(({ data }) => data ?? []);
       const { errors, bundles } = await uploadRecords(
         session,

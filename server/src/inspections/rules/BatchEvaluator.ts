@@ -5,7 +5,7 @@ import type { BatchChanges, NewRecord, StoredState, UploadContext } from '../ing
 import { applyRecord } from './applyRecord';
 import { FailedRecordRegistry } from './FailedRecordRegistry';
 import { PieceRegistry } from './PieceRegistry';
-import { getParentRecordId, hashRecord } from './recordFields';
+import { getEffectiveTime, getParentRecordId, hashRecord } from './recordFields';
 import { resolvePhotos } from './resolvePhotos';
 import { authorizeRejectVoid, validateRecord } from './validateRecord';
 
@@ -92,8 +92,11 @@ export class BatchEvaluator {
     }
 
     validateRecord(record, this.context.factoryCatalog);
-    const resolvedRecord = resolvePhotos(record, this.photoIds, this.context.unavailablePhotoIds);
-    const pieceId = applyRecord(resolvedRecord, this.pieces, this.context).after.id;
+    const resolvedRecord = {
+      ...resolvePhotos(record, this.photoIds, this.context.unavailablePhotoIds),
+      createdAt: getEffectiveTime(record, this.context.receivedAt),
+    };
+    const pieceId = applyRecord(resolvedRecord, this.pieces, this.context.factoryCatalog).after.id;
     this.pieces.linkRecord(id, pieceId);
     this.contentHashesById.set(id, contentHash);
     this.failures.removeFailure(id);

@@ -7,31 +7,26 @@ import type {
 import type { PieceHistory } from '../../bundles/bundleHistory';
 import { deriveTickets } from '../../bundles/deriveTickets';
 import { ApiError } from '../../http/ApiError';
-import type { UploadContext } from '../ingestTypes';
+import type { FactoryCatalog } from '../../reference-data/loadFactoryCatalog';
 import { deriveInspection } from './deriveInspection';
 import type { PieceRegistry, TrackedPiece } from './PieceRegistry';
 import { addInspection, addReinspection, voidRecord } from './pieceTransitions';
-import { getEffectiveTime } from './recordFields';
 import { authorizeRejectVoid } from './validateRecord';
 
 function applyInspection(
   record: InspectionRecord,
   pieces: PieceRegistry,
-  context: UploadContext,
+  factoryCatalog: FactoryCatalog,
 ): TrackedPiece {
   const piece = pieces.resolvePiece(record);
   const defaults = { styleId: piece.bundle.styleId, operation: piece.after.operation };
-  const inspection = deriveInspection(record, defaults, context);
+  const inspection = deriveInspection(record, defaults, factoryCatalog);
   piece.after = addInspection(piece.after, inspection, () => pieces.allocateTicketId(record));
   return piece;
 }
 
-function applyReinspection(
-  record: ReinspectionRecord,
-  pieces: PieceRegistry,
-  { receivedAt }: UploadContext,
-): TrackedPiece {
-  const { id, inspectionId, inspectorId, outcome } = record;
+function applyReinspection(record: ReinspectionRecord, pieces: PieceRegistry): TrackedPiece {
+  const { id, inspectionId, inspectorId, outcome, createdAt } = record;
   const piece = pieces.findPieceOfRecord(inspectionId);
   const inspection = piece?.after.inspections.find((entry) => entry.id === inspectionId);
   if (!piece || !inspection?.repairTicketId) {
@@ -39,7 +34,6 @@ function applyReinspection(
     throw new ApiError('record_not_found', message);
   }
 
-  const createdAt = getEffectiveTime(record, receivedAt);
   const reinspection = { id, inspectionId, inspectorId, outcome, createdAt, isVoided: false };
   piece.after = addReinspection(piece.after, reinspection, inspection.repairTicketId);
   return piece;
@@ -59,7 +53,7 @@ function getCountedRejects(piece: PieceHistory): { id: string; inspectorId: stri
 function applyVoid(
   record: VoidRecord,
   pieces: PieceRegistry,
-  { factoryCatalog }: UploadContext,
+  factoryCatalog: FactoryCatalog,
 ): TrackedPiece {
   const { voidedRecordId } = record;
   const piece = pieces.findPieceOfRecord(voidedRecordId);
@@ -83,14 +77,14 @@ function applyVoid(
 export function applyRecord(
   record: QualityRecord,
   pieces: PieceRegistry,
-  context: UploadContext,
+  factoryCatalog: FactoryCatalog,
 ): TrackedPiece {
   switch (record.recordType) {
     case 'inspection':
-      return applyInspection(record, pieces, context);
+      return applyInspection(record, pieces, factoryCatalog);
     case 'reinspection':
-      return applyReinspection(record, pieces, context);
+      return applyReinspection(record, pieces);
     case 'void':
-      return applyVoid(record, pieces, context);
+      return applyVoid(record, pieces, factoryCatalog);
   }
 }

@@ -1,4 +1,3 @@
-import { tzOffset } from '@date-fns/tz';
 import {
   getShiftOccurrence,
   isWithinTolerance,
@@ -10,17 +9,8 @@ import {
 import type { InspectionEntry } from '../../bundles/bundleHistory';
 import type { Row } from '../../database/tables';
 import type { FactoryCatalog } from '../../reference-data/loadFactoryCatalog';
-import type { UploadContext } from '../ingestTypes';
-import { getEffectiveTime } from './recordFields';
+import { getLocalHour } from './localHour';
 import { getReference } from './validateRecord';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-
-/** In a time zone with a half-hour offset, the local hour starts at half past a UTC hour. */
-function getLocalHourStart(timeMs: number, utcOffsetMinutes: number): string {
-  return new Date(timeMs - ((timeMs + utcOffsetMinutes * MINUTE_MS) % HOUR_MS)).toISOString();
-}
 
 function getDecimalValue({ value }: Measurement): string {
   const parsed = parseMeasurement(value);
@@ -61,23 +51,25 @@ function deriveDefects(record: InspectionRecord): TicketDefect[] {
 export function deriveInspection(
   record: InspectionRecord,
   piece: { styleId: string; operation: string },
-  { factoryCatalog, receivedAt }: UploadContext,
+  factoryCatalog: FactoryCatalog,
 ): InspectionEntry {
-  const createdAt = getEffectiveTime(record, receivedAt);
-  const time = new Date(createdAt);
-  const utcOffsetMinutes = tzOffset(factoryCatalog.catalog.factory.timeZone, time);
+  const timeMs = Date.parse(record.createdAt);
+  const { hourStart, utcOffsetMinutes } = getLocalHour(
+    factoryCatalog.catalog.factory.timeZone,
+    timeMs,
+  );
   const shift = getReference(factoryCatalog.shiftsById, 'shiftId', record.shiftId);
 
   return {
     id: record.id,
     inspectorId: record.inspectorId,
-    createdAt,
+    createdAt: record.createdAt,
     isVoided: false,
-    hourStart: getLocalHourStart(time.getTime(), utcOffsetMinutes),
+    hourStart,
     result: record.result,
     repairTicketId: null,
     dimensions: {
-      productionDate: getShiftOccurrence(shift, time.getTime(), utcOffsetMinutes).productionDate,
+      productionDate: getShiftOccurrence(shift, timeMs, utcOffsetMinutes).productionDate,
       lineId: record.lineId,
       shiftId: record.shiftId,
       styleId: piece.styleId,

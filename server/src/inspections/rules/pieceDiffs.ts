@@ -54,6 +54,7 @@ export function getNewInspections({ before, after }: PieceChange): InspectionSta
 
 /** Returns the stored inspections that were voided, changed ticket or changed defect state. */
 export function getChangedInspections({ before, after }: PieceChange): InspectionState[] {
+  if (before.inspections.length === 0) return [];
   const storedStates = getInspectionStates(before);
   return getInspectionStates(after)
     .slice(0, storedStates.length)

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { QualityRecord } from '@topstitch/domain';
 
 /** A device whose clock was reset reports a time before this. */
@@ -31,7 +31,5 @@ function toCanonicalValue(value: unknown): unknown {
 
 /** The hash ignores key order and null fields. It is stored, so its definition must not change. */
 export function hashRecord(record: QualityRecord): string {
-  return createHash('sha256')
-    .update(JSON.stringify(toCanonicalValue(record)))
-    .digest('base64url');
+  return hash('sha256', JSON.stringify(toCanonicalValue(record)), 'base64url');
 }

@@ -5,7 +5,6 @@ import type { NewRow, Row } from '../../database/tables';
 import type { BatchChanges, NewRecord, UploadContext } from '../ingestTypes';
 import { deriveMeasurements } from '../rules/deriveInspection';
 import { countDefects, getNewInspections, type InspectionState } from '../rules/pieceDiffs';
-import { getEffectiveTime } from '../rules/recordFields';
 
 interface RecordRows {
   inspections: NewRow<'inspections'>[];
@@ -17,7 +16,8 @@ interface RecordRows {
 
 function buildRecordColumns(
   { record, pieceId, contentHash }: NewRecord,
-  { factoryCatalog, uploaderId, deviceId, receivedAt }: UploadContext,
+  { factoryCatalog, uploaderId, deviceId }: UploadContext,
+  receivedAt: string,
 ): RecordColumns {
   return {
     id: record.id,
@@ -28,8 +28,8 @@ function buildRecordColumns(
     uploadedBy: uploaderId,
     deviceId,
     contentHash,
-    createdAt: getEffectiveTime(record, receivedAt),
-    receivedAt: receivedAt.toISOString(),
+    createdAt: record.createdAt,
+    receivedAt,
   };
 }
 
@@ -92,10 +92,11 @@ export function buildRecordRows(context: UploadContext, changes: BatchChanges): 
   const reinspectionsById = indexById(
     changes.pieceChanges.flatMap(({ after }) => after.reinspections),
   );
+  const receivedAt = context.receivedAt.toISOString();
 
   for (const newRecord of changes.newRecords) {
     const { record } = newRecord;
-    const columns = buildRecordColumns(newRecord, context);
+    const columns = buildRecordColumns(newRecord, context, receivedAt);
     if (record.recordType === 'void') {
       rows.voids.push({ ...columns, voidedRecordId: record.voidedRecordId });
     } else if (record.recordType === 'reinspection') {
