@@ -23,6 +23,7 @@ export async function loadRepeatingDefects(
     where ${buildScopeCondition('defects', { ...scope, type: undefined })}
       and ${buildScheduleCondition(scope)}
       and created_at >= ${subMinutes(scope.nowMs, REPEAT_WINDOW_MINUTES).toISOString()}
+      and created_at <= ${new Date(scope.nowMs).toISOString()}
       and status != 'voided'
       and coalesce(marker_id, measurement_spec_id) is not null
     group by line_id, defect_type_id, marker_id,
