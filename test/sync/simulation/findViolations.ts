@@ -25,7 +25,8 @@ const INVARIANT_QUERIES = {
       union all
       select hour_start, inspections.type, -(result = 'passed')::int, -(result = 'altered')::int,
         -(result = 'rejected')::int, -defect_count, -(state = 'closed')::int, -(state = 'rejected')::int
-      from inspections left join repair_tickets on inspection_id = inspections.id
+      from inspections
+      left join repair_tickets on inspection_id = inspections.id and state != 'withdrawn'
       where not is_voided
     ) as differences
     group by hour_start, type
