@@ -5,11 +5,12 @@ import { DefectSaveButton } from '@/components/defects/DefectSaveButton';
 import { Screen, ScrollContent, SegmentedControl } from '@/components/ui';
 import { usePieceSubtitle } from '@/hooks/inspection/usePieceSubtitle';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { DEFECT_RESULTS, type Draft } from '@/store/draft/draft';
+import { DEFECT_RESULTS } from '@/store/draft/draft';
 import { startDefectEntry } from '@/store/draft/draftEdits';
 import { editDraft } from '@/store/draft/draftThunks';
+import type { StepScreenProps } from './stepScreenProps';
 
-export function DefectEntryScreen({ draft }: { draft: Draft }): ReactElement {
+export function DefectEntryScreen({ draft, onBack }: StepScreenProps): ReactElement {
   const { t } = useTranslation('inspection');
   const dispatch = useAppDispatch();
   const subtitle = usePieceSubtitle(draft);
@@ -17,6 +18,7 @@ export function DefectEntryScreen({ draft }: { draft: Draft }): ReactElement {
   return (
     <Screen
       title={t(`actions.${draft.defectResult}`)}
+      onBack={onBack}
       subtitle={subtitle}
       footer={<DefectSaveButton draft={draft} />}
     >

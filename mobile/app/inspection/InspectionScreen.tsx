@@ -21,13 +21,14 @@ import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
 import { useWorkContext } from '@/hooks/useWorkContext';
-import { getCurrentStep, hasDefectsOrPhotos, type Draft } from '@/store/draft/draft';
+import { getCurrentStep, hasDefectsOrPhotos } from '@/store/draft/draft';
 import { startDefectEntry, startMeasurement } from '@/store/draft/draftEdits';
 import { editDraft } from '@/store/draft/draftThunks';
 import { findStageInspection } from '@/utils/pieceProgress';
+import type { StepScreenProps } from './stepScreenProps';
 
 /** The piece and its three outcomes. A tablet shows Defect Entry beside them. */
-export function InspectionScreen({ draft }: { draft: Draft }): ReactElement {
+export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactElement {
   const { t } = useTranslation(['inspection', 'common']);
   const dispatch = useAppDispatch();
   const { joinDetails } = useFormatters();
@@ -66,6 +67,7 @@ export function InspectionScreen({ draft }: { draft: Draft }): ReactElement {
   return (
     <Screen
       title={t('title')}
+      onBack={onBack}
       subtitle={joinDetails(line?.name, t(`common:inspectionTypes.${workContext.type}`))}
     >
       <View style={styles.panes}>

@@ -13,11 +13,11 @@ import { useMeasurementForm } from '@/hooks/inspection/useMeasurementForm';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
-import type { Draft } from '@/store/draft/draft';
 import { startDefectEntry } from '@/store/draft/draftEdits';
 import { editDraft } from '@/store/draft/draftThunks';
+import type { StepScreenProps } from './stepScreenProps';
 
-export function MeasurementScreen({ draft }: { draft: Draft }): ReactElement {
+export function MeasurementScreen({ draft, onBack }: StepScreenProps): ReactElement {
   const { t } = useTranslation('measurement');
   const dispatch = useAppDispatch();
   const { joinDetails } = useFormatters();
@@ -56,7 +56,7 @@ export function MeasurementScreen({ draft }: { draft: Draft }): ReactElement {
   if (!activePoint) {
     const title = draft.bundle ? t('noSpecs', { size: draft.bundle.size }) : t('unknownStyle');
     return (
-      <Screen title={t('title')} subtitle={subtitle} footer={actions}>
+      <Screen title={t('title')} onBack={onBack} subtitle={subtitle} footer={actions}>
         <ScrollContent>
           <EmptyState icon="resize-outline" title={title} message={t('noSpecsMessage')} />
         </ScrollContent>
@@ -65,7 +65,7 @@ export function MeasurementScreen({ draft }: { draft: Draft }): ReactElement {
   }
 
   return (
-    <Screen title={t('title')} subtitle={subtitle}>
+    <Screen title={t('title')} onBack={onBack} subtitle={subtitle}>
       <View style={[styles.panes, isTablet && styles.tabletPanes]}>
         <MeasurementList
           points={points}

@@ -16,11 +16,12 @@ import { usePieceSubtitle } from '@/hooks/inspection/usePieceSubtitle';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useLayout } from '@/hooks/useLayout';
-import { hasEntries, type Draft } from '@/store/draft/draft';
+import { hasEntries } from '@/store/draft/draft';
 import { pushStep } from '@/store/draft/draftEdits';
 import { editDraft } from '@/store/draft/draftThunks';
+import type { StepScreenProps } from './stepScreenProps';
 
-export function ReinspectionScreen({ draft }: { draft: Draft }): ReactElement | null {
+export function ReinspectionScreen({ draft, onBack }: StepScreenProps): ReactElement | null {
   const { t } = useTranslation(['repairs', 'inspection']);
   const dispatch = useAppDispatch();
   const subtitle = usePieceSubtitle(draft);
@@ -52,7 +53,7 @@ export function ReinspectionScreen({ draft }: { draft: Draft }): ReactElement | 
   ) : null;
 
   return (
-    <Screen title={t('reinspection.title')} subtitle={subtitle}>
+    <Screen title={t('reinspection.title')} onBack={onBack} subtitle={subtitle}>
       <View style={styles.panes}>
         {isTablet && garmentCard && (
           <ScrollContent style={styles.garmentPane}>{garmentCard}</ScrollContent>

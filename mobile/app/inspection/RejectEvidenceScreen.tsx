@@ -20,11 +20,12 @@ import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useLayout } from '@/hooks/useLayout';
-import { getDraftPhotoIds, listFlaggedEntries, type Draft } from '@/store/draft/draft';
+import { getDraftPhotoIds, listFlaggedEntries } from '@/store/draft/draft';
 import { popStep } from '@/store/draft/draftEdits';
 import { editDraft } from '@/store/draft/draftThunks';
+import type { StepScreenProps } from './stepScreenProps';
 
-export function RejectEvidenceScreen({ draft }: { draft: Draft }): ReactElement {
+export function RejectEvidenceScreen({ draft, onBack }: StepScreenProps): ReactElement {
   const { t } = useTranslation(['defects', 'inspection', 'common']);
   const dispatch = useAppDispatch();
   const subtitle = usePieceSubtitle(draft);
@@ -52,7 +53,7 @@ export function RejectEvidenceScreen({ draft }: { draft: Draft }): ReactElement 
   );
 
   return (
-    <Screen title={t('evidence.title')} subtitle={subtitle} footer={footer}>
+    <Screen title={t('evidence.title')} onBack={onBack} subtitle={subtitle} footer={footer}>
       <ScrollContent contentContainerStyle={isTablet && styles.panes}>
         <View style={[styles.section, styles.captureSection, isTablet && styles.pane]}>
           {(status === 'denied' || status === 'blocked') && (

@@ -13,14 +13,13 @@ import { useAppSelector } from '@/hooks/useAppSelector';
 import { useLanguage } from '@/hooks/useLanguage';
 import { selectUser } from '@/store/session/sessionSlice';
 import { SignInScreen } from '../auth/SignInScreen';
-import { InspectionFlowScreen } from '../inspection/InspectionFlowScreen';
 import { REPORT_SCREENS, type ReportParamList } from '../reports/reportScreens';
 import { PrinterScreen } from '../settings/PrinterScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SyncStatusScreen } from '../settings/SyncStatusScreen';
 import { ModuleScreen } from '../tabs/ModuleScreen';
+import { MainScreen } from './MainScreen';
 import type { StackParamList } from './routes';
-import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -32,13 +31,7 @@ function StackNavigator(): ReactElement {
       screenOptions={{ headerShown: false }}
       screenListeners={{ focus: guardTouches }}
     >
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      {/* An inspector opens this a thousand times a day, so it has no transition to wait for. */}
-      <Stack.Screen
-        name="Inspection"
-        component={InspectionFlowScreen}
-        options={{ animation: 'none', gestureEnabled: false }}
-      />
+      <Stack.Screen name="Tabs" component={MainScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Printer" component={PrinterScreen} />

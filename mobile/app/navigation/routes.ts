@@ -7,7 +7,6 @@ export type TabParamList = Record<TabName, undefined>;
 
 export type StackParamList = ReportParamList & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Inspection: undefined;
   SyncStatus: undefined;
   Settings: undefined;
   Printer: undefined;

@@ -25,11 +25,7 @@ export function InspectionFlowProvider({ children }: PropsWithChildren): ReactEl
   const reopenDraft = useEffectEvent(() => {
     enqueueTask('photo', () => dispatch(recoverPendingPhoto()));
     enqueueTask('lookup', async () => {
-      if (!(await dispatch(restoreDraft()))) return;
-      navigation.reset({
-        routes: [{ name: 'Tabs', params: { screen: 'Scan' } }, { name: 'Inspection' }],
-        index: 1,
-      });
+      if (await dispatch(restoreDraft())) navigation.navigate('Tabs', { screen: 'Scan' });
     });
   });
   useEffect(() => reopenDraft(), []);

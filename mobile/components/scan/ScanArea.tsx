@@ -5,6 +5,7 @@ import { Button, Notice } from '@/components/ui';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
 import { useServices } from '@/hooks/useServices';
+import { selectHasDraft } from '@/store/draft/draftSlice';
 import { CameraViewfinder } from './CameraViewfinder';
 import { ScannerReadyPanel } from './ScannerReadyPanel';
 
@@ -14,6 +15,7 @@ export function ScanArea(): ReactElement {
   const { openSystemSettings } = useServices();
   const isFocused = useIsFocused();
   const isScannerOnly = useAppSelector((state) => state.settings.isScannerOnly);
+  const hasDraft = useAppSelector(selectHasDraft);
   const { status, requestAccess } = useCameraPermission();
   const [hasMountError, setHasMountError] = useState(false);
 
@@ -60,7 +62,7 @@ export function ScanArea(): ReactElement {
 
   return (
     <CameraViewfinder
-      isActive={isFocused && status === 'granted'}
+      isActive={isFocused && !hasDraft && status === 'granted'}
       onMountError={() => setHasMountError(true)}
     />
   );

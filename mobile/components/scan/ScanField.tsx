@@ -5,7 +5,9 @@ import { Icon, IconButton } from '@/components/ui';
 import { MAX_FONT_SCALE } from '@/constants/fonts';
 import { COLORS, RADIUS, SPACING } from '@/constants/theme';
 import { useScannerInput } from '@/hooks/inspection/useScannerInput';
+import { useAppSelector } from '@/hooks/useAppSelector';
 import { useInputStyle } from '@/hooks/useInputStyle';
+import { selectHasDraft } from '@/store/draft/draftSlice';
 
 /** The field for scanners and typed codes. The system keyboard opens only on request. */
 export function ScanField(): ReactElement {
@@ -13,14 +15,18 @@ export function ScanField(): ReactElement {
   const inputRef = useRef<TextInput>(null);
   const inputProps = useScannerInput(inputRef);
   const inputStyle = useInputStyle();
-  const [isKeyboardShown, setIsKeyboardShown] = useState(false);
+  const hasDraft = useAppSelector(selectHasDraft);
+  const [isKeyboardRequested, setIsKeyboardRequested] = useState(false);
+  const isKeyboardShown = isKeyboardRequested && !hasDraft;
 
   // Android applies `showSoftInputOnFocus` at the next focus, which follows each blur.
   useEffect(() => {
     if (!isKeyboardShown) return undefined;
     const input = inputRef.current;
     if (Platform.OS === 'android') input?.blur();
-    const subscription = Keyboard.addListener('keyboardDidHide', () => setIsKeyboardShown(false));
+    const subscription = Keyboard.addListener('keyboardDidHide', () =>
+      setIsKeyboardRequested(false),
+    );
     return () => {
       subscription.remove();
       input?.blur();
@@ -40,10 +46,10 @@ export function ScanField(): ReactElement {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         returnKeyType="go"
         showSoftInputOnFocus={isKeyboardShown}
-        onPress={() => setIsKeyboardShown(true)}
+        onPress={() => setIsKeyboardRequested(true)}
         onSubmitEditing={(event) => {
           inputProps.onSubmitEditing?.(event);
-          setIsKeyboardShown(false);
+          setIsKeyboardRequested(false);
         }}
         style={inputStyle}
       />
@@ -51,7 +57,7 @@ export function ScanField(): ReactElement {
         icon={isKeyboardShown ? 'chevron-down' : 'keypad-outline'}
         label={isKeyboardShown ? t('field.hideKeyboard') : t('field.showKeyboard')}
         color={COLORS.textSecondary}
-        onPress={() => setIsKeyboardShown(!isKeyboardShown)}
+        onPress={() => setIsKeyboardRequested(!isKeyboardShown)}
       />
     </View>
   );

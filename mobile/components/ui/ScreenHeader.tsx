@@ -17,6 +17,8 @@ export interface ScreenHeaderProps {
   statusColor?: string;
   /** A tab shows the logo where a stacked screen shows the back button. */
   isTab?: boolean;
+  /** Defaults to the previous route. */
+  onBack?: () => void;
   headerAction?: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function ScreenHeader({
   subtitle,
   statusColor,
   isTab,
+  onBack,
   headerAction,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +42,7 @@ export function ScreenHeader({
           <IconButton
             icon="chevron-back"
             label={t('goBack')}
-            onPress={navigation.goBack}
+            onPress={onBack ?? navigation.goBack}
             style={styles.edgeButton}
           />
         )}

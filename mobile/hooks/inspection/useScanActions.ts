@@ -1,19 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { cleanScannedCode } from '@topstitch/domain';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useAppSelector } from '@/hooks/useAppSelector';
 import { useRuntime } from '@/hooks/useRuntime';
 import { playHaptic } from '@/services/device/playHaptic';
 import type { DraftSubject } from '@/store/draft/draft';
-import { selectDraft, selectScannedCode } from '@/store/draft/draftSlice';
+import { selectDraft } from '@/store/draft/draftSlice';
 import { closeDraft, openDraft } from '@/store/draft/draftThunks';
 import { saveDraft } from '@/store/draft/saveThunks';
 import { buildLookupSubject, getOpenDraftAction } from '@/store/draft/scanRules';
 import { selectWorkContext } from '@/store/settings/settingsSelectors';
 import { getShiftStatus, type ShiftStatus } from '@/store/settings/settingsThunks';
 import { lookUpCode } from '@/store/sync/syncThunks';
-import { DuplicateScanFilter, type ScanSource } from '@/utils/DuplicateScanFilter';
+import type { ScanSource } from '@/utils/DuplicateScanFilter';
+import { useDuplicateScanFilter } from './useDuplicateScanFilter';
 import { useResultFeedback } from './useResultFeedback';
 import type { EnqueueTask } from './useTaskQueue';
 
@@ -39,17 +38,9 @@ export interface ScanActions {
 export function useScanActions(enqueueTask: EnqueueTask): ScanActions {
   const dispatch = useAppDispatch();
   const { store } = useRuntime();
-  const navigation = useNavigation();
   const { confirmRecord } = useResultFeedback();
   const [prompt, setPrompt] = useState<ScanPrompt | null>(null);
-  const [duplicateFilter] = useState(() => new DuplicateScanFilter());
-  const openCode = useAppSelector(selectScannedCode);
-
-  // When a draft closes, its label is still in front of the camera.
-  useEffect(() => {
-    if (openCode === undefined) return undefined;
-    return () => duplicateFilter.restartWindow(openCode);
-  }, [duplicateFilter, openCode]);
+  const duplicateFilter = useDuplicateScanFilter();
 
   function showPrompt(nextPrompt: ScanPrompt): void {
     playHaptic(nextPrompt.kind === 'notRegistered' ? 'error' : 'warning');
@@ -65,7 +56,6 @@ export function useScanActions(enqueueTask: EnqueueTask): ScanActions {
     } else {
       setPrompt(null);
       dispatch(openDraft(subject));
-      navigation.navigate('Inspection');
       playHaptic('found');
     }
   }

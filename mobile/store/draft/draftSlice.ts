@@ -27,6 +27,10 @@ export function selectDraft(state: RootState): Draft | undefined {
   return user ? state.draft[user.id] : undefined;
 }
 
+export function selectHasDraft(state: RootState): boolean {
+  return selectDraft(state) !== undefined;
+}
+
 /** Returns the code of the label that opened the user's draft. */
 export function selectScannedCode(state: RootState): string | undefined {
   const draft = selectDraft(state);

@@ -1,10 +1,9 @@
-import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, type ComponentType, type ReactElement } from 'react';
-import { HiddenScannerInput } from '@/components/scan/HiddenScannerInput';
+import { useNavigation } from '@react-navigation/native';
+import { useEffectEvent, useLayoutEffect, type ComponentType, type ReactElement } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { useTouchGuard } from '@/contexts/TouchGuardContext';
 import { useDiscardConfirmation } from '@/hooks/inspection/useDiscardConfirmation';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useAppSelector } from '@/hooks/useAppSelector';
 import { useKeepAwakeWhileFocused } from '@/hooks/useKeepAwakeWhileFocused';
 import { useLayout } from '@/hooks/useLayout';
 import {
@@ -16,16 +15,16 @@ import {
   type DraftStep,
 } from '@/store/draft/draft';
 import { popStep } from '@/store/draft/draftEdits';
-import { selectDraft } from '@/store/draft/draftSlice';
 import { closeDraft, editDraft } from '@/store/draft/draftThunks';
 import { DefectEntryScreen } from './DefectEntryScreen';
 import { InspectionScreen } from './InspectionScreen';
 import { MeasurementScreen } from './MeasurementScreen';
 import { ReinspectionScreen } from './ReinspectionScreen';
 import { RejectEvidenceScreen } from './RejectEvidenceScreen';
+import type { StepScreenProps } from './stepScreenProps';
 
 interface StepDefinition {
-  StepScreen: ComponentType<{ draft: Draft }>;
+  StepScreen: ComponentType<StepScreenProps>;
   losesEntriesOnBack: (draft: Draft) => boolean;
 }
 
@@ -37,42 +36,44 @@ const STEPS: Record<DraftStep, StepDefinition> = {
   reinspection: { StepScreen: ReinspectionScreen, losesEntriesOnBack: hasEntries },
 };
 
-/**
- * Shows the current step of the user's draft. The steps share this one route, so one scanner input
- * keeps the focus throughout, and a restored draft reopens on the step where it was left.
- */
-export function InspectionFlowScreen(): ReactElement | null {
+/** Shows the current step of `draft`, and steps back on the header's and Android's back button. */
+export function InspectionFlow({ draft }: { draft: Draft }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { isTablet } = useLayout();
   const guardTouches = useTouchGuard();
   const { confirmDiscard, discardDialog } = useDiscardConfirmation();
-  const draft = useAppSelector(selectDraft);
-  const step = draft ? getCurrentStep(draft) : 'inspection';
+  const step = getCurrentStep(draft);
+  const { StepScreen } = STEPS[isTablet && step === 'defects' ? 'inspection' : step];
   useKeepAwakeWhileFocused();
 
-  usePreventRemove(draft !== undefined, () => {
-    if (!draft) return;
+  function goBack(): void {
     confirmDiscard(STEPS[step].losesEntriesOnBack(draft), () =>
       dispatch(draft.steps.length > 1 ? editDraft(popStep) : closeDraft()),
     );
+  }
+
+  const handleBackPress = useEffectEvent(() => {
+    if (!navigation.isFocused()) return false;
+    goBack();
+    return true;
   });
 
-  useEffect(() => {
-    if (!draft && isFocused) navigation.goBack();
-  }, [draft, isFocused, navigation]);
+  // The last listener runs first, so this one is added before that of a sheet which opens with it.
+  useLayoutEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
 
-  useLayoutEffect(guardTouches, [guardTouches, step, draft?.recordId, draft?.pendingVoid]);
-
-  if (!draft) return null;
-  const { StepScreen } = STEPS[isTablet && step === 'defects' ? 'inspection' : step];
+  useLayoutEffect(() => {
+    guardTouches();
+    return guardTouches;
+  }, [guardTouches, step, draft.recordId, draft.pendingVoid]);
 
   return (
-    <>
-      <StepScreen key={draft.recordId} draft={draft} />
-      <HiddenScannerInput />
+    <View style={StyleSheet.absoluteFill}>
+      <StepScreen key={draft.recordId} draft={draft} onBack={goBack} />
       {discardDialog}
-    </>
+    </View>
   );
 }

@@ -1,0 +1,6 @@
+import type { Draft } from '@/store/draft/draft';
+
+export interface StepScreenProps {
+  draft: Draft;
+  onBack: () => void;
+}
