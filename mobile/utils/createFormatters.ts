@@ -1,5 +1,6 @@
 import {
   formatSpec,
+  normalizeDigits,
   type Language,
   type MeasurementSpec,
   type Translations,
@@ -46,6 +47,11 @@ function getOwnName(row: NamedRow): string {
   return 'label' in row ? row.label : row.point;
 }
 
+/** Hermes on iOS ignores the numbering system that a locale tag requests. */
+function normalizeNumerals(text: string): string {
+  return normalizeDigits(text).replaceAll('٫', '.').replaceAll('٬', ',');
+}
+
 export function createFormatters({
   t,
   language,
@@ -70,7 +76,7 @@ export function createFormatters({
   const formatDate: Formatters['formatDate'] = (
     date,
     options = { day: 'numeric', month: 'short' },
-  ) => parseISO(date).toLocaleDateString(locale, options);
+  ) => normalizeNumerals(parseISO(date).toLocaleDateString(locale, options));
 
   function formatDateTime(time: Time): string {
     const { date, timeOfDay } = getFactoryTime(time);
@@ -80,9 +86,11 @@ export function createFormatters({
   return {
     formatDate,
     formatDateTime,
-    formatCount: (count) => countFormat.format(count),
+    formatCount: (count) => normalizeNumerals(countFormat.format(count)),
     formatPercent: (percent) =>
-      percent === null ? '–' : t('percent', { value: percentFormat.format(percent) }),
+      percent === null
+        ? '–'
+        : t('percent', { value: normalizeNumerals(percentFormat.format(percent)) }),
     formatName: (row) => (row ? (row.translations[language] ?? getOwnName(row)) : ''),
 
     formatTime(time) {

@@ -59,6 +59,19 @@ describe('lookup', () => {
     expect(screen.getByText(/from Line 2. Your result counts for Line 4/)).toBeOnTheScreen();
   });
 
+  it('opens the piece when the user has changed screen during its lookup', async () => {
+    const { syncApi } = await renderApp();
+    syncApi.server.storeBundles(buildBundle('B3', { lineId: TEST_LINES.line2.id }));
+    const releaseLookup = syncApi.delayRequests('fetchBundleByCode');
+    await scanCode('B3-001');
+
+    await pressButton('Settings');
+    releaseLookup();
+    await advanceTime();
+
+    expect(screen.getByText('B3-001 · Piece 1 of 20')).toBeOnTheScreen();
+  });
+
   it('records a second piece under an unknown bundle label', async () => {
     await setOffline(await renderApp(), true);
     await scanCode('X-1');

@@ -1,5 +1,6 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { cleanScannedCode } from '@topstitch/domain';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useRuntime } from '@/hooks/useRuntime';
 import { playHaptic } from '@/services/device/playHaptic';
@@ -15,6 +16,8 @@ import type { ScanSource } from '@/utils/DuplicateScanFilter';
 import { useDuplicateScanFilter } from './useDuplicateScanFilter';
 import { useResultFeedback } from './useResultFeedback';
 import type { EnqueueTask } from './useTaskQueue';
+
+const ROUTES_WITH_SCANNER_INPUT = ['Home', 'Scan', 'RepairQueue'];
 
 /** What a scan has to tell or ask before a piece opens. */
 type ScanPrompt =
@@ -38,6 +41,7 @@ export interface ScanActions {
 export function useScanActions(enqueueTask: EnqueueTask): ScanActions {
   const dispatch = useAppDispatch();
   const { store } = useRuntime();
+  const navigation = useContext(NavigationContainerRefContext);
   const { confirmRecord } = useResultFeedback();
   const [prompt, setPrompt] = useState<ScanPrompt | null>(null);
   const duplicateFilter = useDuplicateScanFilter();
@@ -56,6 +60,10 @@ export function useScanActions(enqueueTask: EnqueueTask): ScanActions {
     } else {
       setPrompt(null);
       dispatch(openDraft(subject));
+      // The user may have left for another screen during the lookup.
+      if (!ROUTES_WITH_SCANNER_INPUT.includes(navigation?.getCurrentRoute()?.name ?? '')) {
+        navigation?.navigate('Tabs', { screen: 'Scan' }, { pop: true });
+      }
       playHaptic('found');
     }
   }
