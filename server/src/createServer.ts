@@ -9,6 +9,7 @@ import { dashboardRoutes } from './dashboard/routes';
 import { DEFAULT_POOL_SIZE } from './database/createPool';
 import { openDatabase } from './database/openDatabase';
 import { failedRecordRoutes } from './failed-records/routes';
+import { acceptEmptyJsonBodies } from './http/acceptEmptyJsonBodies';
 import { AccessLogController } from './http/AccessLogController';
 import { ApiError } from './http/ApiError';
 import { handleError } from './http/handleError';
@@ -77,6 +78,11 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     server.server.keepAliveTimeout = 1;
   });
   server.addHook('onClose', () => database.destroy());
+  server.addHook('onRequest', async (_request, reply) => {
+    // A shared phone's HTTP cache outlives a sign-out. A route can replace the header.
+    reply.header('cache-control', 'no-store');
+  });
+  acceptEmptyJsonBodies(server);
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);

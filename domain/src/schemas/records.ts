@@ -54,7 +54,7 @@ const baseRecordSchema = z.object({
   pieceId: idSchema.nullish(),
   inspectorId: idSchema,
   createdAt: timestampSchema,
-  catalogVersion: z.int32().nonnegative().optional(),
+  catalogVersion: z.int32().nonnegative().nullish(),
 });
 
 const inspectionRecordSchema = baseRecordSchema.extend({
