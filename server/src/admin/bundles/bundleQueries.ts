@@ -1,4 +1,5 @@
 import { getCodeKey } from '@topstitch/domain';
+import { sql } from 'kysely';
 import { anyOf } from '../../database/sqlHelpers';
 import type { Row } from '../../database/tables';
 import type { FactoryContext } from '../factories/loadFactoryContext';
@@ -35,15 +36,18 @@ export function loadBundles(
     .execute();
 }
 
-export function loadPieces(
+/** Names the columns in SQL, because the camel case plugin would copy each of 100,000 rows. */
+export async function loadPieces(
   { database }: FactoryContext,
   bundleIds: readonly string[],
 ): Promise<Row<'pieces'>[]> {
-  return database
-    .selectFrom('pieces')
-    .selectAll()
-    .where('bundleId', '=', anyOf(bundleIds))
-    .execute();
+  const { rows } = await sql<Row<'pieces'>>`
+    select id, factory_id as "factoryId", bundle_id as "bundleId", code, code_key as "codeKey",
+      piece_number as "pieceNumber", operation, is_archived as "isArchived"
+    from pieces
+    where bundle_id = ${anyOf(bundleIds)}
+  `.execute(database.withoutPlugins());
+  return rows;
 }
 
 /** Holds back uploads for the bundles until the import ends. Ingest locks in the same order. */

@@ -97,10 +97,11 @@ function planCode(
   storedBundles: readonly StoredBundle[],
 ): BundleRevision[] {
   const archivedOrderKeys = storedBundles.filter((bundle) => bundle.isArchived).map(getOrderKey);
-  const isArchivingNow = ({ bundle }: BundleRow): boolean =>
-    bundle.isArchived && !archivedOrderKeys.includes(getOrderKey(bundle));
-  const getPriority = (row: BundleRow): number =>
-    isArchivingNow(row) ? -1 : Number(row.bundle.isArchived);
+  // Rows match in this order: those that archive a bundle now, active rows, then old archived rows.
+  function getPriority({ bundle }: BundleRow): number {
+    if (!bundle.isArchived) return 1;
+    return archivedOrderKeys.includes(getOrderKey(bundle)) ? 2 : 0;
+  }
   let candidates = storedBundles;
 
   return rows

@@ -1,31 +1,64 @@
-import { anyOf } from '../../database/sqlHelpers';
+import { sql } from 'kysely';
+import { anyOf, insertRows, toRecordset } from '../../database/sqlHelpers';
 import type { Row } from '../../database/tables';
 import type { ImportContext } from '../imports/ImportContext';
 import type { RowRevision } from '../imports/saveCatalogRows';
-import { upsertRows } from '../imports/upsertRows';
+import { saveInBatches } from '../imports/upsertRows';
 import type { SheetRow } from '../spreadsheet/sheet';
 
 export interface PieceRevision extends RowRevision<Row<'pieces'>> {
   row: SheetRow;
 }
 
-export async function savePieces(
-  context: ImportContext,
+/** The unique index is checked row by row, so a code that changes owner is released first. */
+async function releaseMovedCodes(
+  { database }: ImportContext,
   revisions: readonly PieceRevision[],
 ): Promise<void> {
-  const pieces = revisions.map(({ imported }) => imported);
-  const newOwnerIds = new Map(
-    pieces.filter((piece) => !piece.isArchived).map(({ codeKey, id }) => [codeKey, id]),
-  );
-  const previousOwnerIds = revisions.flatMap(({ stored }) =>
-    stored && (newOwnerIds.get(stored.codeKey) ?? stored.id) !== stored.id ? stored.id : [],
-  );
-
-  // The unique index is checked row by row, so a code that changes owner is released first.
-  await context.database
+  const ownerIdsByCodeKey = new Map<string, string>();
+  for (const { stored } of revisions) {
+    if (stored && !stored.isArchived) ownerIdsByCodeKey.set(stored.codeKey, stored.id);
+  }
+  const previousOwnerIds: string[] = [];
+  for (const { imported } of revisions) {
+    const ownerId = ownerIdsByCodeKey.get(imported.codeKey);
+    if (ownerId && ownerId !== imported.id) previousOwnerIds.push(ownerId);
+  }
+  await database
     .updateTable('pieces')
     .set({ isArchived: true })
     .where('id', '=', anyOf(previousOwnerIds))
     .execute();
-  await upsertRows(context, 'pieces', pieces, { insertOnlyColumns: ['bundleId', 'pieceNumber'] });
+}
+
+async function updatePieces(
+  { database }: ImportContext,
+  pieces: readonly Row<'pieces'>[],
+): Promise<void> {
+  const changes = pieces.map(({ id, code, codeKey, operation, isArchived }) => ({
+    id,
+    code,
+    codeKey,
+    operation,
+    isArchived,
+  }));
+  await sql`
+    update pieces
+    set code = changes.code, code_key = changes.code_key, operation = changes.operation,
+      is_archived = changes.is_archived
+    from ${toRecordset('pieces', changes)} as changes
+    where pieces.id = changes.id
+  `.execute(database);
+}
+
+/** Writes changed pieces, then new ones. Separate statements are faster than an upsert. */
+export async function savePieces(
+  context: ImportContext,
+  revisions: readonly PieceRevision[],
+): Promise<void> {
+  await releaseMovedCodes(context, revisions);
+  const changedPieces = revisions.filter(({ stored }) => stored).map(({ imported }) => imported);
+  const newPieces = revisions.filter(({ stored }) => !stored).map(({ imported }) => imported);
+  await saveInBatches(context, changedPieces, (batch) => updatePieces(context, batch));
+  await saveInBatches(context, newPieces, (batch) => insertRows(context.database, 'pieces', batch));
 }

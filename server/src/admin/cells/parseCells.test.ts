@@ -26,9 +26,12 @@ describe('text cells', () => {
     expect(parseCode(8901234567890)).toBe('8901234567890');
   });
 
-  it.each(['04-Mar', new Date('2027-03-04')])('refuses a size that became the date %s', (cell) => {
-    expect(() => parseSize(cell)).toThrow('turned into a date');
-  });
+  it.each(['04-Mar', '3/4/2027', '2027-03-04', new Date('2027-03-04')])(
+    'refuses a size that became the date %s',
+    (cell) => {
+      expect(() => parseSize(cell)).toThrow('turned into a date');
+    },
+  );
 });
 
 describe('choice cells', () => {
@@ -48,14 +51,21 @@ describe('choice cells', () => {
 describe('number cells', () => {
   const range = { min: 0, max: 1_000_000 };
 
-  it.each(['1200', '1,200', '1.200', '1\u00a0200', '1200.0', '1,200.00', '১২০০', 1200])(
-    'reads %s as 1200',
-    (cell) => {
-      expect(createIntegerParser(range, [cell])(cell)).toBe(1200);
-    },
-  );
+  it.each([
+    '1200',
+    '1,200',
+    '1.200',
+    '1\u00a0200',
+    '1200.0',
+    '1,200.00',
+    '১২০০',
+    '1,200 pcs',
+    1200,
+  ])('reads %s as 1200', (cell) => {
+    expect(createIntegerParser(range, [cell])(cell)).toBe(1200);
+  });
 
-  it.each(['12.5', '-3', '12 pcs', '1,20', '1000001', '0x10', 1.234])('refuses %s', (cell) => {
+  it.each(['12.5', '-3', '12 dozen', '1,20', '1000001', '0x10', 1.234])('refuses %s', (cell) => {
     expect(() => createIntegerParser(range, [cell])(cell)).toThrow(
       'whole number from 0 to 1000000',
     );

@@ -1,13 +1,10 @@
-import { dateSchema } from '@topstitch/domain';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parse } from 'date-fns/parse';
 import type { Cell } from '../spreadsheet/sheet';
 import { CellError } from './CellError';
+import { DATE_ORDERS, type DateOrder } from './dateOrder';
 import { normalizeNumerals } from './parseNumber';
-
-export const DATE_ORDERS = ['day-first', 'month-first'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const FORMATS_BY_ORDER: Record<DateOrder, string[]> = {
   'day-first': ['d M yyyy', 'd M yy'],
@@ -79,10 +76,4 @@ export function createDateParser(
     }
     return date;
   };
-}
-
-export function parseIsoDate(cell: Cell): string {
-  const { data: date } = dateSchema.safeParse(cell);
-  if (date === undefined) throw new CellError('must be a date in the form YYYY-MM-DD');
-  return date;
 }

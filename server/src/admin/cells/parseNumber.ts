@@ -40,7 +40,7 @@ export function createIntegerParser(
   const separatesThousands = columnCells.some(hasNoZeroFraction);
 
   function getReadings(cell: Cell): number[] {
-    const text = normalizeNumerals(cell);
+    const text = normalizeNumerals(cell).replace(/ ?(pcs?|pieces?)\.?$/i, '');
     const groupedValue = typeof cell === 'string' ? readGroupedInteger(text) : NaN;
     if (Number.isNaN(groupedValue)) return [readDecimal(text)];
     return separatesThousands ? [groupedValue] : [readDecimal(text), groupedValue];

@@ -3,11 +3,12 @@ import { formatCell, type Cell } from '../spreadsheet/sheet';
 import { CellError } from './CellError';
 
 const SPREADSHEET_ERROR_PATTERN =
-  /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL)!|ERROR.*|#{3,})$/;
+  /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|FIELD|BLOCKED|BUSY|CONNECT|UNKNOWN)!|ERROR.*|#{3,})$/;
 const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
 const LETTER_SIZE_PATTERN = /^\d?x*[sml]$/i;
 const MONTH_NAMES = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
 const SHORT_DATE_PATTERN = new RegExp(`^(\\d{1,2}-${MONTH_NAMES}|${MONTH_NAMES}-\\d{1,2})$`);
+const FULL_DATE_PATTERN = /^(\d\d?[-/.]\d\d?[-/.]20\d\d|20\d\d[-/]\d\d?[-/]\d\d?)\b/;
 /** A spreadsheet keeps 15 significant digits of a number. */
 const MIN_ROUNDED_NUMBER = 1e15;
 
@@ -52,9 +53,11 @@ export function parseCode(cell: Cell): string {
   return code;
 }
 
-/** Parses a size. Excel saves the size 3-4 to CSV as 04-Mar or 03-Apr, which cannot be undone. */
+/** Parses a size. Excel saves the size 3-4 to CSV as 04-Mar or 3/4/2027, which cannot be undone. */
 export function parseSize(cell: Cell): string {
   const size = parseText(cell);
-  if (SHORT_DATE_PATTERN.test(size)) throw new CellError(DATE_CONVERSION_MESSAGE);
+  if (SHORT_DATE_PATTERN.test(size) || FULL_DATE_PATTERN.test(size)) {
+    throw new CellError(DATE_CONVERSION_MESSAGE);
+  }
   return LETTER_SIZE_PATTERN.test(size) ? size.toUpperCase() : size;
 }

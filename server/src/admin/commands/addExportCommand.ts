@@ -1,13 +1,13 @@
 import { pipeline } from 'node:stream/promises';
-import { Argument, type Command } from 'commander';
+import { dateSchema } from '@topstitch/domain';
+import { Argument, InvalidArgumentError, type Command } from 'commander';
 import { AdminError } from '../AdminError';
-import { parseIsoDate } from '../cells/parseDate';
 import { exportRecords, RECORD_TABLE_NAMES, type RecordTableName } from '../exports/exportRecords';
 import { exportTable } from '../exports/exportTable';
 import { streamCsv, writeExportFile, type ExportData } from '../exports/writeExport';
 import type { FactoryContext } from '../factories/loadFactoryContext';
 import { TABLES, type TableName } from '../tables';
-import { createFactoryOption, createOptionParser } from './commandOptions';
+import { createFactoryOption } from './commandOptions';
 import { readFactory } from './runWithDatabase';
 
 type ExportName = TableName | RecordTableName;
@@ -26,6 +26,11 @@ programs, use --output or "npm run --silent".
 Examples:
   npm run admin -- export bundles --factory ACME --output bundles.xlsx
   npm run --silent admin -- export defects --factory ACME --from 2027-01-01 --to 2027-01-31 > defects.csv`;
+
+function parseDateOption(text: string): string {
+  if (dateSchema.safeParse(text).success) return text;
+  throw new InvalidArgumentError(`"${text}" must be a date in the form YYYY-MM-DD.`);
+}
 
 async function loadExportData(
   context: FactoryContext,
@@ -53,7 +58,6 @@ function runExport(name: ExportName, options: ExportOptions): Promise<void> {
 }
 
 export function addExportCommand(program: Command): void {
-  const parseDateOption = createOptionParser(parseIsoDate);
   program
     .command('export')
     .summary('write a table, or the inspections or defects of a date range, as CSV')

@@ -27,10 +27,10 @@ const parseModuleId = createChoiceParser<ModuleId>({
   'vendor-tracking': [],
 });
 
+const parseInspectionType = createChoiceParser<InspectionType>({ inline: [], endline: [] });
+
 function parseInspectionTypes(text: string): InspectionType[] {
-  const types = createListParser(createChoiceParser<InspectionType>({ inline: [], endline: [] }))(
-    text,
-  );
+  const types = createListParser(parseInspectionType)(text);
   if (types.length === 0)
     throw new InvalidArgumentError('A factory needs inline, endline or both.');
   return types;

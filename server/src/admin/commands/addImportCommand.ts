@@ -1,7 +1,7 @@
 import type { MeasurementUnit } from '@topstitch/domain';
 import { Argument, Option, type Command } from 'commander';
 import { AdminError } from '../AdminError';
-import { DATE_ORDERS, type DateOrder } from '../cells/parseDate';
+import { DATE_ORDERS, type DateOrder } from '../cells/dateOrder';
 import { parseUnit } from '../cells/parseLength';
 import { parseText } from '../cells/parseText';
 import { formatImportReport } from '../imports/formatImportReport';
@@ -46,11 +46,13 @@ async function runImport(
   if (table !== 'measurement-specs' && (styleCode ?? unit ?? sizes) !== undefined) {
     throw new AdminError('--style, --unit and --sizes apply only to measurement-specs.');
   }
-  const request = { factoryCode: options.factory, table, filePath, sheetName: options.sheet };
   const report = await runWithDatabase((database) =>
     runWithProgress((onProgress) =>
       importTable(database, {
-        ...request,
+        factoryCode: options.factory,
+        table,
+        filePath,
+        sheetName: options.sheet,
         isDryRun,
         styleCode,
         unit,

@@ -29,7 +29,6 @@ async function runLabels(bundleCodes: string[], options: LabelsOptions): Promise
   const labels = await readFactory(options.factory, (context) =>
     loadLabels(context, { bundleCodes, style, line, group, only }),
   );
-  // PDFKit is slow to load, and no other command needs it.
   const { writeLabelsPdf } = await import('../labels/writeLabelsPdf');
   await runWithProgress((onProgress) => writeLabelsPdf(labels, { outputPath, paper, onProgress }));
   console.log(

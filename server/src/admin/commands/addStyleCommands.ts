@@ -1,6 +1,5 @@
 import type { Command } from 'commander';
 import { parseText } from '../cells/parseText';
-import { createStylePreview } from '../styles/createStylePreview';
 import { writeOutputFile } from '../writeOutputFile';
 import { createFactoryOption, createOptionParser } from './commandOptions';
 import { readFactory } from './runWithDatabase';
@@ -16,6 +15,7 @@ export function addStyleCommands(program: Command): void {
     .option('-o, --output <file>', 'the PNG file to write (default: <style>-preview.png)')
     .action(async (styleCode: string, options: { factory: string; output?: string }) => {
       const outputPath = options.output ?? `${styleCode.replace(/[\\/:*?"<>|]/g, '_')}-preview.png`;
+      const { createStylePreview } = await import('../styles/createStylePreview');
       const image = await readFactory(options.factory, (context) =>
         createStylePreview(context, styleCode),
       );

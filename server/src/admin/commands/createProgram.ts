@@ -12,6 +12,10 @@ const HELP_TEXT = `
 The tool works on the database in DATABASE_URL and needs no running server.
 It exits with status 1 on any failure. docs/admin.md has a step-by-step guide.`;
 
+/**
+ * Every command loads this module's imports. The libraries for workbooks, images, PDFs and date
+ * parsing are slow to load, so they are loaded with `import()` where they are used.
+ */
 export function createProgram(): Command {
   const program = new Command('npm run admin --')
     .description("Manages Topstitch's factories, users and reference data.")

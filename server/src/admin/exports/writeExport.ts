@@ -1,4 +1,3 @@
-import writeExcelFile from 'write-excel-file/node';
 import { AdminError } from '../AdminError';
 import { formatCsvRows, type OutputCell } from '../spreadsheet/writeCsv';
 import { EXPORT_BATCH_ROW_COUNT, type FileRow } from '../tables/fileRows';
@@ -48,6 +47,7 @@ async function createWorkbook({ columnNames, rows }: ExportData): Promise<Buffer
     ),
   );
   const columns = columnNames.map(() => ({ width: 18 }));
+  const { default: writeExcelFile } = await import('write-excel-file/node');
   return writeExcelFile(cells, { columns, stickyRowsCount: 1 }).toBuffer();
 }
 

@@ -38,12 +38,9 @@ export class ReferenceIndex {
   /** Completes a sentence whose subject is a name that `findId` does not know. */
   describeUnknownName(): string {
     const message = `is not a ${this.kind} of this factory. Import it in the ${this.kind}s table first`;
-    if (this.references.length === 0 || this.references.length > MAX_LISTED_NAME_COUNT)
-      return message;
-    return `${message}, or use one of ${this.references
-      .map(({ name }) => name)
-      .sort()
-      .join(', ')}`;
+    const names = this.references.map(({ name }) => name);
+    if (names.length === 0 || names.length > MAX_LISTED_NAME_COUNT) return message;
+    return `${message}, or use one of ${names.sort().join(', ')}`;
   }
 
   /** Returns the id of a `name` from the command line. `argumentName` starts the error message. */

@@ -1,5 +1,5 @@
 import type { MeasurementUnit } from '@topstitch/domain';
-import type { DateOrder } from '../cells/parseDate';
+import type { DateOrder } from '../cells/dateOrder';
 import type { FactoryContext } from '../factories/loadFactoryContext';
 import type { ProgressListener } from '../progress';
 import type { SheetSource } from '../spreadsheet/readSheet';

@@ -93,7 +93,7 @@ export function removeDuplicateRows<Row extends SheetRow>(
 ): Row[] {
   const columnIndexes = [...context.sheet.columnIndexByName.values()];
   const firstRowByKey = new Map<string, Row>();
-  const skippedRowNumbers = new Set<number>();
+  let skippedRowCount = 0;
   for (const row of rows) {
     const key = getKey(row);
     const firstRow = firstRowByKey.get(key);
@@ -104,16 +104,14 @@ export function removeDuplicateRows<Row extends SheetRow>(
         (index) => `${row.cells[index] ?? ''}` === `${firstRow.cells[index] ?? ''}`,
       )
     ) {
-      skippedRowNumbers.add(row.rowNumber);
+      skippedRowCount += 1;
     } else {
       const message = `is a duplicate of row ${firstRow.rowNumber}, which has other values`;
       reportCell(context, row, keyColumnName, message);
     }
   }
-  if (skippedRowNumbers.size > 0) {
-    context.report.addNote(
-      `Rows skipped as exact copies of earlier rows: ${skippedRowNumbers.size}.`,
-    );
+  if (skippedRowCount > 0) {
+    context.report.addNote(`Rows skipped as exact copies of earlier rows: ${skippedRowCount}.`);
   }
   return [...firstRowByKey.values()];
 }

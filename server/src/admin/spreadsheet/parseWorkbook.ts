@@ -1,32 +1,23 @@
-import type { CellValue } from 'read-excel-file/node';
 import { AdminError } from '../AdminError';
-import { compareHeaderMatches, findHeader } from './findHeader';
-import { readWorksheets } from './readWorksheets';
-import { trimPadding, type Cell, type ColumnLayout } from './sheet';
+import { compareHeaderMatches, findHeader, type HeaderMatch } from './findHeader';
+import { readWorksheets, type Worksheet } from './readWorksheets';
+import type { Cell, ColumnLayout } from './sheet';
 
-function convertCell(value: CellValue | null): Cell {
-  if (typeof value === 'number' || value instanceof Date) return value;
-  return trimPadding(String(value ?? ''));
+interface MatchedWorksheet extends Worksheet {
+  match: HeaderMatch;
 }
 
 function listNames(worksheets: readonly { name: string }[]): string {
   return worksheets.map(({ name }) => `"${name}"`).join(', ');
 }
 
-/** Returns the rows of the worksheet `sheetName`, or of the one that has the columns of `layout`. */
-export async function parseWorkbook(
-  bytes: Buffer,
-  layout: ColumnLayout,
+function chooseWorksheet(
+  worksheets: readonly MatchedWorksheet[],
   sheetName: string | undefined,
-): Promise<Cell[][]> {
-  const worksheets = (await readWorksheets(bytes)).map(({ sheet, data }) => {
-    const rows = data.map((values) => values.map(convertCell));
-    return { name: sheet, rows, match: findHeader(rows, layout) };
-  });
-
+): MatchedWorksheet | undefined {
   if (sheetName !== undefined) {
     const worksheet = worksheets.find(({ name }) => name.toLowerCase() === sheetName.toLowerCase());
-    if (worksheet) return worksheet.rows;
+    if (worksheet) return worksheet;
     throw new AdminError(
       `The workbook has no sheet "${sheetName}". Its sheets are ${listNames(worksheets)}.`,
     );
@@ -38,6 +29,33 @@ export async function parseWorkbook(
       `Several sheets have this table's columns: ${listNames(matchingSheets)}. Choose one with --sheet.`,
     );
   }
-  worksheets.sort((first, second) => compareHeaderMatches(first.match, second.match));
-  return worksheets[0]?.rows ?? [];
+  return worksheets.toSorted((first, second) => compareHeaderMatches(first.match, second.match))[0];
+}
+
+/** Copies the value of each range merged below the header to all of its rows. */
+function fillMergedRows({ rows, mergedRanges, match }: MatchedWorksheet): void {
+  for (const { start, end } of mergedRanges) {
+    if (start.rowIndex <= match.rowIndex) continue;
+    const value = rows[start.rowIndex]?.[start.columnIndex];
+    if (value === undefined) continue;
+    for (const cells of rows.slice(start.rowIndex, end.rowIndex + 1)) {
+      cells[start.columnIndex] = value;
+    }
+  }
+}
+
+/** Returns the rows of the worksheet `sheetName`, or of the one that has the columns of `layout`. */
+export async function parseWorkbook(
+  bytes: Buffer,
+  layout: ColumnLayout,
+  sheetName: string | undefined,
+): Promise<Cell[][]> {
+  const worksheets = (await readWorksheets(bytes)).map((worksheet) => ({
+    ...worksheet,
+    match: findHeader(worksheet.rows, layout),
+  }));
+  const worksheet = chooseWorksheet(worksheets, sheetName);
+  if (!worksheet) return [];
+  fillMergedRows(worksheet);
+  return worksheet.rows;
 }

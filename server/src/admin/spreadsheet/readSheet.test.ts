@@ -46,8 +46,27 @@ describe('CSV files', () => {
     ['a space before a quote', 'bundle, color, size\n00123, "Navy, dark", 3-4'],
     ['a repeated header', 'bundle;color;size\n00123;Navy, dark;3-4\nbundle;color;size'],
     ['a total row', 'bundle;color;size\n00123;Navy, dark;3-4\nTotal;;1'],
+    [
+      'subtotals',
+      'bundle;color;size\nSubtotal;;\n00123;Navy, dark;3-4\n;Navy Total;\nTotal;;1\nPage 1 of 1',
+    ],
+    [
+      'a signature row',
+      'bundle;color;size\n00123;Navy, dark;3-4\nPrepared by: Rina;Approved by: Karim;9 Jan',
+    ],
   ])('reads a file with %s', async (_, content) => {
     expect(await readRows({ content })).toEqual(EXPECTED_ROWS);
+  });
+
+  it('keeps data rows that start like a total or a footer', async () => {
+    const expectedRows = [
+      ['B1 total', '', '32'],
+      ['Printed', 'Navy', 'M'],
+    ];
+
+    const rows = await readRows({ content: formatCsvRows([LAYOUT.required, ...expectedRows]) });
+
+    expect(rows).toEqual(expectedRows);
   });
 
   it.each([

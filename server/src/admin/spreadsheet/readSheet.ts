@@ -3,12 +3,18 @@ import type { ImportReport } from '../imports/ImportReport';
 import { readInputFile } from '../readInputFile';
 import { findHeader, type HeaderMatch } from './findHeader';
 import { parseCsv } from './parseCsv';
-import { parseWorkbook } from './parseWorkbook';
-import { formatCell, type Cell, type ColumnLayout, type Sheet, type SheetRow } from './sheet';
+import { removeSummaryRows } from './removeSummaryRows';
+import {
+  formatCell,
+  isFilled,
+  type Cell,
+  type ColumnLayout,
+  type Sheet,
+  type SheetRow,
+} from './sheet';
 
 const MAX_ROW_COUNT = 500_000;
 const WORKBOOK_EXTENSION_PATTERN = /\.(xls[xmb]?|ods|numbers)$/i;
-const TOTAL_LABEL_PATTERN = /^(grand )?totals?:?$/i;
 
 export interface SheetSource {
   /** Its extension selects the format, and image paths are relative to its directory. */
@@ -18,8 +24,18 @@ export interface SheetSource {
   sheetName?: string;
 }
 
-function isFilled(cell: Cell): boolean {
-  return cell !== '';
+function isWorkbook(filePath: string): boolean {
+  return WORKBOOK_EXTENSION_PATTERN.test(filePath);
+}
+
+async function readAllRows(
+  { filePath, content, sheetName }: SheetSource,
+  layout: ColumnLayout,
+): Promise<Cell[][]> {
+  const bytes = content === undefined ? await readInputFile(filePath) : Buffer.from(content);
+  if (!isWorkbook(filePath)) return parseCsv(bytes, layout);
+  const { parseWorkbook } = await import('./parseWorkbook');
+  return parseWorkbook(bytes, layout, sheetName);
 }
 
 function assertUsableHeader(match: HeaderMatch, header: SheetRow, layout: ColumnLayout): void {
@@ -42,20 +58,13 @@ function assertUsableHeader(match: HeaderMatch, header: SheetRow, layout: Column
   }
 }
 
-/** Returns the rows below the header, without empty rows, repeated headers and a final total. */
-function getDataRows(allRows: Cell[][], header: SheetRow, report: ImportReport): SheetRow[] {
-  const rows = allRows
+/** Returns the rows below the header, without empty rows and repeated headers. */
+function getDataRows(allRows: Cell[][], header: SheetRow): SheetRow[] {
+  return allRows
     .map((cells, rowIndex) => ({ rowNumber: rowIndex + 1, cells }))
     .slice(header.rowNumber)
     .filter(({ cells }) => cells.some(isFilled))
     .filter(({ cells }) => header.cells.some((cell, index) => cell !== (cells[index] ?? '')));
-
-  const lastRow = rows.at(-1);
-  if (lastRow && TOTAL_LABEL_PATTERN.test(formatCell(lastRow.cells.find(isFilled) ?? ''))) {
-    report.addNote(`Row ${lastRow.rowNumber} is a total and was skipped.`);
-    rows.pop();
-  }
-  return rows;
 }
 
 /**
@@ -85,20 +94,14 @@ export async function readSheet(
   layout: ColumnLayout,
   report: ImportReport,
 ): Promise<Sheet> {
-  const bytes =
-    source.content === undefined
-      ? await readInputFile(source.filePath)
-      : Buffer.from(source.content);
-  const allRows: Cell[][] = WORKBOOK_EXTENSION_PATTERN.test(source.filePath)
-    ? await parseWorkbook(bytes, layout, source.sheetName)
-    : parseCsv(bytes, layout);
+  const allRows = await readAllRows(source, layout);
   if (!allRows.some((cells) => cells.some(isFilled))) throw new AdminError('The file is empty.');
 
   const match = findHeader(allRows, layout);
   const header = { rowNumber: match.rowIndex + 1, cells: allRows[match.rowIndex] ?? [] };
   assertUsableHeader(match, header, layout);
 
-  const rows = getDataRows(allRows, header, report);
+  const rows = getDataRows(allRows, header);
   if (rows.length > MAX_ROW_COUNT) {
     throw new AdminError(
       `The file has ${rows.length.toLocaleString('en')} rows, and the limit is ${MAX_ROW_COUNT.toLocaleString('en')}. Split it into several files.`,
@@ -106,5 +109,7 @@ export async function readSheet(
   }
   if (rows.length === 0) report.addNote('The file has a header but no data rows.');
 
-  return removeShiftedRows({ header, columnIndexByName: match.columnIndexByName, rows }, report);
+  const { columnIndexByName } = match;
+  const sheet = removeSummaryRows({ header, columnIndexByName, rows }, layout, report);
+  return isWorkbook(source.filePath) ? sheet : removeShiftedRows(sheet, report);
 }

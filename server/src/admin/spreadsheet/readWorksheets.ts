@@ -1,10 +1,38 @@
 import { strFromU8, unzipSync } from 'fflate';
-import readExcelFile, { type Sheet as Worksheet } from 'read-excel-file/node';
+import readExcelFile, { type CellValue } from 'read-excel-file/node';
 import { AdminError } from '../AdminError';
+import { trimPadding, type Cell } from './sheet';
+import {
+  findErrorCells,
+  findMergedRanges,
+  readWorksheetXmls,
+  type MergedRange,
+} from './worksheetXml';
 
 const STYLES_PATH = 'xl/styles.xml';
 /** A workbook is compressed, so the limit on the file's size does not bound its memory. */
 const MAX_UNCOMPRESSED_MEGABYTES = 500;
+
+export interface Worksheet {
+  name: string;
+  rows: Cell[][];
+  mergedRanges: MergedRange[];
+}
+
+function convertCell(value: CellValue | null): Cell {
+  if (typeof value === 'number' || value instanceof Date) return value;
+  return trimPadding(String(value ?? ''));
+}
+
+/** The library reads #N/A as an empty cell, which would clear a stored value instead of failing. */
+function restoreErrorCells(rows: Cell[][], worksheetXml: string): void {
+  for (const { rowIndex, columnIndex, text } of findErrorCells(worksheetXml)) {
+    while (rows.length < rowIndex) rows.push([]);
+    const cells = (rows[rowIndex] ??= []);
+    while (cells.length < columnIndex) cells.push('');
+    cells[columnIndex] = text;
+  }
+}
 
 /** Returns the number formats that only pad with zeros, such as 00000. */
 function readZeroPaddedFormats(bytes: Buffer): Set<string> {
@@ -40,7 +68,7 @@ async function applyZeroPadding(
   const markedSheets = await readExcelFile(bytes, { dateFormat: format });
   for (const [sheetIndex, worksheet] of worksheets.entries()) {
     const markedRows = markedSheets[sheetIndex]?.data ?? [];
-    worksheet.data = worksheet.data.map((values, rowIndex) =>
+    worksheet.rows = worksheet.rows.map((values, rowIndex) =>
       values.map((value, columnIndex) =>
         Number.isInteger(value) &&
         markedRows[rowIndex]?.[columnIndex] instanceof Date &&
@@ -55,7 +83,13 @@ async function applyZeroPadding(
 export async function readWorksheets(bytes: Buffer): Promise<Worksheet[]> {
   try {
     assertUncompressedSize(bytes);
-    const worksheets = await readExcelFile(bytes);
+    const worksheetXmls = readWorksheetXmls(bytes);
+    const worksheets = (await readExcelFile(bytes)).map(({ sheet: name, data }) => {
+      const worksheetXml = worksheetXmls.get(name) ?? '';
+      const rows = data.map((values) => values.map(convertCell));
+      restoreErrorCells(rows, worksheetXml);
+      return { name, rows, mergedRanges: findMergedRanges(worksheetXml) };
+    });
     for (const format of readZeroPaddedFormats(bytes))
       await applyZeroPadding(worksheets, bytes, format);
     return worksheets;

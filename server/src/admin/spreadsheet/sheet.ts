@@ -26,6 +26,10 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
+export function isFilled(cell: Cell): boolean {
+  return cell !== '';
+}
+
 /** Returns the cell of `row` in `columnName`, or undefined when the file has no such column. */
 export function getCell(sheet: Sheet, row: SheetRow, columnName: string): Cell | undefined {
   const columnIndex = sheet.columnIndexByName.get(columnName);

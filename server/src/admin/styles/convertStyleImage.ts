@@ -1,5 +1,5 @@
 import { MAX_PHOTO_PIXELS } from '@topstitch/domain';
-import sharp from 'sharp';
+import type { Sharp } from 'sharp';
 import type { Row } from '../../database/tables';
 import { AdminError } from '../AdminError';
 
@@ -7,8 +7,7 @@ const MAX_IMAGE_SIZE = 1000;
 
 export type StyleImage = Omit<Row<'styleImages'>, 'id' | 'factoryId'>;
 
-async function encodeImage(source: Buffer): Promise<StyleImage> {
-  const image = sharp(source, { limitInputPixels: MAX_PHOTO_PIXELS, autoOrient: true });
+async function encodeImage(image: Sharp): Promise<StyleImage> {
   const { format, hasAlpha } = await image.metadata();
   image.resize(MAX_IMAGE_SIZE, MAX_IMAGE_SIZE, {
     fit: 'inside',
@@ -30,8 +29,11 @@ async function encodeImage(source: Buffer): Promise<StyleImage> {
  * every style's images, and rasterising also removes the scripts and links that an SVG can hold.
  */
 export async function convertStyleImage(source: Buffer): Promise<StyleImage> {
+  const { default: sharp } = await import('sharp');
   try {
-    return await encodeImage(source);
+    return await encodeImage(
+      sharp(source, { limitInputPixels: MAX_PHOTO_PIXELS, autoOrient: true }),
+    );
   } catch (error) {
     throw new AdminError(
       `It must be an undamaged PNG, JPEG or SVG image of at most ${MAX_PHOTO_PIXELS / 1e6} megapixels.`,

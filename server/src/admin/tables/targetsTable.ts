@@ -1,7 +1,6 @@
 import { MAX_TARGET_PIECES } from '@topstitch/domain';
 import type { Row } from '../../database/tables';
 import { parseBoolean } from '../cells/parseChoice';
-import { createDateParser } from '../cells/parseDate';
 import { createIntegerParser } from '../cells/parseNumber';
 import { loadCatalogRows, type FactoryContext } from '../factories/loadFactoryContext';
 import type { ImportContext } from '../imports/ImportContext';
@@ -25,6 +24,7 @@ function getTargetKey(lineId: string, shiftId: string, date: string): string {
 }
 
 async function importTargets(context: ImportContext): Promise<void> {
+  const { createDateParser } = await import('../cells/parseDate');
   const { sheet, options } = context;
   const pieceRange = { min: 0, max: MAX_TARGET_PIECES };
   const parsedRows = parseRows(context, {
