@@ -2,6 +2,7 @@ export const COLORS = {
   navy: '#11224e',
   navyDeep: '#0a1430',
   navyRaised: '#33426a',
+  navyTint: '#b4c0de',
   text: '#11224e',
   textSecondary: '#5b6478',
   textOnDark: '#ffffff',

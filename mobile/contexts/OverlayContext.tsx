@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 type SetOverlay = (overlayId: string, content: ReactNode) => void;
 
 export const OverlayContext = createContext<SetOverlay>(() => undefined);
+export const IsOverlayOpenContext = createContext(false);
 
 /**
  * Hosts sheets and dialogs in the app's own window. A native modal would take the keyboard focus
@@ -19,6 +20,7 @@ export const OverlayContext = createContext<SetOverlay>(() => undefined);
  */
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
   const [contentById, setContentById] = useState<ReadonlyMap<string, ReactNode>>(new Map());
+  const isOverlayOpen = contentById.size > 0;
 
   const setOverlay = useCallback<SetOverlay>((overlayId, content) => {
     setContentById((previous) => {
@@ -31,8 +33,8 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <OverlayContext value={setOverlay}>
-      <View style={styles.screens} collapsable={false} aria-hidden={contentById.size > 0}>
-        {children}
+      <View style={styles.screens} collapsable={false} aria-hidden={isOverlayOpen}>
+        <IsOverlayOpenContext value={isOverlayOpen}>{children}</IsOverlayOpenContext>
       </View>
       {[...contentById].map(([overlayId, content], index) => (
         <View

@@ -7,6 +7,7 @@ const SHORT_MAX_HEIGHT = 699;
 interface Layout {
   /** Two panes fit: a tablet, or any device in landscape. */
   isTablet: boolean;
+  isLandscape: boolean;
   isNarrow: boolean;
   isShort: boolean;
 }
@@ -15,6 +16,7 @@ export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
   return {
     isTablet: width >= TABLET_MIN_WIDTH || width > height * 1.5,
+    isLandscape: width > height,
     isNarrow: width <= NARROW_MAX_WIDTH,
     isShort: height <= SHORT_MAX_HEIGHT,
   };

@@ -1,17 +1,9 @@
-import { useState } from 'react';
 import { syncNow } from '@/store/sync/syncThunks';
 import { useAppDispatch } from './useAppDispatch';
+import { usePullToRefresh, type RefreshProps } from './usePullToRefresh';
 
 /** Returns the pull-to-refresh props of a list of synced data. */
-export function useSyncRefresh(): { refreshing: boolean; onRefresh: () => void } {
+export function useSyncRefresh(): RefreshProps {
   const dispatch = useAppDispatch();
-  const [refreshing, setRefreshing] = useState(false);
-
-  return {
-    refreshing,
-    onRefresh() {
-      setRefreshing(true);
-      void dispatch(syncNow()).finally(() => setRefreshing(false));
-    },
-  };
+  return usePullToRefresh(() => dispatch(syncNow()));
 }

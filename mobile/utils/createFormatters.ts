@@ -18,6 +18,8 @@ type NamedRow = { translations: Translations } & (
 
 export interface Formatters {
   formatCount(count: number): string;
+  /** `7.0` */
+  formatDecimal(value: number): string;
   /** `7.0%`, or a dash for null. */
   formatPercent(percent: number | null): string;
   /** Formats a `YYYY-MM-DD` date, by default as its day and month. */
@@ -62,7 +64,7 @@ export function createFormatters({
   // Every language uses ASCII digits, as tapes, labels and the keypad do.
   const locale = `${language}-u-nu-latn`;
   const countFormat = new Intl.NumberFormat(locale);
-  const percentFormat = new Intl.NumberFormat(locale, {
+  const decimalFormat = new Intl.NumberFormat(locale, {
     minimumFractionDigits: 1,
     maximumFractionDigits: 1,
   });
@@ -87,10 +89,11 @@ export function createFormatters({
     formatDate,
     formatDateTime,
     formatCount: (count) => normalizeNumerals(countFormat.format(count)),
+    formatDecimal: (value) => decimalFormat.format(value),
     formatPercent: (percent) =>
       percent === null
         ? '–'
-        : t('percent', { value: normalizeNumerals(percentFormat.format(percent)) }),
+        : t('percent', { value: normalizeNumerals(decimalFormat.format(percent)) }),
     formatName: (row) => (row ? (row.translations[language] ?? getOwnName(row)) : ''),
 
     formatTime(time) {

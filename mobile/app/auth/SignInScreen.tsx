@@ -19,8 +19,10 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
-  const { isShort } = useLayout();
-  const isCompact = useAppSelector(selectRecentAccounts).length > 0 || isShort;
+  const { isTablet, isLandscape, isShort } = useLayout();
+  const hasTwoPanes = isTablet && isLandscape;
+  const hasRecentAccounts = useAppSelector(selectRecentAccounts).length > 0;
+  const isCompact = !hasTwoPanes && (hasRecentAccounts || isShort);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -30,9 +32,9 @@ export function SignInScreen(): ReactElement {
         ref={scrollViewRef}
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, hasTwoPanes && styles.panes]}
       >
-        <View style={[styles.brand, isCompact && styles.compactBrand]}>
+        <View style={[styles.brand, isCompact && styles.compactBrand, hasTwoPanes && styles.pane]}>
           <Logo size={isCompact ? 64 : 112} />
           <View style={styles.brandTexts}>
             <AppText
@@ -54,12 +56,18 @@ export function SignInScreen(): ReactElement {
             </AppText>
           </View>
         </View>
-        <View style={[styles.body, { paddingBottom: insets.bottom }]}>
+        <View
+          style={[
+            styles.body,
+            hasTwoPanes && [styles.pane, styles.formPane],
+            { paddingBottom: insets.bottom },
+          ]}
+        >
           <Card style={[styles.card, isShort && styles.compactCard]}>
             <SessionNotice />
             <SignInForm onFailureShown={() => scrollViewRef.current?.scrollToEnd()} />
           </Card>
-          <View style={styles.language}>
+          <View style={[styles.language, hasTwoPanes && styles.paneLanguage]}>
             <LanguageButton />
           </View>
         </View>
@@ -99,4 +107,8 @@ const styles = StyleSheet.create({
   },
   compactCard: { gap: SPACING.md, padding: SPACING.lg },
   language: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.lg },
+  panes: { flexDirection: 'row' },
+  pane: { flexBasis: 0 },
+  formPane: { justifyContent: 'center', marginTop: SPACING.lg },
+  paneLanguage: { flexGrow: 0 },
 });

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, type ScrollView } from 'react-native';
 import { DashboardFilterChips } from '@/components/dashboard/DashboardFilterChips';
@@ -11,6 +11,7 @@ import { COLORS } from '@/constants/theme';
 import { useDashboard } from '@/hooks/dashboard/useDashboard';
 import { useDashboardFilters } from '@/hooks/dashboard/useDashboardFilters';
 import { useFormatters } from '@/hooks/useFormatters';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useUser } from '@/hooks/useUser';
 
 export function DashboardScreen(): ReactElement {
@@ -20,13 +21,8 @@ export function DashboardScreen(): ReactElement {
   const filterControl = useDashboardFilters();
   const { dashboard, isLive, error, refetch } = useDashboard(filterControl.filters);
   const scrollRef = useRef<ScrollView>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(refetch);
   const title = t('common:tabs.Dashboard');
-
-  function refreshDashboard(): void {
-    setIsRefreshing(true);
-    void refetch().then(() => setIsRefreshing(false));
-  }
 
   function openLine(lineId: string): void {
     filterControl.changeFilters({ lineId });
@@ -55,10 +51,7 @@ export function DashboardScreen(): ReactElement {
       subtitle={isLive ? t('live') : lastUpdatedLabel}
       statusColor={isLive ? COLORS.pass : COLORS.alter}
     >
-      <ScrollContent
-        ref={scrollRef}
-        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshDashboard} />}
-      >
+      <ScrollContent ref={scrollRef} refreshControl={<RefreshControl {...refreshProps} />}>
         <DashboardFilterChips {...filterControl} />
         {dashboard && error && (
           <StaleFiguresNotice error={error} generatedAt={dashboard.generatedAt} />

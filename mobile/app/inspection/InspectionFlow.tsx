@@ -1,6 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffectEvent, useLayoutEffect, type ComponentType, type ReactElement } from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
+import { IsOverlayOpenContext } from '@/contexts/OverlayContext';
 import { useTouchGuard } from '@/contexts/TouchGuardContext';
 import { useDiscardConfirmation } from '@/hooks/inspection/useDiscardConfirmation';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
@@ -41,6 +49,7 @@ export function InspectionFlow({ draft }: { draft: Draft }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { isTablet } = useLayout();
+  const isOverlayOpen = useContext(IsOverlayOpenContext);
   const guardTouches = useTouchGuard();
   const { confirmDiscard, discardDialog } = useDiscardConfirmation();
   const step = getCurrentStep(draft);
@@ -54,13 +63,12 @@ export function InspectionFlow({ draft }: { draft: Draft }): ReactElement {
   }
 
   const handleBackPress = useEffectEvent(() => {
-    if (!navigation.isFocused()) return false;
+    if (isOverlayOpen || !navigation.isFocused()) return false;
     goBack();
     return true;
   });
 
-  // The last listener runs first, so this one is added before that of a sheet which opens with it.
-  useLayoutEffect(() => {
+  useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, []);

@@ -2,6 +2,7 @@ import type { InspectionResult } from '@topstitch/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ActivePointDisplay } from '@/components/measurement/ActivePointDisplay';
 import { ImplausibleValuesDialog } from '@/components/measurement/ImplausibleValuesDialog';
 import { MeasurementActions } from '@/components/measurement/MeasurementActions';
 import { MeasurementKeypad } from '@/components/measurement/MeasurementKeypad';
@@ -80,6 +81,7 @@ export function MeasurementScreen({ draft, onBack }: StepScreenProps): ReactElem
             isTablet && styles.sideKeypadPane,
           ]}
         >
+          {isTablet && !isShort && <ActivePointDisplay point={activePoint} />}
           <MeasurementKeypad
             unit={activePoint.spec.unit}
             onKeyPress={form.pressKey}

@@ -25,7 +25,7 @@ export function ReinspectionScreen({ draft, onBack }: StepScreenProps): ReactEle
   const { t } = useTranslation(['repairs', 'inspection']);
   const dispatch = useAppDispatch();
   const subtitle = usePieceSubtitle(draft);
-  const { isTablet } = useLayout();
+  const { isTablet, isShort } = useLayout();
   const { saveResult, keepInRepair } = useInspectionFlow();
   const { confirmDiscard, discardDialog } = useDiscardConfirmation();
   const garmentStyle = useCatalogIndex().styles.get(draft.bundle?.styleId ?? '');
@@ -48,6 +48,7 @@ export function ReinspectionScreen({ draft, onBack }: StepScreenProps): ReactEle
       onPress={(result) => actionByResult[result]()}
     />
   );
+  const hasMarkers = ticket.defects.some(({ markerId }) => markerId);
   const garmentCard = garmentStyle?.imageUrl ? (
     <ReportedGarmentCard garmentStyle={garmentStyle} defects={ticket.defects} />
   ) : null;
@@ -59,7 +60,7 @@ export function ReinspectionScreen({ draft, onBack }: StepScreenProps): ReactEle
           <ScrollContent style={styles.garmentPane}>{garmentCard}</ScrollContent>
         )}
         <ActionPane actions={actions}>
-          {!isTablet && garmentCard}
+          {!isTablet && (hasMarkers || !isShort) && garmentCard}
           <ReportedDefectsCard draft={draft} ticket={ticket} />
           {draft.isBundleScan && draft.bundle && (
             <BundleSection draft={draft} bundle={draft.bundle} />

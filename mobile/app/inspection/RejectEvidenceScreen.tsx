@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DefectSummaryRow } from '@/components/defects/DefectSummaryRow';
 import { FlaggedPointRow } from '@/components/defects/FlaggedPointRow';
 import { EvidenceCaptureArea } from '@/components/photos/EvidenceCaptureArea';
+import { ReportedGarmentCard } from '@/components/repairs/ReportedGarmentCard';
 import {
   AppText,
   Button,
@@ -19,6 +20,7 @@ import { usePieceSubtitle } from '@/hooks/inspection/usePieceSubtitle';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
 import { useCatalog } from '@/hooks/useCatalog';
+import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useLayout } from '@/hooks/useLayout';
 import { getDraftPhotoIds, listFlaggedEntries } from '@/store/draft/draft';
 import { popStep } from '@/store/draft/draftEdits';
@@ -35,6 +37,8 @@ export function RejectEvidenceScreen({ draft, onBack }: StepScreenProps): ReactE
   const isPhotoMissing =
     useCatalog().factory.photoRequiredOnReject && getDraftPhotoIds(draft).length === 0;
   const ticket = draft.pieceState.openRepairTicket;
+  const defects = ticket?.defects ?? draft.defects;
+  const garmentStyle = useCatalogIndex().styles.get(draft.bundle?.styleId ?? '');
 
   const footer = (
     <>
@@ -78,7 +82,7 @@ export function RejectEvidenceScreen({ draft, onBack }: StepScreenProps): ReactE
             {listFlaggedEntries(draft).map(({ spec, text }) => (
               <FlaggedPointRow key={spec.id} spec={spec} text={text} />
             ))}
-            {(ticket?.defects ?? draft.defects).map((defect) => (
+            {defects.map((defect) => (
               <DefectSummaryRow key={defect.id} defect={defect} />
             ))}
             {!ticket && (
@@ -91,6 +95,9 @@ export function RejectEvidenceScreen({ draft, onBack }: StepScreenProps): ReactE
               />
             )}
           </ListCard>
+          {isTablet && garmentStyle?.imageUrl && (
+            <ReportedGarmentCard garmentStyle={garmentStyle} defects={defects} />
+          )}
         </View>
       </ScrollContent>
     </Screen>

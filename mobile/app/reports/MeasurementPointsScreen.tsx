@@ -2,10 +2,9 @@ import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { ListSkeleton } from '@/components/reports/ListSkeleton';
 import { MeasurementPointRow } from '@/components/reports/qc-performance/MeasurementPointRow';
 import { ReportErrorState } from '@/components/reports/ReportErrorState';
-import { Card, EmptyState, Screen } from '@/components/ui';
+import { Card, EmptyState, Screen, SkeletonList } from '@/components/ui';
 import { useFilterSummary } from '@/hooks/reports/useFilterSummary';
 import { useLiveReports } from '@/hooks/reports/useLiveReports';
 import { useReportPullToRefresh } from '@/hooks/reports/useReportPullToRefresh';
@@ -31,7 +30,7 @@ export function MeasurementPointsScreen(): ReactElement {
     return data ? (
       <EmptyState icon="resize-outline" title={t('measurements.empty')} />
     ) : (
-      <ListSkeleton />
+      <SkeletonList />
     );
   }
 

@@ -2,13 +2,12 @@ import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { RejectedPiece } from '@topstitch/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListHeading } from '@/components/reports/ListHeading';
 import { PagedReportList } from '@/components/reports/PagedReportList';
 import { ReportPieceCard } from '@/components/reports/pieces/ReportPieceCard';
 import { RejectsCard } from '@/components/reports/qc-performance/RejectsCard';
 import { RemovableFilterChip } from '@/components/reports/RemovableFilterChip';
 import { ReportErrorState } from '@/components/reports/ReportErrorState';
-import { Badge, EmptyState, Screen, Skeleton } from '@/components/ui';
+import { Badge, CardHeader, EmptyState, Screen, Skeleton } from '@/components/ui';
 import { useFilterSummary } from '@/hooks/reports/useFilterSummary';
 import { useLiveReports } from '@/hooks/reports/useLiveReports';
 import { useReportNames } from '@/hooks/reports/useReportNames';
@@ -51,7 +50,7 @@ export function RejectsScreen(): ReactElement {
         summary={renderSummary()}
         heading={
           <>
-            <ListHeading title={t('rejects.pieces')} />
+            <CardHeader titleSize="title" title={t('rejects.pieces')} />
             {reason && (
               <RemovableFilterChip
                 label={getDefectTypeName(reason.defectTypeId, reason.name)}

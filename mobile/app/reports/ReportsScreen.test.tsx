@@ -44,6 +44,16 @@ describe('figures', () => {
     expect(screen.getByLabelText('Up 1.2 pts')).toBeOnTheScreen();
   });
 
+  it('compares counts only when the period is finished', async () => {
+    await openReports({ figures: { previousTotals: buildTotals({ passedCount: 500 }) } });
+    expect(screen.queryByLabelText('Down 300')).toBeNull();
+
+    await pressButton('Date: Today');
+    await pressControl('radio', 'Yesterday');
+
+    expect(screen.getByLabelText('Down 300')).toBeOnTheScreen();
+  });
+
   it('shows no change when the previous period has no inspections', async () => {
     await openReports();
 

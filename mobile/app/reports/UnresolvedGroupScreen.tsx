@@ -1,11 +1,10 @@
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListHeading } from '@/components/reports/ListHeading';
 import { PagedReportList } from '@/components/reports/PagedReportList';
 import { GroupSummaryCard } from '@/components/reports/pieces/GroupSummaryCard';
 import { ReportPieceCard } from '@/components/reports/pieces/ReportPieceCard';
-import { AgeBadge, EmptyState, Screen } from '@/components/ui';
+import { AgeBadge, CardHeader, EmptyState, Screen } from '@/components/ui';
 import { useLiveReports } from '@/hooks/reports/useLiveReports';
 import { useUnresolvedPieces } from '@/hooks/reports/useReportQueries';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -40,7 +39,8 @@ export function UnresolvedGroupScreen(): ReactElement {
         )}
         summary={<GroupSummaryCard group={group} pieceCount={pieceCount} />}
         heading={
-          <ListHeading
+          <CardHeader
+            titleSize="title"
             title={t('group.pieces')}
             detail={t('common:pieceCount', { count: pieceCount })}
           />

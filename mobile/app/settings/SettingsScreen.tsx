@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SignOutDialog } from '@/components/auth/SignOutDialog';
+import { LanguageOptions } from '@/components/settings/LanguageOptions';
 import { LanguageSheet } from '@/components/settings/LanguageSheet';
 import {
   AppText,
@@ -14,6 +15,7 @@ import {
   ListRow,
   Screen,
   ScrollContent,
+  SectionCard,
   SectionTitle,
   SwitchRow,
 } from '@/components/ui';
@@ -72,16 +74,16 @@ export function SettingsScreen(): ReactElement {
               </AppText>
             )}
           </HeroCard>
-          <ListCard>
-            <ListRow
-              leading={<IconCircle icon="language" />}
-              title={t('language')}
-              subtitle={nativeName}
-              onPress={() => setOverlay('language')}
-            />
-          </ListCard>
-        </View>
-        <View style={columnStyle}>
+          {!isTablet && (
+            <ListCard>
+              <ListRow
+                leading={<IconCircle icon="language" />}
+                title={t('language')}
+                subtitle={nativeName}
+                onPress={() => setOverlay('language')}
+              />
+            </ListCard>
+          )}
           <SectionTitle title={t('thisDevice')} />
           <ListCard>
             <SwitchRow
@@ -104,6 +106,13 @@ export function SettingsScreen(): ReactElement {
             {t('version', { version: Constants.expoConfig?.version })}
           </AppText>
         </View>
+        {isTablet && (
+          <View style={columnStyle}>
+            <SectionCard title={t('language')}>
+              <LanguageOptions columnCount={2} />
+            </SectionCard>
+          </View>
+        )}
       </ScrollContent>
       {overlay === 'language' && <LanguageSheet onClose={() => setOverlay(null)} />}
       {overlay === 'signOut' && <SignOutDialog onClose={() => setOverlay(null)} />}

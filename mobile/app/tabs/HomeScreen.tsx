@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { MODULE_IDS } from '@topstitch/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { SignOutDialog } from '@/components/auth/SignOutDialog';
-import { FactoryCard } from '@/components/home/FactoryCard';
+import { FactoryOverview } from '@/components/home/FactoryOverview';
 import { MainActionButton } from '@/components/home/MainActionButton';
 import { OldestRepairs } from '@/components/home/OldestRepairs';
 import { ShiftCard } from '@/components/home/ShiftCard';
@@ -13,22 +14,28 @@ import { HiddenScannerInput } from '@/components/scan/HiddenScannerInput';
 import { IconButton, Screen, ScrollContent, SectionTitle } from '@/components/ui';
 import { MODULE_ICONS } from '@/constants/modules';
 import { TAB_ICONS, type TabName } from '@/constants/tabs';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { useLayout } from '@/hooks/useLayout';
 import { useOpenRepairTickets } from '@/hooks/useOpenRepairTickets';
-import { useSyncRefresh } from '@/hooks/useSyncRefresh';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useUser } from '@/hooks/useUser';
 import { useWorkContext } from '@/hooks/useWorkContext';
+import { syncNow } from '@/store/sync/syncThunks';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation(['home', 'common', 'repairs', 'scan', 'settings', 'sync']);
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const queryClient = useQueryClient();
   const user = useUser();
   const { factory } = useCatalog();
   const { isTablet } = useLayout();
   const { gap } = useContentStyle();
-  const refreshProps = useSyncRefresh();
+  const refreshProps = usePullToRefresh(() =>
+    Promise.all([dispatch(syncNow()), queryClient.invalidateQueries()]),
+  );
   const { data: repairs } = useOpenRepairTickets(useWorkContext().lineId ?? '');
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const isManager = user.role === 'manager';
@@ -68,6 +75,16 @@ export function HomeScreen(): ReactElement {
     icon: MODULE_ICONS[moduleId],
     onPress: () => navigation.navigate('Module', { moduleId }),
   }));
+  const actions = (
+    <View style={[{ gap }, isTablet && styles.tabletRow]}>
+      <View style={isTablet && styles.tabletCell}>
+        <MainActionButton {...buildTabTile(isManager ? 'Dashboard' : 'Scan')} />
+      </View>
+      <View style={isTablet && styles.tabletCell}>
+        <TileGrid tiles={tiles} columnCount={3} />
+      </View>
+    </View>
+  );
 
   return (
     <Screen
@@ -83,15 +100,8 @@ export function HomeScreen(): ReactElement {
       }
     >
       <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
-        {isManager ? <FactoryCard /> : <ShiftCard />}
-        <View style={[{ gap }, isTablet && styles.tabletRow]}>
-          <View style={isTablet && styles.tabletCell}>
-            <MainActionButton {...buildTabTile(isManager ? 'Dashboard' : 'Scan')} />
-          </View>
-          <View style={isTablet && styles.tabletCell}>
-            <TileGrid tiles={tiles} columnCount={3} />
-          </View>
-        </View>
+        {!isManager && <ShiftCard />}
+        {isManager ? <FactoryOverview>{actions}</FactoryOverview> : actions}
         {moduleTiles.length > 0 && <SectionTitle title={t('modulesTitle')} />}
         <TileGrid tiles={moduleTiles} columnCount={isTablet ? 6 : 3} />
         {!isManager && <OldestRepairs repairs={repairs ?? []} />}

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { cleanScannedCode, getCodeKey, getLookupKeys } from '@topstitch/domain';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { RepairTicketCard } from '@/components/repairs/RepairTicketCard';
@@ -18,7 +19,13 @@ import { useSyncSummary } from '@/hooks/useSyncSummary';
 import { useWorkContext } from '@/hooks/useWorkContext';
 import type { OpenRepair } from '@/services/sync/loadOpenRepairs';
 import { buildRepairSubject } from '@/store/draft/scanRules';
+import { isKeyboardFocusLocked } from '@/utils/keyboardFocus';
 import { matchesSearch } from '@/utils/matchesSearch';
+
+/** A focused search field on a hidden tab would keep receiving the scanner's keys. */
+function releaseSearchFocus(): void {
+  if (isKeyboardFocusLocked()) Keyboard.dismiss();
+}
 
 export function RepairQueueScreen(): ReactElement {
   const { t } = useTranslation(['repairs', 'common']);
@@ -33,6 +40,7 @@ export function RepairQueueScreen(): ReactElement {
   const lineId = useWorkContext().lineId ?? '';
   const { data: repairs, isError, refetch } = useOpenRepairTickets(lineId);
   const [query, setQuery] = useState('');
+  useFocusEffect(useCallback(() => releaseSearchFocus, []));
 
   const matchingRepairs = repairs?.filter(({ pieceCode, bundle, ticket }) =>
     matchesSearch(cleanScannedCode(query), [

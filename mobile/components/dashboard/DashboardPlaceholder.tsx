@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ErrorState, Skeleton } from '@/components/ui';
+import { EmptyState, ErrorState, Grid, Skeleton } from '@/components/ui';
 import { UnreachableError } from '@/services/api/apiErrors';
 import { SectionPair } from './SectionPair';
-import { TileGrid } from './TileGrid';
 
 const TILE_KEYS = ['passed', 'dhu', 'defective', 'rejected'];
 
@@ -32,11 +31,11 @@ export function DashboardPlaceholder({ error, onRetry }: DashboardPlaceholderPro
     <>
       <SectionPair>
         <Skeleton height={148} style={{ flexGrow: 1 }} />
-        <TileGrid>
+        <Grid columnCount={2}>
           {TILE_KEYS.map((key) => (
             <Skeleton key={key} height={96} />
           ))}
-        </TileGrid>
+        </Grid>
       </SectionPair>
       <SectionPair>
         <Skeleton height={320} />

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KEY_GAP, KeypadKey } from '@/components/measurement/KeypadKey';
-import { LeftToRightView } from '@/components/ui';
+import { KEY_GAP, KeypadKey, LeftToRightView } from '@/components/ui';
 import { TOUCH_TARGET_SIZE } from '@/constants/theme';
 
 const DIGIT_KEYS = [...'123456789', '00', '0'];

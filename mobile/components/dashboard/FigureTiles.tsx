@@ -1,10 +1,9 @@
 import type { Dashboard } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FigureTile, Grid } from '@/components/ui';
 import { OUTCOME_APPEARANCES } from '@/constants/outcomes';
 import { useFormatters } from '@/hooks/useFormatters';
-import { FigureTile } from './FigureTile';
-import { TileGrid } from './TileGrid';
 
 const DHU_APPEARANCE = { icon: 'pulse', tone: 'neutral' } as const;
 
@@ -14,7 +13,7 @@ export function FigureTiles({ dashboard }: { dashboard: Dashboard }): ReactEleme
   const { totals, openRepairCount } = dashboard;
 
   return (
-    <TileGrid>
+    <Grid columnCount={2}>
       <FigureTile
         appearance={OUTCOME_APPEARANCES.passed}
         label={t('common:figures.passed')}
@@ -47,6 +46,6 @@ export function FigureTiles({ dashboard }: { dashboard: Dashboard }): ReactEleme
             : t('tiles.noneAfterRepair')
         }
       />
-    </TileGrid>
+    </Grid>
   );
 }

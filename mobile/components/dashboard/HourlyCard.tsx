@@ -2,7 +2,7 @@ import type { Dashboard } from '@topstitch/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, CardHeader } from '@/components/ui';
+import { AppText, SectionCard } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { HourDetails } from './HourDetails';
@@ -19,29 +19,27 @@ export function HourlyCard({ dashboard }: { dashboard: Dashboard }): ReactElemen
     hours.find((hour) => hour.hourStart === selectedHourStart) ??
     hours.findLast((hour) => hour.inspectedCount > 0);
 
+  const legend = hourlyTargetCount !== null && (
+    <View style={styles.legend}>
+      <TargetLine width={18} height={4} levels={[0.5]} />
+      <AppText size="label" color={COLORS.textSecondary}>
+        {t('hourly.target', { value: formatCount(hourlyTargetCount) })}
+      </AppText>
+    </View>
+  );
+
   return (
-    <Card style={styles.card}>
-      <CardHeader title={t('hourly.title')}>
-        {hourlyTargetCount !== null && (
-          <View style={styles.legend}>
-            <TargetLine width={18} height={4} levels={[0.5]} />
-            <AppText size="label" color={COLORS.textSecondary}>
-              {t('hourly.target', { value: formatCount(hourlyTargetCount) })}
-            </AppText>
-          </View>
-        )}
-      </CardHeader>
+    <SectionCard isStretched title={t('hourly.title')} control={legend}>
       {selectedHour && (
         <>
           <HourlyChart hours={hours} selectedHour={selectedHour} onSelect={setSelectedHourStart} />
           <HourDetails hours={hours} selectedHour={selectedHour} onSelect={setSelectedHourStart} />
         </>
       )}
-    </Card>
+    </SectionCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: SPACING.sm },
   legend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

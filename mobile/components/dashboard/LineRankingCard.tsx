@@ -1,20 +1,21 @@
 import type { Dashboard, LineTotals } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, CardHeader } from '@/components/ui';
-import { SPACING } from '@/constants/theme';
-import { CollapsibleList } from './CollapsibleList';
+import { View } from 'react-native';
+import { CollapsibleList, SectionCard } from '@/components/ui';
 import { LineRankingRow } from './LineRankingRow';
-
-const COLLAPSED_LINE_COUNT = 8;
 
 interface LineRankingCardProps {
   dashboard: Dashboard;
+  collapsedCount?: number;
   onLinePress: (lineId: string) => void;
 }
 
-export function LineRankingCard({ dashboard, onLinePress }: LineRankingCardProps): ReactElement {
+export function LineRankingCard({
+  dashboard,
+  collapsedCount = 8,
+  onLinePress,
+}: LineRankingCardProps): ReactElement {
   const { t } = useTranslation('dashboard');
 
   function renderLine(line: LineTotals, index: number): ReactElement {
@@ -30,19 +31,14 @@ export function LineRankingCard({ dashboard, onLinePress }: LineRankingCardProps
   }
 
   return (
-    <Card style={styles.card}>
-      <CardHeader title={t('ranking.title')} detail={t('ranking.detail')} />
+    <SectionCard title={t('ranking.title')} detail={t('ranking.detail')}>
       <View>
         <CollapsibleList
           items={dashboard.lineTotals}
-          collapsedCount={COLLAPSED_LINE_COUNT}
+          collapsedCount={collapsedCount}
           renderItem={renderLine}
         />
       </View>
-    </Card>
+    </SectionCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.md, paddingBottom: SPACING.xs },
-});

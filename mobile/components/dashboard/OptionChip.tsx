@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Chip, OptionSheet, type SheetOption } from '@/components/ui';
+import { FilterChip, OptionSheet, type SheetOption } from '@/components/ui';
 
 interface OptionChipProps<Value> {
   title: string;
@@ -11,18 +10,12 @@ interface OptionChipProps<Value> {
 
 /** Shows the selected option and opens a sheet with the others. */
 export function OptionChip<Value>(props: OptionChipProps<Value>): ReactElement {
-  const { t } = useTranslation('reports');
   const [isOpen, setIsOpen] = useState(false);
   const label = props.options.find((option) => option.value === props.value)?.label ?? props.title;
 
   return (
     <>
-      <Chip
-        label={label}
-        trailingIcon="chevron-down"
-        accessibilityLabel={t('filters.value', { field: props.title, value: label })}
-        onPress={() => setIsOpen(true)}
-      />
+      <FilterChip title={props.title} valueLabel={label} onPress={() => setIsOpen(true)} />
       {isOpen && <OptionSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
   );

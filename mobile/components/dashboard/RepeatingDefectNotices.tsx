@@ -1,11 +1,10 @@
 import type { Dashboard, RepeatingDefect } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/ui';
+import { CollapsibleList, Notice } from '@/components/ui';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useDefectNames } from '@/hooks/useDefectNames';
 import { useFormatters } from '@/hooks/useFormatters';
-import { CollapsibleList } from './CollapsibleList';
 
 export function RepeatingDefectNotices({
   repeatingDefects,

@@ -1,10 +1,9 @@
 import type { Dashboard, SilentDevice } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/ui';
+import { CollapsibleList, Notice } from '@/components/ui';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useFormatters } from '@/hooks/useFormatters';
-import { CollapsibleList } from './CollapsibleList';
 
 const MINUTE_MS = 60_000;
 

@@ -40,7 +40,7 @@ export function DefectRow({ defect, onEdit }: DefectRowProps): ReactElement {
         <AppText size={isNarrow ? 'caption' : 'label'} color={COLORS.textSecondary}>
           {joinDetails(
             getLocationName(defect) || t('noLocation'),
-            firstPhotoId && t('common:photoCount', { count: defect.photoIds.length }),
+            !isNarrow && firstPhotoId && t('common:photoCount', { count: defect.photoIds.length }),
           )}
         </AppText>
       </Touchable>

@@ -15,6 +15,7 @@ import { useAppSelector } from '@/hooks/useAppSelector';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useDefectNames } from '@/hooks/useDefectNames';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
 import { getMostUsedTypeIds } from '@/store/defect-usage/defectUsageSlice';
 import { getShiftStatus } from '@/store/settings/settingsThunks';
 import { matchesSearch } from '@/utils/matchesSearch';
@@ -35,6 +36,7 @@ export function DefectTypeSheet({
   const dispatch = useAppDispatch();
   const { formatName } = useFormatters();
   const { getLocationName } = useDefectNames();
+  const { isTablet } = useLayout();
   const usage = useAppSelector((state) => state.defectUsage);
   const defectTypes = useCatalog().defectTypes.filter((type) => !type.isArchived);
   const categories = defectCategorySchema.options.filter((value) =>
@@ -92,7 +94,7 @@ export function DefectTypeSheet({
         data={listedTypes}
         numColumns={2}
         keyboardShouldPersistTaps="always"
-        style={styles.list}
+        style={isTablet ? styles.tabletList : styles.list}
         contentContainerStyle={styles.grid}
         ListHeaderComponent={isSearching ? null : header}
         ListEmptyComponent={
@@ -113,6 +115,7 @@ const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   // A fixed height keeps the tiles in position when the category or the search changes.
   list: { height: 440 },
+  tabletList: { height: 600 },
   grid: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
   heading: { padding: SPACING.xs },
   mostUsedGrid: { flexDirection: 'row', flexWrap: 'wrap' },

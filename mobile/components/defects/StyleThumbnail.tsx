@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui';
-import { COLORS, RADIUS, SPACING } from '@/constants/theme';
+import { COLORS, RADIUS } from '@/constants/theme';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useStyleImageUri } from '@/hooks/useStyleImageUri';
 
@@ -20,7 +20,7 @@ export function StyleThumbnail({ styleId, size = 56 }: StyleThumbnailProps): Rea
       {imageUri ? (
         <Image source={imageUri} contentFit="contain" style={styles.image} />
       ) : (
-        <Icon name="shirt-outline" size={size / 2} color={COLORS.textSecondary} />
+        <Icon name="shirt-outline" size={size / 2} />
       )}
     </View>
   );
@@ -30,9 +30,9 @@ const styles = StyleSheet.create({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACING.xs,
+    padding: 2,
     borderRadius: RADIUS.control,
-    backgroundColor: COLORS.background,
+    backgroundColor: COLORS.navyTint,
   },
   image: { width: '100%', height: '100%' },
 });

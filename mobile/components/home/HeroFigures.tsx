@@ -14,9 +14,13 @@ interface HeroFiguresProps {
 export function HeroFigures({ counts }: HeroFiguresProps): ReactElement {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
-  const { isTablet } = useLayout();
+  const { isTablet, isNarrow } = useLayout();
+  const inspectedCount =
+    counts && counts.passedCount + counts.defectiveCount + counts.rejectedCount;
+  // Long figures shrink, so that the four stay in one row.
+  const phoneSize = (inspectedCount ?? 0) < (isNarrow ? 1000 : 10_000) ? 'heading' : 'title';
   const figures = [
-    ['inspected', counts && counts.passedCount + counts.defectiveCount + counts.rejectedCount],
+    ['inspected', inspectedCount],
     ['passed', counts?.passedCount],
     ['defective', counts?.defectiveCount],
     ['rejected', counts?.rejectedCount],
@@ -36,7 +40,7 @@ export function HeroFigures({ counts }: HeroFiguresProps): ReactElement {
           >
             <AppText
               kind="figure"
-              size={isTablet ? 'display' : 'heading'}
+              size={isTablet ? 'display' : phoneSize}
               weight="bold"
               color={COLORS.textOnDark}
             >

@@ -143,5 +143,5 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.accentTint,
   },
   actions: { flexDirection: 'row', gap: SPACING.sm },
-  action: { flex: 1 },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
 });

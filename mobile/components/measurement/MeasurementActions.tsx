@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui';
-import { SPACING } from '@/constants/theme';
+import { BUTTON_HEIGHT, SPACING } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 
 interface MeasurementActionsProps {
@@ -51,6 +51,7 @@ export function MeasurementActions({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  sideAction: { flex: 1, paddingHorizontal: 2 },
-  mainAction: { flex: 2, paddingHorizontal: SPACING.xs },
+  // Widths follow the labels, so that each stays on one line in every language.
+  sideAction: { flexGrow: 1, minWidth: BUTTON_HEIGHT, paddingHorizontal: SPACING.xs },
+  mainAction: { flexGrow: 2, flexShrink: 1, paddingHorizontal: SPACING.xs },
 });

@@ -2,11 +2,10 @@ import type { MeasurementUnit } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LeftToRightView } from '@/components/ui';
+import { KEY_GAP, KeypadKey, LeftToRightView } from '@/components/ui';
 import { TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { BACKSPACE_KEY, FRACTION_KEYS, SIXTEENTH_KEY } from '@/utils/applyKeypadKey';
-import { KEY_GAP, KeypadKey } from './KeypadKey';
 
 const DIGIT_ROWS = [
   ['1', '2', '3'],
@@ -41,7 +40,7 @@ export function MeasurementKeypad({
   const rowCount = DIGIT_ROWS.length + (isInch ? 1 : 0);
   const rowHeight = TOUCH_TARGET_SIZE + (isShort ? 0 : KEY_GAP);
   const size = isTablet
-    ? { flex: 1, maxHeight: rowCount * MAX_ROW_HEIGHT }
+    ? { flex: 10, maxHeight: rowCount * MAX_ROW_HEIGHT }
     : { height: rowCount * rowHeight - KEY_GAP };
 
   function renderKey(key: string): ReactElement {

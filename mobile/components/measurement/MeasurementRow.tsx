@@ -1,4 +1,4 @@
-import { formatDeviation, formatMeasurement, parseMeasurement } from '@topstitch/domain';
+import { formatDeviation } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,27 +8,13 @@ import type { MeasurementPoint } from '@/hooks/inspection/useMeasurementForm';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
 import { ToleranceGauge } from './ToleranceGauge';
-
-const TONE_BY_STATE = {
-  blank: TONES.neutral,
-  typing: TONES.neutral,
-  within: TONES.pass,
-  outside: TONES.reject,
-  invalid: TONES.reject,
-};
+import { formatEntry, TONE_BY_STATE } from './pointAppearance';
 
 interface MeasurementRowProps {
   point: MeasurementPoint;
   isActive: boolean;
   onSelect: () => void;
   onFlagChange: (isFlagged: boolean) => void;
-}
-
-/** Decimals stay as typed on the active point, so that a trailing point or zero is visible. */
-function formatEntry({ text, spec }: MeasurementPoint, isActive: boolean): string {
-  const parsed = parseMeasurement(text);
-  if (parsed.status !== 'valid' || (isActive && !text.includes('/'))) return text;
-  return formatMeasurement(parsed.value, spec.unit);
 }
 
 export function MeasurementRow({
@@ -92,11 +78,8 @@ export function MeasurementRow({
         <View aria-hidden style={!isRed && styles.lastLine}>
           <ToleranceGauge
             band={spec}
-            reading={
-              deviation === undefined
-                ? undefined
-                : { deviation: Number(deviation), isWithinTolerance: !isRed }
-            }
+            deviation={deviation}
+            markerColor={isRed ? COLORS.reject : COLORS.navy}
           />
         </View>
       )}
@@ -108,6 +91,7 @@ export function MeasurementRow({
       {evaluation.state === 'outside' && (
         <SwitchRow
           title={t('flag')}
+          titleSize="label"
           isOn={point.isFlagged}
           activeColor={COLORS.reject}
           onChange={onFlagChange}

@@ -1,47 +1,85 @@
-import type { ToleranceBand } from '@topstitch/domain';
+import { formatDeviation, type MeasurementUnit, type ToleranceBand } from '@topstitch/domain';
 import type { ReactElement } from 'react';
-import Svg, { Circle, Line } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, Rect } from 'react-native-svg';
+import { AppText, LeftToRightView } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
+import { calculateBandPosition } from '@/services/reports/measurementDrift';
 
-const HEIGHT = 20;
-/** The larger tolerance spans this percentage of the width, from the target at the centre. */
-const TOLERANCE_PERCENT = 22;
-const EDGE_PERCENT = 3;
+const GAUGE_HEIGHT = 20;
+const TRACK_HEIGHT = 6;
+/** The band covers the middle of the track, which leaves room for a reading outside it. */
+const BAND_WIDTH_PERCENT = 50;
+const MAX_BAND_POSITION = 1.86;
+const TRACK_PROPS = {
+  y: (GAUGE_HEIGHT - TRACK_HEIGHT) / 2,
+  height: TRACK_HEIGHT,
+  rx: TRACK_HEIGHT / 2,
+};
 
 interface ToleranceGaugeProps {
-  band: ToleranceBand;
-  reading?: { deviation: number; isWithinTolerance: boolean };
+  band: Pick<ToleranceBand, 'toleranceMinus' | 'tolerancePlus'>;
+  deviation: string | undefined;
+  markerColor: string;
+  /** When set, both limits are labelled in this unit. */
+  limitUnit?: MeasurementUnit;
 }
 
-/** Draws the tolerance band on a scale that runs left-to-right, like a tape, in every language. */
-export function ToleranceGauge({ band, reading }: ToleranceGaugeProps): ReactElement {
-  const toleranceMinus = Number(band.toleranceMinus);
-  const tolerancePlus = Number(band.tolerancePlus);
-  const scale = TOLERANCE_PERCENT / (Math.max(toleranceMinus, tolerancePlus) || 1);
-  const getPosition = (deviation: number): string =>
-    `${Math.min(Math.max(50 + deviation * scale, EDGE_PERCENT), 100 - EDGE_PERCENT)}%`;
-  const track = { y1: HEIGHT / 2, y2: HEIGHT / 2, strokeWidth: 6, strokeLinecap: 'round' } as const;
+function getX(bandPosition: number): string {
+  const clampedPosition = Math.min(Math.max(bandPosition, -MAX_BAND_POSITION), MAX_BAND_POSITION);
+  return `${50 + (clampedPosition * BAND_WIDTH_PERCENT) / 2}%`;
+}
+
+/** Draws the band, the target and `deviation` on a scale that is left-to-right in every language. */
+export function ToleranceGauge({
+  band,
+  deviation,
+  markerColor,
+  limitUnit,
+}: ToleranceGaugeProps): ReactElement {
+  const limits = [`-${band.toleranceMinus}`, band.tolerancePlus];
 
   return (
-    <Svg width="100%" height={HEIGHT}>
-      <Line x1="1%" x2="99%" stroke={COLORS.rejectMuted} {...track} />
-      <Line
-        x1={getPosition(-toleranceMinus)}
-        x2={getPosition(tolerancePlus)}
-        stroke={COLORS.pass}
-        {...track}
-      />
-      <Circle cx="50%" cy={HEIGHT / 2} r={1.5} fill={COLORS.surface} />
-      {reading && (
+    <LeftToRightView style={styles.gauge}>
+      <Svg width="100%" height={GAUGE_HEIGHT}>
+        <Rect {...TRACK_PROPS} width="100%" fill={COLORS.rejectMuted} />
+        <Rect {...TRACK_PROPS} x={getX(-1)} width={`${BAND_WIDTH_PERCENT}%`} fill={COLORS.pass} />
         <Circle
-          cx={getPosition(reading.deviation)}
-          cy={HEIGHT / 2}
-          r={7}
-          fill={reading.isWithinTolerance ? COLORS.navy : COLORS.reject}
-          stroke={COLORS.surface}
-          strokeWidth={2.5}
+          cx={getX(calculateBandPosition('0', band))}
+          cy={GAUGE_HEIGHT / 2}
+          r={2}
+          fill={COLORS.surface}
         />
-      )}
-    </Svg>
+        {deviation !== undefined && (
+          <Circle
+            cx={getX(calculateBandPosition(deviation, band))}
+            cy={GAUGE_HEIGHT / 2}
+            r={7.5}
+            fill={markerColor}
+            stroke={COLORS.surface}
+            strokeWidth={2.5}
+          />
+        )}
+      </Svg>
+      {limitUnit &&
+        limits.map((limit) => (
+          <AppText
+            key={limit}
+            size="caption"
+            kind="figure"
+            color={COLORS.textSecondary}
+            isCentered
+            style={styles.limit}
+          >
+            {formatDeviation(limit, limitUnit)}
+          </AppText>
+        ))}
+    </LeftToRightView>
   );
 }
+
+const styles = StyleSheet.create({
+  gauge: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  // Just under half, so that rounding cannot wrap the second label.
+  limit: { width: `${99.9 - BAND_WIDTH_PERCENT}%` },
+});

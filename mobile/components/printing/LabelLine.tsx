@@ -35,6 +35,7 @@ export function LabelLine({
       ellipsizeMode={kind === 'code' ? 'middle' : 'tail'}
       style={{
         flexShrink: isRigid ? 0 : 1,
+        marginVertical: 0,
         fontSize: metrics.fontSize * pointsPerDot,
         lineHeight: metrics.lineHeight * pointsPerDot,
       }}

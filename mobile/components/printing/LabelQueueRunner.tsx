@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui';
 import { useLabelExpiry } from '@/hooks/printing/useLabelExpiry';
@@ -16,16 +16,20 @@ export function LabelQueueRunner(): ReactElement | null {
   const dispatch = useLabelDispatch();
   const handlePrinterError = usePrinterErrorHandler();
   const currentEntry = useLabelEntries().find(({ status }) => status === 'queued');
+  const hasFailed = useRef(false);
   useLabelExpiry('offered', OFFER_TIMEOUT_MS);
   useLabelExpiry('printed', CONFIRMATION_TIMEOUT_MS);
 
   function reportSuccess({ id, text, confirmsWithToast }: LabelEntry): void {
     dispatch({ type: 'markPrinted', id });
-    if (confirmsWithToast)
+    // The confirmation replaces the toast of an earlier failure.
+    if (confirmsWithToast || hasFailed.current)
       showToast({ tone: 'pass', title: t('offer.printed'), message: text.code });
+    hasFailed.current = false;
   }
 
   function reportFailure(entry: LabelEntry, error: unknown): void {
+    hasFailed.current = true;
     const errorCode = handlePrinterError(error);
     const isTest = entry.text.kind === 'test';
     if (isTest) dispatch({ type: 'removeByCode', code: entry.text.code });

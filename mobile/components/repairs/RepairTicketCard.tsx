@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StyleThumbnail } from '@/components/defects/StyleThumbnail';
-import { AgeBadge, AppText, Card } from '@/components/ui';
+import { AgeBadge, AppText, Card, CodeHeading } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useDefectNames } from '@/hooks/useDefectNames';
@@ -30,12 +30,9 @@ export function RepairTicketCard({ repair, onPress }: RepairTicketCardProps): Re
     <Card onPress={onPress} style={styles.card}>
       <StyleThumbnail styleId={bundle?.styleId} size={isNarrow ? 44 : 56} />
       <View style={styles.texts}>
-        <View style={styles.heading}>
-          <AppText kind="code" weight="semibold" style={styles.code}>
-            {pieceCode}
-          </AppText>
+        <CodeHeading code={pieceCode}>
           <AgeBadge since={ticket.createdAt} />
-        </View>
+        </CodeHeading>
         {bundle && (
           <AppText size="caption" color={COLORS.textSecondary}>
             {joinDetails(garmentStyle?.code, bundle.color, bundle.size)}
@@ -65,12 +62,4 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
   },
   texts: { flex: 1 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  code: { flexShrink: 1 },
 });

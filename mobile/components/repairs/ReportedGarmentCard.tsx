@@ -1,7 +1,7 @@
-import type { GarmentSide, Style, TicketDefect } from '@topstitch/domain';
+import type { GarmentSide, Style } from '@topstitch/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { GarmentMap } from '@/components/defects/GarmentMap';
+import { GarmentMap, type MarkerCount } from '@/components/defects/GarmentMap';
 import { GarmentSideControl } from '@/components/defects/GarmentSideControl';
 import { Card } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
@@ -9,10 +9,10 @@ import { useLayout } from '@/hooks/useLayout';
 
 interface ReportedGarmentCardProps {
   garmentStyle: Style;
-  defects: readonly TicketDefect[];
+  defects: readonly MarkerCount[];
 }
 
-/** The garment with a ticket's defects pinned. It offers both sides only when both have pins. */
+/** The garment with `defects` pinned. It offers both sides only when both have pins. */
 export function ReportedGarmentCard({
   garmentStyle,
   defects,

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '@/components/ui';
+import { Button, Notice, SkeletonList } from '@/components/ui';
 import type { PagedResult } from '@/hooks/reports/useReportQueries';
-import { ListSkeleton } from './ListSkeleton';
 
 /** Ends a list that has another page. */
 export function PagedListFooter({ result }: { result: PagedResult<unknown> }): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
-  if (!result.isFetchNextPageError || result.isFetching) return <ListSkeleton rowCount={1} />;
+  if (!result.isFetchNextPageError || result.isFetching) return <SkeletonList rowCount={1} />;
 
   return (
     <Notice message={t('loadMoreFailed')}>

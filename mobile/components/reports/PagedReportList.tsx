@@ -1,12 +1,11 @@
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View, type ScrollView } from 'react-native';
-import { ScrollContent } from '@/components/ui';
+import { ScrollContent, SkeletonList } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useReportPullToRefresh } from '@/hooks/reports/useReportPullToRefresh';
 import type { PagedResult } from '@/hooks/reports/useReportQueries';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { useLayout } from '@/hooks/useLayout';
-import { ListSkeleton } from './ListSkeleton';
 import { PagedListFooter } from './PagedListFooter';
 import { ReportErrorState } from './ReportErrorState';
 
@@ -114,7 +113,7 @@ export function PagedReportList<Page, Item>({
           contentContainerStyle={contentStyle}
           ListHeaderComponent={listHeader}
           ListEmptyComponent={
-            result.isPending || result.isPlaceholderData ? <ListSkeleton /> : emptyState
+            result.isPending || result.isPlaceholderData ? <SkeletonList /> : emptyState
           }
           ListFooterComponent={result.hasNextPage ? <PagedListFooter result={result} /> : null}
           onEndReached={() => void loadNextPage(result)}

@@ -16,17 +16,15 @@ export function ScanField(): ReactElement {
   const inputProps = useScannerInput(inputRef);
   const inputStyle = useInputStyle();
   const hasDraft = useAppSelector(selectHasDraft);
-  const [isKeyboardRequested, setIsKeyboardRequested] = useState(false);
-  const isKeyboardShown = isKeyboardRequested && !hasDraft;
+  const [isKeyboardShown, setIsKeyboardShown] = useState(false);
+  if (hasDraft && isKeyboardShown) setIsKeyboardShown(false);
 
   // Android applies `showSoftInputOnFocus` at the next focus, which follows each blur.
   useEffect(() => {
     if (!isKeyboardShown) return undefined;
     const input = inputRef.current;
     if (Platform.OS === 'android') input?.blur();
-    const subscription = Keyboard.addListener('keyboardDidHide', () =>
-      setIsKeyboardRequested(false),
-    );
+    const subscription = Keyboard.addListener('keyboardDidHide', () => setIsKeyboardShown(false));
     return () => {
       subscription.remove();
       input?.blur();
@@ -46,10 +44,10 @@ export function ScanField(): ReactElement {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         returnKeyType="go"
         showSoftInputOnFocus={isKeyboardShown}
-        onPress={() => setIsKeyboardRequested(true)}
+        onPress={() => setIsKeyboardShown(true)}
         onSubmitEditing={(event) => {
           inputProps.onSubmitEditing?.(event);
-          setIsKeyboardRequested(false);
+          setIsKeyboardShown(false);
         }}
         style={inputStyle}
       />
@@ -57,7 +55,7 @@ export function ScanField(): ReactElement {
         icon={isKeyboardShown ? 'chevron-down' : 'keypad-outline'}
         label={isKeyboardShown ? t('field.hideKeyboard') : t('field.showKeyboard')}
         color={COLORS.textSecondary}
-        onPress={() => setIsKeyboardRequested(!isKeyboardShown)}
+        onPress={() => setIsKeyboardShown(!isKeyboardShown)}
       />
     </View>
   );

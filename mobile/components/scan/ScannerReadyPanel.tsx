@@ -13,9 +13,15 @@ export function ScannerReadyPanel({ children }: PropsWithChildren): ReactElement
   return (
     <ScrollContent>
       {children}
-      <View style={styles.prompt}>
-        <Icon name="barcode-outline" size={isShort ? 48 : 96} color={COLORS.accent} />
-        <AppText size="title" weight="bold" color={COLORS.textOnDark} isCentered>
+      <View style={[styles.prompt, isShort && styles.shortPrompt]}>
+        <Icon name="barcode-outline" size={isShort ? 28 : 96} color={COLORS.accent} />
+        <AppText
+          size="title"
+          weight="bold"
+          color={COLORS.textOnDark}
+          isCentered
+          style={styles.title}
+        >
           {t('scanner.title')}
         </AppText>
         {!isShort && (
@@ -30,4 +36,6 @@ export function ScannerReadyPanel({ children }: PropsWithChildren): ReactElement
 
 const styles = StyleSheet.create({
   prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+  shortPrompt: { flexDirection: 'row', gap: SPACING.sm },
+  title: { flexShrink: 1 },
 });

@@ -2,22 +2,20 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { AppText, Icon, Touchable } from '@/components/ui';
 import { TAB_ICONS, type TabName } from '@/constants/tabs';
 import { COLORS, RADIUS, SPACING } from '@/constants/theme';
-import { useLanguage } from '@/hooks/useLanguage';
 import { useLayout } from '@/hooks/useLayout';
+import { useSafeAreaPadding } from '@/hooks/useSafeAreaPadding';
 
 /** A bottom bar on a phone and a side rail on a tablet. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const startEdge = useLanguage().direction === 'rtl' ? 'right' : 'left';
-  const edges: Edge[] = isTablet ? ['top', 'bottom', startEdge] : ['bottom', 'left', 'right'];
+  const safeAreaPadding = useSafeAreaPadding(isTablet ? 'paddingEnd' : 'paddingTop');
 
   return (
-    <SafeAreaView role="tablist" edges={edges} style={isTablet ? styles.rail : styles.bar}>
+    <View role="tablist" style={[isTablet ? styles.rail : styles.bar, safeAreaPadding]}>
       {state.routes.map((route, index) => {
         const name = route.name as TabName;
         const isActive = index === state.index;
@@ -54,7 +52,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
           </Touchable>
         );
       })}
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -13,6 +13,7 @@ import {
 import { COLORS, SPACING } from '@/constants/theme';
 import { useSyncState } from '@/hooks/sync/useSyncState';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
 import { useSyncSummary } from '@/hooks/useSyncSummary';
 
 /** The state of sync and its figures, then the storage warning and the download, when they apply. */
@@ -21,6 +22,8 @@ export function SyncOverview(): ReactElement {
   const { formatCount, formatTime } = useFormatters();
   const { pendingCount, failedCount, lastSyncAt, download, isStorageLow } = useSyncSummary();
   const { name, icon, tone } = useSyncState();
+  const { isTablet } = useLayout();
+  const overviewStyle = [styles.column, isTablet && styles.pane];
   const figures = [
     { label: t('figures.pending'), value: formatCount(pendingCount) },
     { label: t('figures.failed'), value: formatCount(failedCount), isAlert: failedCount > 0 },
@@ -28,15 +31,15 @@ export function SyncOverview(): ReactElement {
   ];
 
   return (
-    <View style={styles.column}>
-      <Card style={styles.column}>
-        <View style={styles.state}>
-          <IconCircle icon={icon} tone={tone} size={48} />
-          <View aria-live="polite" style={styles.stateTexts}>
-            <AppText size="title" weight="bold">
+    <View style={overviewStyle}>
+      <Card style={overviewStyle}>
+        <View style={isTablet ? styles.paneState : styles.state}>
+          <IconCircle icon={icon} tone={tone} size={isTablet ? 96 : 48} />
+          <View aria-live="polite" style={!isTablet && styles.stateTexts}>
+            <AppText size="title" weight="bold" isCentered={isTablet}>
               {t(`states.${name}.title`)}
             </AppText>
-            <AppText size="label" color={COLORS.textSecondary}>
+            <AppText size="label" color={COLORS.textSecondary} isCentered={isTablet}>
               {t(`states.${name}.message`)}
             </AppText>
           </View>
@@ -44,7 +47,7 @@ export function SyncOverview(): ReactElement {
         <Divider />
         <View style={styles.figures}>
           {figures.map(({ label, value, isAlert }) => (
-            <View key={label} accessible style={styles.figure}>
+            <View key={label} accessible style={[styles.figure, isTablet && styles.paneFigure]}>
               <AppText size="heading" weight="bold" color={isAlert ? COLORS.reject : COLORS.text}>
                 {value}
               </AppText>
@@ -81,4 +84,7 @@ const styles = StyleSheet.create({
   stateTexts: { flex: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   figure: { flexGrow: 1 },
+  pane: { flexGrow: 1 },
+  paneState: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
+  paneFigure: { alignItems: 'center' },
 });

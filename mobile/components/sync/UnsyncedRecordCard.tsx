@@ -2,8 +2,8 @@ import type { ErrorCode } from '@topstitch/domain';
 import type { ParseKeys } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Badge, Button, Card } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { AppText, Badge, Button, Card, CodeHeading } from '@/components/ui';
 import { OUTCOME_APPEARANCES } from '@/constants/outcomes';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
@@ -44,10 +44,7 @@ export function UnsyncedRecordCard({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <AppText kind="code" weight="semibold" style={styles.code}>
-          {record.pieceCode}
-        </AppText>
+      <CodeHeading code={record.pieceCode}>
         {outcome ? (
           <Badge
             label={t(`common:outcomes.${outcome}`)}
@@ -57,7 +54,7 @@ export function UnsyncedRecordCard({
         ) : (
           <Badge label={t('undoneResult')} icon="arrow-undo" />
         )}
-      </View>
+      </CodeHeading>
       <AppText size="label" color={COLORS.textSecondary}>
         {joinDetails(
           inspectors.get(record.inspectorId)?.name,
@@ -88,13 +85,5 @@ export function UnsyncedRecordCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingVertical: SPACING.md },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  code: { flexShrink: 1 },
   deleteButton: { alignSelf: 'flex-end', marginTop: SPACING.xs },
 });

@@ -4,6 +4,9 @@ import { MAX_FONT_SCALE, TYPEFACES, type FontWeight } from '@/constants/fonts';
 import { COLORS, FONT_SIZES } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 
+/** A taller line box keeps its height, so no glyph is clipped, but overlaps its neighbours. */
+const MAX_LAYOUT_HEIGHT_RATIO = 1.7;
+
 interface AppTextProps extends TextProps {
   size?: keyof typeof FONT_SIZES;
   weight?: FontWeight;
@@ -24,11 +27,14 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const language = useLanguage();
   const typeface = kind ? TYPEFACES.latin : language.typeface;
+  const fontSize = FONT_SIZES[size];
+  const excessHeight = fontSize * Math.max(typeface.lineHeightRatio - MAX_LAYOUT_HEIGHT_RATIO, 0);
   const baseStyle: TextStyle = {
     color,
     fontFamily: typeface[weight],
-    fontSize: FONT_SIZES[size],
-    lineHeight: Math.round(FONT_SIZES[size] * typeface.lineHeightRatio),
+    fontSize,
+    lineHeight: Math.round(fontSize * typeface.lineHeightRatio),
+    marginVertical: excessHeight > 0 ? -Math.round(excessHeight / 2) : undefined,
     // React Native reads `left` as the start edge; iOS aligns the default by the system language.
     textAlign: isCentered ? 'center' : 'left',
     fontVariant: kind === 'figure' ? ['tabular-nums'] : undefined,

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     paddingEnd: SPACING.xs,
     paddingVertical: SPACING.xs,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: SPACING.sm },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   footer: {
     gap: SPACING.sm,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { COLORS, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 import { Touchable } from './Touchable';
 
 interface CardProps extends ViewProps {
@@ -8,8 +9,10 @@ interface CardProps extends ViewProps {
 }
 
 export function Card({ onPress, style, ...viewProps }: CardProps): ReactElement {
-  if (onPress) return <Touchable onPress={onPress} style={[styles.card, style]} {...viewProps} />;
-  return <View style={[styles.card, style]} {...viewProps} />;
+  const cardStyle = [styles.card, useLayout().isNarrow && styles.narrowCard, style];
+
+  if (onPress) return <Touchable onPress={onPress} style={cardStyle} {...viewProps} />;
+  return <View style={cardStyle} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({
@@ -19,4 +22,5 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
     boxShadow: SHADOWS.card,
   },
+  narrowCard: { padding: SPACING.md },
 });

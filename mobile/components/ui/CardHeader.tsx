@@ -5,14 +5,15 @@ import { AppText } from './AppText';
 
 interface CardHeaderProps extends PropsWithChildren {
   title: string;
+  titleSize?: 'body' | 'title';
   detail?: string;
 }
 
-/** A card's title, with a detail or a control at the end that wraps below when it does not fit. */
-export function CardHeader({ title, detail, children }: CardHeaderProps): ReactElement {
+/** The title of a card or a list, with a detail or a control that wraps when it does not fit. */
+export function CardHeader({ title, titleSize, detail, children }: CardHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <AppText role="heading" weight="semibold" style={styles.text}>
+      <AppText role="heading" size={titleSize} weight="semibold" style={styles.text}>
         {title}
       </AppText>
       {detail ? (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -32,6 +33,7 @@ export function Chip({
   trailingIcon,
   accessibilityLabel,
 }: ChipProps): ReactElement {
+  const { isNarrow } = useLayout();
   const { fill, border, content } = VARIANTS[variant];
 
   return (
@@ -41,7 +43,11 @@ export function Chip({
       onPress={onPress}
       hitSlop={SPACING.xs}
       aria-label={accessibilityLabel ?? label}
-      style={[styles.chip, { backgroundColor: fill, borderColor: border }]}
+      style={[
+        styles.chip,
+        trailingIcon && (isNarrow && !icon ? styles.narrowMenuChip : styles.menuChip),
+        { backgroundColor: fill, borderColor: border },
+      ]}
     >
       {icon && <Icon name={icon} size={16} color={content} />}
       <AppText
@@ -69,5 +75,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },
+  menuChip: { paddingEnd: SPACING.sm },
+  narrowMenuChip: { gap: 2, paddingStart: SPACING.sm + 2, paddingEnd: SPACING.xs + 2 },
   label: { flexShrink: 1 },
 });

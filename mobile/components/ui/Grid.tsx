@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useContentStyle } from '@/hooks/useContentStyle';
 
@@ -15,10 +15,8 @@ export function Grid({ columnCount, children }: GridProps): ReactElement {
 
   return (
     <View style={[styles.grid, { margin: -gap / 2 }]}>
-      {children.map((child) => (
-        <View key={child.key} style={{ width: `${widthPercent}%`, padding: gap / 2 }}>
-          {child}
-        </View>
+      {Children.map(children, (child) => (
+        <View style={{ width: `${widthPercent}%`, padding: gap / 2 }}>{child}</View>
       ))}
     </View>
   );

@@ -7,6 +7,7 @@ import { Touchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
+  titleSize?: 'body' | 'label';
   subtitle?: string;
   leading?: ReactNode;
   /** Defaults to a chevron when the row is pressable. */
@@ -16,6 +17,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  titleSize,
   subtitle,
   leading,
   trailing,
@@ -25,7 +27,9 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <AppText weight="semibold">{title}</AppText>
+        <AppText size={titleSize} weight="semibold">
+          {title}
+        </AppText>
         {subtitle ? (
           <AppText size="label" color={COLORS.textSecondary}>
             {subtitle}

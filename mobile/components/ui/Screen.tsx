@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { COLORS, MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useContentStyle } from '@/hooks/useContentStyle';
 import { useLayout } from '@/hooks/useLayout';
+import { useSafeAreaPadding } from '@/hooks/useSafeAreaPadding';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
@@ -14,21 +14,22 @@ interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
 /** The frame of every signed-in screen: safe areas, header, keyboard avoidance and footer. */
 export function Screen({ footer, children, ...headerProps }: ScreenProps): ReactElement {
   const { isTablet } = useLayout();
-  const endEdge = useLanguage().direction === 'rtl' ? 'left' : 'right';
+  const { padding } = useContentStyle();
   // The tab bar or the side rail covers one edge of a tab.
-  const tabEdges: Edge[] = isTablet ? ['top', 'bottom', endEdge] : ['top', 'left', 'right'];
+  const coveredPadding = isTablet ? 'paddingStart' : 'paddingBottom';
+  const safeAreaPadding = useSafeAreaPadding(headerProps.isTab ? coveredPadding : undefined);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView edges={headerProps.isTab ? tabEdges : undefined} style={styles.screen}>
+      <View style={[styles.screen, safeAreaPadding]}>
         <ScreenHeader {...headerProps} />
         <View style={styles.body}>{children}</View>
         {footer ? (
-          <View style={styles.footer}>
+          <View style={[styles.footer, { paddingHorizontal: padding }]}>
             <View style={styles.footerContent}>{footer}</View>
           </View>
         ) : null}
-      </SafeAreaView>
+      </View>
     </KeyboardAvoidingView>
   );
 }
@@ -38,7 +39,6 @@ const styles = StyleSheet.create({
   body: { flex: 1, backgroundColor: COLORS.background },
   footer: {
     alignItems: 'center',
-    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderTopWidth: 1,
     borderColor: COLORS.divider,

@@ -19,5 +19,5 @@ export function SectionTitle({ title }: { title: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: SPACING.xs },
+  title: { paddingTop: SPACING.xs },
 });

@@ -7,7 +7,8 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { COLORS, RADIUS, SPACING } from '@/constants/theme';
+import { COLORS, RADIUS } from '@/constants/theme';
+import { useContentStyle } from '@/hooks/useContentStyle';
 
 interface SkeletonProps {
   height: number;
@@ -17,11 +18,11 @@ interface SkeletonProps {
 /** A pulsing block in the shape of content that is loading. */
 export function Skeleton({ height, style }: SkeletonProps): ReactElement {
   const { t } = useTranslation();
-  const opacity = useSharedValue(1);
+  const opacity = useSharedValue(0.7);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
+    opacity.set(withRepeat(withTiming(0.35, { duration: 800 }), -1, true));
   }, [opacity]);
 
   return (
@@ -33,10 +34,17 @@ export function Skeleton({ height, style }: SkeletonProps): ReactElement {
   );
 }
 
-export function SkeletonList({ rowHeight }: { rowHeight: number }): ReactElement {
+interface SkeletonListProps {
+  rowHeight?: number;
+  rowCount?: number;
+}
+
+export function SkeletonList({ rowHeight = 132, rowCount = 4 }: SkeletonListProps): ReactElement {
+  const { gap } = useContentStyle();
+
   return (
-    <View style={styles.list}>
-      {[0, 1, 2, 3].map((index) => (
+    <View style={{ gap }}>
+      {Array.from({ length: rowCount }, (_row, index) => (
         <Skeleton key={index} height={rowHeight} />
       ))}
     </View>
@@ -44,6 +52,5 @@ export function SkeletonList({ rowHeight }: { rowHeight: number }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.md },
-  block: { borderRadius: RADIUS.card, backgroundColor: COLORS.divider },
+  block: { borderRadius: RADIUS.card, backgroundColor: COLORS.border },
 });

@@ -6,6 +6,7 @@ import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
   title: string;
+  titleSize?: 'body' | 'label';
   subtitle?: string;
   leading?: ReactNode;
   isOn: boolean;

@@ -1,17 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { usePullToRefresh, type RefreshProps } from '@/hooks/usePullToRefresh';
 import { REPORTS_QUERY_KEY } from './useReportQueries';
 
-/** Returns the props of a refresh control. Live refetches do not show its spinner. */
-export function useReportPullToRefresh(): { refreshing: boolean; onRefresh: () => void } {
+export function useReportPullToRefresh(): RefreshProps {
   const queryClient = useQueryClient();
-  const [refreshing, setRefreshing] = useState(false);
-
-  function onRefresh(): void {
-    setRefreshing(true);
-    void queryClient
-      .invalidateQueries({ queryKey: [REPORTS_QUERY_KEY] })
-      .then(() => setRefreshing(false));
-  }
-  return { refreshing, onRefresh };
+  return usePullToRefresh(() => queryClient.invalidateQueries({ queryKey: [REPORTS_QUERY_KEY] }));
 }

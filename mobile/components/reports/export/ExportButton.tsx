@@ -8,11 +8,10 @@ import {
 } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, showToast } from '@/components/ui';
+import { Button, IconChip, showToast } from '@/components/ui';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useServices } from '@/hooks/useServices';
 import { UnreachableError } from '@/services/api/apiErrors';
-import { IconChip } from '../IconChip';
 
 interface ExportButtonProps {
   report: ReportName;

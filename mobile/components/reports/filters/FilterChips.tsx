@@ -1,11 +1,10 @@
 import type { ReportFilters } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '@/components/ui';
+import { FilterChip, IconChip } from '@/components/ui';
 import { useFilterDefinitions } from '@/hooks/reports/useFilterDefinitions';
 import { usePeriodFormatters } from '@/hooks/reports/usePeriodFormatters';
 import { useLayout } from '@/hooks/useLayout';
-import { IconChip } from '../IconChip';
 import type { FilterSheetName } from './FilterSheet';
 
 interface FilterChipsProps {
@@ -25,22 +24,17 @@ export function FilterChips({ filters, onOpenSheet }: FilterChipsProps): ReactEl
 
   return (
     <>
-      <Chip
-        label={periodLabel}
-        trailingIcon="chevron-down"
-        accessibilityLabel={t('filters.value', {
-          field: t('common:fields.date'),
-          value: periodLabel,
-        })}
+      <FilterChip
+        title={t('common:fields.date')}
+        valueLabel={periodLabel}
         onPress={() => onOpenSheet('period')}
       />
       {definitions.map(({ field, title, value, valueLabel }) => (
-        <Chip
+        <FilterChip
           key={field}
-          label={valueLabel}
-          variant={value === undefined ? 'default' : 'active'}
-          trailingIcon="chevron-down"
-          accessibilityLabel={t('filters.value', { field: title, value: valueLabel })}
+          title={title}
+          valueLabel={valueLabel}
+          isActive={value !== undefined}
           onPress={() => onOpenSheet(field)}
         />
       ))}

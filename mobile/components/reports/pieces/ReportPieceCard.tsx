@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
-import { AppText, Card, Divider, Icon } from '@/components/ui';
+import { AppText, Card, CodeHeading, Divider, Icon } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useReportNames } from '@/hooks/reports/useReportNames';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
@@ -47,12 +47,7 @@ export function ReportPieceCard({
   return (
     <Card style={styles.card}>
       <View>
-        <View style={styles.header}>
-          <AppText weight="bold" kind="code" style={styles.code}>
-            {piece.pieceCode}
-          </AppText>
-          {badge}
-        </View>
+        <CodeHeading code={piece.pieceCode}>{badge}</CodeHeading>
         <AppText size="label" color={COLORS.textSecondary}>
           {joinDetails(
             piece.styleCode,
@@ -86,14 +81,6 @@ export function ReportPieceCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  code: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   rowText: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui';
-import { SPACING } from '@/constants/theme';
+import { MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
 import { useProductionSummary } from '@/hooks/reports/production-summary/useProductionSummary';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -67,7 +67,7 @@ export function ProductionSummaryReport({
           groupBy={groupBy}
           action={isShort && exportButton}
         />
-        {!isShort && exportButton}
+        {!isShort && <View style={styles.exportButton}>{exportButton}</View>}
       </>
     );
   }
@@ -86,5 +86,6 @@ export function ProductionSummaryReport({
 const styles = StyleSheet.create({
   report: { flex: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  exportButton: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
   emptyState: { flexGrow: 1 },
 });

@@ -32,11 +32,7 @@ export function SummaryHeaderRow({
       <Touchable
         aria-label={t(`sort.${isSorted ? sort.direction : 'none'}`, { name: heading })}
         onPress={() => onSort(columnKey)}
-        style={[
-          styles.button,
-          isEndAligned ? styles.endAlignedButton : styles.startAlignedButton,
-          isSorted && styles.sortedButton,
-        ]}
+        style={[styles.button, isEndAligned ? styles.endAlignedButton : styles.startAlignedButton]}
       >
         <AppText
           size="caption"
@@ -48,11 +44,13 @@ export function SummaryHeaderRow({
           {heading}
         </AppText>
         {isSorted && (
-          <Icon
-            name={sort.direction === 'ascending' ? 'arrow-up' : 'arrow-down'}
-            size={SPACING.md}
-            color={COLORS.accentText}
-          />
+          <View style={isEndAligned ? styles.leadingArrow : styles.trailingArrow}>
+            <Icon
+              name={sort.direction === 'ascending' ? 'arrow-up' : 'arrow-down'}
+              size={SPACING.md}
+              color={COLORS.accentText}
+            />
+          </View>
         )}
       </Touchable>
     );
@@ -74,7 +72,12 @@ export function SummaryHeaderRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: COLORS.border },
-  labelCell: { borderEndWidth: 1, borderColor: COLORS.divider, backgroundColor: COLORS.surface },
+  labelCell: {
+    paddingEnd: SPACING.sm,
+    borderEndWidth: 1,
+    borderColor: COLORS.divider,
+    backgroundColor: COLORS.surface,
+  },
   button: {
     flexGrow: 1,
     minHeight: TOUCH_TARGET_SIZE,
@@ -83,9 +86,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   startAlignedButton: { paddingStart: SPACING.md, paddingEnd: SPACING.xs },
-  endAlignedButton: { justifyContent: 'flex-end', paddingEnd: SPACING.md },
-  // The arrow replaces the padding, so sorting does not move the heading.
-  sortedButton: { paddingEnd: 0 },
+  endAlignedButton: { flexDirection: 'row-reverse', marginEnd: SPACING.md },
+  // The arrow overflows into the gap between columns, so sorting does not move the heading.
+  trailingArrow: { marginEnd: -SPACING.md },
+  leadingArrow: { marginStart: -SPACING.md },
   heading: { flexShrink: 1 },
   endAlignedHeading: { textAlign: 'right' },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GarmentMap } from '@/components/defects/GarmentMap';
 import { GarmentSideControl } from '@/components/defects/GarmentSideControl';
-import { AppText, Chip, OptionSheet } from '@/components/ui';
+import { AppText, Chip, OptionSheet, SectionCard } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -13,7 +13,6 @@ import {
   rankMarkersByDefectCount,
   rankStylesByDefectCount,
 } from '@/services/reports/heatMapRanking';
-import { ReportCard } from '../ReportCard';
 
 interface DefectHeatMapCardProps {
   counts: MarkerDefectCount[];
@@ -41,12 +40,12 @@ export function DefectHeatMapCard({
 
   if (!garmentStyle) {
     return (
-      <ReportCard title={t('heatMap.title')}>
+      <SectionCard title={t('heatMap.title')}>
         {defectTypeChip}
         <AppText size="label" color={COLORS.textSecondary}>
           {t('heatMap.empty')}
         </AppText>
-      </ReportCard>
+      </SectionCard>
     );
   }
 
@@ -59,39 +58,38 @@ export function DefectHeatMapCard({
   const garmentProps = { garmentStyle, side, counts: styleCounts };
 
   return (
-    <ReportCard
+    <SectionCard
       title={t('heatMap.title')}
       control={
-        <GarmentSideControl
-          {...garmentProps}
-          onChange={(value) => setSelection({ ...selection, side: value })}
-        />
-      }
-    >
-      <View style={styles.chips}>
         <Chip
-          icon="shirt-outline"
           label={garmentStyle.code}
           trailingIcon="chevron-down"
           accessibilityLabel={t('heatMap.style', { code: garmentStyle.code })}
           onPress={() => setIsStyleSheetOpen(true)}
         />
-        {defectTypeChip}
-      </View>
+      }
+    >
+      {defectTypeChip}
       <GarmentMap
         {...garmentProps}
         variant="heat"
         minHeight={isNarrow ? 250 : 290}
         onMarkerPress={(marker) => setSelection({ ...selection, markerId: marker.id })}
       />
-      <AppText size="label" weight="semibold" isCentered aria-live="polite">
-        {captionMarker
-          ? joinDetails(
-              formatName(captionMarker),
-              t('common:defectCount', { count: captionMarker.defectCount }),
-            )
-          : t('heatMap.emptySide')}
-      </AppText>
+      <View style={styles.footer}>
+        <AppText size="label" weight="semibold" aria-live="polite" style={styles.caption}>
+          {captionMarker
+            ? joinDetails(
+                formatName(captionMarker),
+                t('common:defectCount', { count: captionMarker.defectCount }),
+              )
+            : t('heatMap.emptySide')}
+        </AppText>
+        <GarmentSideControl
+          {...garmentProps}
+          onChange={(value) => setSelection({ ...selection, side: value })}
+        />
+      </View>
       {isStyleSheetOpen && (
         <OptionSheet
           title={t('common:fields.style')}
@@ -105,10 +103,11 @@ export function DefectHeatMapCard({
           onClose={() => setIsStyleSheetOpen(false)}
         />
       )}
-    </ReportCard>
+    </SectionCard>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', gap: SPACING.sm },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  caption: { flex: 1 },
 });

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.lg },
   figure: { alignItems: 'flex-start' },
-  comparison: { marginTop: SPACING.xs },
+  comparison: { paddingTop: SPACING.xs },
 });

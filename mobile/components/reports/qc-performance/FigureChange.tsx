@@ -41,12 +41,14 @@ export function FigureChange({
   isBadge,
 }: FigureChangeProps): ReactElement | null {
   const { t } = useTranslation('reports');
-  const { formatCount } = useFormatters();
+  const { formatCount, formatDecimal } = useFormatters();
   if (value === null || previousValue === null) return null;
 
   const direction = getDirection(value - previousValue);
-  const magnitude = formatCount(Math.abs(value - previousValue));
-  const amount = isPercent ? t('headline.percentagePoints', { value: magnitude }) : magnitude;
+  const magnitude = Math.abs(value - previousValue);
+  const amount = isPercent
+    ? t('headline.percentagePoints', { value: formatDecimal(magnitude) })
+    : formatCount(magnitude);
   const description = t(`headline.${direction}`, { amount });
   const icon = DIRECTION_ICONS[direction];
   const label = icon ? amount : description;

@@ -1,49 +1,50 @@
 import type { QcPerformance } from '@topstitch/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { COLORS } from '@/constants/theme';
-import { useContentStyle } from '@/hooks/useContentStyle';
+import { FigureTile, Grid } from '@/components/ui';
+import { OUTCOME_APPEARANCES } from '@/constants/outcomes';
 import { useFormatters } from '@/hooks/useFormatters';
 import { FigureChange } from './FigureChange';
-import { HeadlineTile } from './HeadlineTile';
+
+const INSPECTED_APPEARANCE = { icon: 'shirt', tone: 'neutral' } as const;
 
 interface HeadlineTilesProps {
   report: QcPerformance;
+  /** The counts of an unfinished period are not compared with those of a whole one. */
+  isPeriodFinished: boolean;
   onRejectsPress: () => void;
   onUnresolvedPress: () => void;
 }
 
-/** Changes in counts are neutral: they follow output, and the current period may be unfinished. */
+/** Changes in counts are neutral, because they follow output. */
 export function HeadlineTiles({
   report,
+  isPeriodFinished,
   onRejectsPress,
   onUnresolvedPress,
 }: HeadlineTilesProps): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
   const { formatCount, formatPercent } = useFormatters();
-  const { gap } = useContentStyle();
   const { totals, previousTotals, unresolvedTotals } = report;
   const { pieceCount, previousPieceCount } = unresolvedTotals;
 
-  const renderCountChange = (value: number, previousValue: number): ReactElement => (
-    <FigureChange
-      value={value}
-      previousValue={previousTotals.inspectedCount > 0 ? previousValue : null}
-    />
-  );
+  const areCountsComparable = isPeriodFinished && previousTotals.inspectedCount > 0;
+  const renderCountChange = (value: number, previousValue: number): ReactNode =>
+    areCountsComparable && <FigureChange value={value} previousValue={previousValue} />;
 
   return (
-    <View style={[styles.grid, { gap }]}>
-      <HeadlineTile
+    <Grid columnCount={2}>
+      <FigureTile
         label={t('common:figures.inspected')}
-        figure={formatCount(totals.inspectedCount)}
+        appearance={INSPECTED_APPEARANCE}
+        value={formatCount(totals.inspectedCount)}
         change={renderCountChange(totals.inspectedCount, previousTotals.inspectedCount)}
+        detail={t('common:defectCount', { count: totals.defectCount })}
       />
-      <HeadlineTile
+      <FigureTile
         label={t('headline.rightFirstTime')}
-        labelColor={COLORS.pass}
-        figure={formatPercent(totals.rightFirstTimePercent)}
+        appearance={OUTCOME_APPEARANCES.passed}
+        value={formatPercent(totals.rightFirstTimePercent)}
         change={
           <FigureChange
             isPercent
@@ -53,32 +54,28 @@ export function HeadlineTiles({
           />
         }
       />
-      <HeadlineTile
+      <FigureTile
         label={t('headline.rejects')}
-        labelColor={COLORS.reject}
-        figure={formatCount(totals.rejectedCount)}
+        appearance={OUTCOME_APPEARANCES.rejected}
+        value={formatCount(totals.rejectedCount)}
         change={renderCountChange(totals.rejectedCount, previousTotals.rejectedCount)}
-        caption={
+        detail={
           totals.rejectedAfterRepairCount > 0 &&
           t('headline.afterRepair', { value: formatCount(totals.rejectedAfterRepairCount) })
         }
         onPress={onRejectsPress}
       />
-      <HeadlineTile
+      <FigureTile
         label={t('headline.unresolved')}
-        labelColor={COLORS.alterText}
-        figure={formatCount(pieceCount)}
+        appearance={OUTCOME_APPEARANCES.altered}
+        value={formatCount(pieceCount)}
         change={renderCountChange(pieceCount, previousPieceCount)}
-        caption={
+        detail={
           previousPieceCount > 0 &&
           t('headline.carriedOver', { value: formatCount(previousPieceCount) })
         }
         onPress={onUnresolvedPress}
       />
-    </View>
+    </Grid>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
-});

@@ -1,9 +1,8 @@
 import type { LineDhu } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RankedBarList, SectionCard } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
-import { RankedBarList } from '../RankedBarList';
-import { ReportCard } from '../ReportCard';
 
 interface LineDhuCardProps {
   lines: LineDhu[];
@@ -22,8 +21,8 @@ export function LineDhuCard({ lines, onLinePress }: LineDhuCardProps): ReactElem
   }));
 
   return (
-    <ReportCard title={t('lines.title')} detail={t('lines.detail')}>
+    <SectionCard title={t('lines.title')} detail={t('lines.detail')}>
       <RankedBarList rows={rows} collapsedRowCount={3} onPress={onLinePress} />
-    </ReportCard>
+    </SectionCard>
   );
 }

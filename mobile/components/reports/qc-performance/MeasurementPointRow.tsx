@@ -2,19 +2,22 @@ import { formatDeviation, type MeasurementPointSummary } from '@topstitch/domain
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ToleranceGauge } from '@/components/measurement/ToleranceGauge';
 import { AppText, Badge, type IconName } from '@/components/ui';
-import { COLORS, SPACING, TONES, type Tone } from '@/constants/theme';
+import { COLORS, SPACING, type Tone } from '@/constants/theme';
 import { useReportNames } from '@/hooks/reports/useReportNames';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getDriftStatus, type DriftStatus } from '@/services/reports/measurementDrift';
-import { ToleranceBandGauge } from './ToleranceBandGauge';
 
-const STATUS_APPEARANCE: Record<DriftStatus, { tone: Tone; icon?: IconName }> = {
+const STATUS_APPEARANCE: Record<
+  DriftStatus,
+  { tone: Tone; icon?: IconName; markerColor?: string }
+> = {
   tooFewSamples: { tone: 'neutral' },
   onTarget: { tone: 'pass', icon: 'checkmark' },
-  runningLarge: { tone: 'alter', icon: 'trending-up' },
-  runningSmall: { tone: 'alter', icon: 'trending-down' },
-  outside: { tone: 'reject', icon: 'alert-circle' },
+  runningLarge: { tone: 'alter', icon: 'trending-up', markerColor: COLORS.accent },
+  runningSmall: { tone: 'alter', icon: 'trending-down', markerColor: COLORS.accent },
+  outside: { tone: 'reject', icon: 'alert-circle', markerColor: COLORS.reject },
 };
 
 export function MeasurementPointRow({
@@ -26,7 +29,7 @@ export function MeasurementPointRow({
   const { formatPercent, joinDetails } = useFormatters();
   const { getPointName } = useReportNames();
   const status = getDriftStatus(summary);
-  const appearance = STATUS_APPEARANCE[status];
+  const { markerColor = COLORS.navy, ...appearance } = STATUS_APPEARANCE[status];
 
   return (
     <View accessible style={styles.row}>
@@ -49,9 +52,11 @@ export function MeasurementPointRow({
           {t(`common:units.${summary.unit}`)}
         </AppText>
       </View>
-      <ToleranceBandGauge
-        summary={summary}
-        color={appearance.tone === 'alter' ? COLORS.accent : TONES[appearance.tone].text}
+      <ToleranceGauge
+        band={summary}
+        deviation={summary.meanDeviation}
+        markerColor={markerColor}
+        limitUnit={summary.unit}
       />
       <View style={styles.footer}>
         <Badge label={t(`measurements.status.${status}`)} {...appearance} />

@@ -1,10 +1,9 @@
 import type { MeasurementPointSummary } from '@topstitch/domain';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Divider } from '@/components/ui';
+import { AppText, Button, Divider, SectionCard } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { getPointKey, sortPointsBySeverity } from '@/services/reports/measurementDrift';
-import { ReportCard } from '../ReportCard';
 import { MeasurementPointRow } from './MeasurementPointRow';
 
 const MAX_POINT_COUNT = 3;
@@ -19,16 +18,16 @@ export function MeasurementsCard({ points, onViewAll }: MeasurementsCardProps): 
 
   if (points.length === 0) {
     return (
-      <ReportCard title={t('measurements.title')}>
+      <SectionCard title={t('measurements.title')}>
         <AppText size="label" color={COLORS.textSecondary}>
           {t('measurements.empty')}
         </AppText>
-      </ReportCard>
+      </SectionCard>
     );
   }
 
   return (
-    <ReportCard title={t('measurements.title')} detail={t('measurements.detail')}>
+    <SectionCard title={t('measurements.title')} detail={t('measurements.detail')}>
       {sortPointsBySeverity(points)
         .slice(0, MAX_POINT_COUNT)
         .map((summary, index) => (
@@ -45,6 +44,6 @@ export function MeasurementsCard({ points, onViewAll }: MeasurementsCardProps): 
           onPress={onViewAll}
         />
       )}
-    </ReportCard>
+    </SectionCard>
   );
 }

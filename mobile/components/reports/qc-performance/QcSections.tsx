@@ -9,6 +9,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
+import { useCurrentProductionDate } from '@/hooks/reports/useCurrentProductionDate';
 import { DefectHeatMapCard } from './DefectHeatMapCard';
 import { DhuHeroCard } from './DhuHeroCard';
 import { HeadlineTiles } from './HeadlineTiles';
@@ -39,6 +40,7 @@ export function QcSections({
 }: QcSectionsProps): ReactElement {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
+  const currentDate = useCurrentProductionDate();
   const openRejects = (reason?: RejectReason): void =>
     navigation.navigate('Rejects', { filters, reason });
 
@@ -51,6 +53,7 @@ export function QcSections({
       />
       <HeadlineTiles
         report={report}
+        isPeriodFinished={filters.endDate < currentDate}
         onRejectsPress={() => openRejects()}
         onUnresolvedPress={onUnresolvedPress}
       />

@@ -1,12 +1,10 @@
 import type { QcPerformance, RejectReason } from '@topstitch/domain';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionTitle } from '@/components/ui';
+import { RankedBarList, SectionCard, SectionTitle } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { useReportNames } from '@/hooks/reports/useReportNames';
 import { useFormatters } from '@/hooks/useFormatters';
-import { RankedBarList } from '../RankedBarList';
-import { ReportCard } from '../ReportCard';
 import { RepairFigures } from './RepairFigures';
 
 interface RejectsCardProps extends PropsWithChildren {
@@ -41,7 +39,7 @@ export function RejectsCard({
   }
 
   return (
-    <ReportCard title={t('rejects.cardTitle')}>
+    <SectionCard title={t('rejects.cardTitle')}>
       <RepairFigures report={report} />
       {rows.length > 0 && (
         <>
@@ -56,6 +54,6 @@ export function RejectsCard({
           {children}
         </>
       )}
-    </ReportCard>
+    </SectionCard>
   );
 }

@@ -1,12 +1,10 @@
 import type { DefectTypeShare, QcPerformance } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Divider } from '@/components/ui';
+import { AppText, Divider, RankedBarList, SectionCard } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { useReportNames } from '@/hooks/reports/useReportNames';
 import { useFormatters } from '@/hooks/useFormatters';
-import { RankedBarList } from '../RankedBarList';
-import { ReportCard } from '../ReportCard';
 import { CategorySplitBar } from './CategorySplitBar';
 
 interface TopDefectsCardProps {
@@ -45,7 +43,7 @@ export function TopDefectsCard({
   }
 
   return (
-    <ReportCard
+    <SectionCard
       title={t('topDefects.title')}
       detail={t('topDefects.total', { value: formatCount(totals.defectCount) })}
     >
@@ -55,6 +53,6 @@ export function TopDefectsCard({
       <RankedBarList rows={rows} selectedId={selectedId} onPress={toggleDefectType} />
       <Divider />
       <CategorySplitBar shares={defectCategories} />
-    </ReportCard>
+    </SectionCard>
   );
 }

@@ -6,6 +6,7 @@ import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { AgeBadge, AppText, Badge, Card, Icon, Touchable } from '@/components/ui';
 import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useReportNames } from '@/hooks/reports/useReportNames';
+import { useContentStyle } from '@/hooks/useContentStyle';
 import { useFormatters } from '@/hooks/useFormatters';
 
 interface UnresolvedGroupCardProps {
@@ -17,6 +18,7 @@ interface UnresolvedGroupCardProps {
 export function UnresolvedGroupCard({ group, onPress }: UnresolvedGroupCardProps): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
   const { formatCount, joinDetails } = useFormatters();
+  const { padding } = useContentStyle();
   const title = useReportNames().getDefectTitle(group);
   const photos = group.photos.map(({ id, pieceCode }) => ({
     photoId: id,
@@ -27,7 +29,7 @@ export function UnresolvedGroupCard({ group, onPress }: UnresolvedGroupCardProps
 
   return (
     <Card style={styles.card}>
-      <Touchable onPress={onPress} style={styles.button}>
+      <Touchable onPress={onPress} style={[styles.button, { padding }]}>
         <View style={styles.texts}>
           <AppText weight="semibold">{title}</AppText>
           <AppText size="label" color={COLORS.textSecondary}>
@@ -38,10 +40,10 @@ export function UnresolvedGroupCard({ group, onPress }: UnresolvedGroupCardProps
             <AgeBadge since={group.oldestReportedAt} />
           </View>
         </View>
-        <Icon name="chevron-forward" />
+        <Icon name="chevron-forward" color={COLORS.textSecondary} />
       </Touchable>
       {photos.length > 0 && (
-        <View style={styles.photos}>
+        <View style={[styles.photos, { padding }]}>
           <PhotoStrip photos={photos}>
             {hiddenPhotoCount > 0 && (
               <Touchable
@@ -63,10 +65,10 @@ export function UnresolvedGroupCard({ group, onPress }: UnresolvedGroupCardProps
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg },
+  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   texts: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
-  photos: { marginTop: -SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  photos: { marginTop: -SPACING.xs, paddingTop: 0 },
   morePhotos: {
     minWidth: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,

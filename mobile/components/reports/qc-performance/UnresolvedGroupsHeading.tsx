@@ -2,10 +2,9 @@ import type { GroupSort, UnresolvedGroupsPage } from '@topstitch/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '@/components/ui';
+import { CardHeader, Chip } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { ListHeading } from '../ListHeading';
 
 interface UnresolvedGroupsHeadingProps {
   firstPage: UnresolvedGroupsPage | undefined;
@@ -22,7 +21,8 @@ export function UnresolvedGroupsHeading({
 }: UnresolvedGroupsHeadingProps): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
   const { joinDetails } = useFormatters();
-  if (!firstPage?.unresolvedGroupCount) return <ListHeading title={t('unresolved.title')} />;
+  if (!firstPage?.unresolvedGroupCount)
+    return <CardHeader titleSize="title" title={t('unresolved.title')} />;
 
   const detail = joinDetails(
     t('unresolved.groupCount', { count: firstPage.unresolvedGroupCount }),
@@ -31,7 +31,7 @@ export function UnresolvedGroupsHeading({
 
   return (
     <>
-      <ListHeading title={t('unresolved.title')} detail={detail} />
+      <CardHeader titleSize="title" title={t('unresolved.title')} detail={detail} />
       <View style={styles.chips}>
         <Chip
           icon="swap-vertical"

@@ -94,7 +94,7 @@ export function useSummaryColumns(
   const figureTextWidths = figureColumns.map(({ key, heading }) =>
     estimateTextWidth(heading, formatFigure(totals, key).length),
   );
-  const minFigureWidth = Math.max(...figureTextWidths) * fontScale + SPACING.md;
+  const minFigureWidth = Math.max(...figureTextWidths) * fontScale + SPACING.lg;
   const fittingColumnCount = Math.floor((tableWidth - labelWidth) / minFigureWidth);
   const visibleColumnCount = Math.min(Math.max(fittingColumnCount, 1), FIGURE_KEYS.length);
 

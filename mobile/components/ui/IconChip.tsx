@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Icon, Touchable, type IconName } from '@/components/ui';
 import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 const DIAMETER = TOUCH_TARGET_SIZE - 2 * SPACING.xs;
 

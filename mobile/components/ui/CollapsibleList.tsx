@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui';
+import { Button } from './Button';
 
 interface CollapsibleListProps<Item> {
   items: readonly Item[];
@@ -14,7 +14,7 @@ export function CollapsibleList<Item>({
   collapsedCount,
   renderItem,
 }: CollapsibleListProps<Item>): ReactElement {
-  const { t } = useTranslation('reports');
+  const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsible = items.length > collapsedCount + 1;
   const visibleItems = isCollapsible && !isExpanded ? items.slice(0, collapsedCount) : items;

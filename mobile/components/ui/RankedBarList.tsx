@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CollapsibleList } from '@/components/dashboard/CollapsibleList';
-import { AppText, Icon, ProgressBar, Touchable } from '@/components/ui';
 import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { AppText } from './AppText';
+import { CollapsibleList } from './CollapsibleList';
+import { Icon } from './Icon';
+import { ProgressBar } from './ProgressBar';
+import { Touchable } from './Touchable';
 
 /** The same in every row, so that all bars share one scale. */
 const CAPTION_WIDTH = 116;
@@ -22,7 +25,7 @@ interface RankedBarListProps {
   /** In descending order of `value`. */
   rows: RankedRow[];
   selectedId?: string;
-  onPress: (id: string) => void;
+  onPress?: (id: string) => void;
   barColor?: string;
   collapsedRowCount?: number;
 }
@@ -47,12 +50,14 @@ export function RankedBarList({
     caption,
   }: RankedRow): ReactElement {
     const isSelected = id === selectedId;
+    const Row = onPress ? Touchable : View;
     return (
-      <Touchable
+      <Row
         key={id}
+        accessible
         aria-label={joinDetails(label, figure, secondaryFigure, caption)}
         accessibilityState={{ selected: isSelected }}
-        onPress={() => onPress(id)}
+        onPress={onPress && (() => onPress(id))}
         style={[styles.row, isSelected && styles.selectedRow]}
       >
         <View style={styles.line}>
@@ -86,7 +91,7 @@ export function RankedBarList({
             </View>
           ) : null}
         </View>
-      </Touchable>
+      </Row>
     );
   }
 
@@ -98,8 +103,9 @@ export function RankedBarList({
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -SPACING.sm },
+  list: { flexGrow: 1, marginHorizontal: -SPACING.sm },
   row: {
+    flexGrow: 1,
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',
     gap: 2,

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Icon, Touchable, type IconName } from '@/components/ui';
 import { COLORS, RADIUS } from '@/constants/theme';
 import { playHaptic } from '@/services/device/playHaptic';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 export const KEY_GAP = 6;
 

@@ -1,0 +1,50 @@
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { renderApp } from '@test/app/renderApp';
+import { addDefect, advanceTime, pressButton, scanCode, tapMarker } from '@test/app/userActions';
+
+describe('hardware back button', () => {
+  let listeners;
+
+  /** Calls the listeners as Android does: the newest first, until one returns true. */
+  async function pressHardwareBack() {
+    act(() => void listeners.findLast((listener) => listener()));
+    await advanceTime();
+  }
+
+  beforeEach(async () => {
+    listeners = [];
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+      listeners.push(listener);
+      return { remove: () => (listeners = listeners.filter((entry) => entry !== listener)) };
+    });
+    await renderApp();
+    await scanCode('B1-001');
+    await pressButton('Alter');
+    await addDefect();
+  });
+
+  it('closes an open sheet and stays on the step', async () => {
+    await tapMarker('Collar');
+
+    await pressHardwareBack();
+
+    expect(screen.queryByPlaceholderText('Search defects')).toBeNull();
+    expect(screen.getByRole('heading', { name: 'Alter' })).toBeOnTheScreen();
+  });
+
+  it("closes a sheet whose listener is older than the flow's", async () => {
+    await tapMarker('Collar');
+    listeners.push(...listeners.splice(-2).reverse());
+
+    await pressHardwareBack();
+
+    expect(screen.getByRole('heading', { name: 'Alter' })).toBeOnTheScreen();
+  });
+
+  it('asks before it discards entries', async () => {
+    await pressHardwareBack();
+
+    expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
+  });
+});
