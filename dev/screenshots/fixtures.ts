@@ -7,7 +7,8 @@ import { DEMO_FACTORY_CODE } from '../demo/demoLogins';
 import { seedDemoHistory } from '../demo/seedDemoHistory';
 import { REPOSITORY_DIRECTORY } from '../paths';
 
-const LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? 'en').split(',');
+const LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? 'en,ar').split(',');
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, '.output/screenshots');
 const HISTORY_DAY_COUNT = 2;
 const ANIMATION_TIMEOUT_MS = 700;
 
@@ -28,27 +29,30 @@ export const test = browserTest.extend<object, { historyFactoryCode: string }>({
   factoryCode: ({ historyFactoryCode }, provide) => provide(historyFactoryCode),
 });
 
-/**
- * Once `expectedText` is on screen, writes `.output/screenshots/<project>/<name>.png` in English,
- * and `<name>.<language>.png` in each other language.
- */
+/** Writes `.output/screenshots/<project>/<name>.<language>.png`, with no suffix for English. */
+export async function writeScreenshot(
+  device: Device,
+  name: string,
+  language: string,
+): Promise<void> {
+  const fileName = language === 'en' ? `${name}.png` : `${name}.${language}.png`;
+  await device.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  await device.page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, test.info().project.name, fileName),
+  });
+}
+
+/** Once `expectedText` is on screen, writes a screenshot in each of `SCREENSHOT_LANGUAGES`. */
 export async function saveScreenshot(
   device: Device,
   name: string,
   expectedText?: string | RegExp,
 ): Promise<void> {
-  const directory = path.join(
-    REPOSITORY_DIRECTORY,
-    '.output/screenshots',
-    test.info().project.name,
-  );
   if (expectedText) await device.getText(expectedText).first().waitFor();
 
   for (const language of LANGUAGES) {
-    const fileName = language === 'en' ? `${name}.png` : `${name}.${language}.png`;
     await device.setLanguage(language);
-    await device.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-    await device.page.screenshot({ path: path.join(directory, fileName) });
+    await writeScreenshot(device, name, language);
   }
   await device.setLanguage('en');
 }

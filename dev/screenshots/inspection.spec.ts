@@ -1,4 +1,5 @@
 import { emptyFactoryTest, saveScreenshot, test } from './fixtures';
+import { chooseOption } from './pageActions';
 
 test('home, scan and settings', async ({ openDevice }) => {
   const device = await openDevice('supervisor');
@@ -28,15 +29,38 @@ test('home, scan and settings', async ({ openDevice }) => {
   await device.pressButton('Back to Home', 'Settings');
   await device.getControl('switch', 'Scanner only').click();
   await saveScreenshot(device, 'settings');
-  await device.pressButton(/^Language/);
-  await saveScreenshot(device, 'settings-language');
-  await device.pressButton('Dismiss', 'Go back');
+  await device.pressButton('Go back');
   await device.openTab('Scan');
   await saveScreenshot(device, 'scan-scanner-only');
 });
 
 test('manager home', async ({ openDevice }) => {
-  await saveScreenshot(await openDevice('manager'), 'home-manager');
+  const device = await openDevice('manager');
+  await saveScreenshot(device, 'home-manager', 'Highest DHU first');
+  await device.setOffline(true);
+  await saveScreenshot(device, 'home-manager-offline', /^No connection/);
+});
+
+emptyFactoryTest('shift change and a finished bundle', async ({ openDevice }) => {
+  const device = await openDevice();
+  await chooseOption(device, 'End-line', 'Night');
+  await device.pressButton('Done');
+  await device.openTab('Scan');
+  await device.scanCode('B3');
+  await saveScreenshot(device, 'shift-change', 'Which shift is this?');
+  await device.pressButton('Change to Day', 'Pass remaining 20', 'Pass 20 pieces');
+  await device.getText('Bundle B3 is finished').waitFor();
+  await device.waitForDuplicateWindow();
+  await device.scanCode('B3');
+  await saveScreenshot(device, 'bundle-finished', '20 of 20 inspected');
+});
+
+emptyFactoryTest('crash recovery', async ({ openDevice }) => {
+  const device = await openDevice();
+  // Without this method, the next render of a figure throws.
+  await device.page.evaluate(() => Reflect.deleteProperty(Intl.NumberFormat.prototype, 'format'));
+  await device.pressButton('Switch user');
+  await saveScreenshot(device, 'crash-recovery', 'Something went wrong');
 });
 
 test('repairs and bundles', async ({ openDevice }) => {
@@ -44,6 +68,9 @@ test('repairs and bundles', async ({ openDevice }) => {
   await saveScreenshot(device, 'home-inspector');
   await device.openTab('Repairs');
   await saveScreenshot(device, 'repair-queue');
+  await device.page.getByPlaceholder('Search by code or defect').fill('xyz');
+  await saveScreenshot(device, 'repair-queue-no-match', 'No match');
+  await device.openTab('Home');
   await device.scanCode('B41');
   await saveScreenshot(device, 'bundle-picker', 'Back from repair?');
   await device.pressButton(/^Piece 4/);
@@ -79,7 +106,13 @@ emptyFactoryTest('measurement', async ({ openDevice }) => {
   );
   await device.getControl('switch', 'Flag as measurement defect').click();
   await saveScreenshot(device, 'measurement-inches');
-  await device.pressSave('Save as passed');
+  await device.pressButton('Alter');
+  await saveScreenshot(device, 'defects-measurement');
+  await device.pressSave(/^Save and send to repair/);
+  await device.pressButton(/^B2-008/);
+  await device.getText('Sent to repair').waitFor({ state: 'hidden' });
+  await saveScreenshot(device, 'reinspection-measurement');
+  await device.pressSave('Close');
 
   await device.scanCode('B1-001');
   await device.pressButton('Pass & Measure', '5', '0', '.', '4');
@@ -120,7 +153,9 @@ emptyFactoryTest('defects and evidence', async ({ openDevice }) => {
   await device.pressButton('Reject');
   await device.tapMarker('Collar');
   await saveScreenshot(device, 'defects-type-sheet');
-  await device.pressButton('Puckering', 'Choose the location from a list');
+  await device.page.getByPlaceholder('Search defects').fill('xyz');
+  await saveScreenshot(device, 'defects-type-no-match', 'No match');
+  await device.pressButton('Clear search', 'Puckering', 'Choose the location from a list');
   await saveScreenshot(device, 'defects-marker-list');
   await device.pressButton('Dismiss', /^Continue to reject/);
   await saveScreenshot(device, 'evidence-required');

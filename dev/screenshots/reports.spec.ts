@@ -1,5 +1,5 @@
-import type { Device } from '@test/browser/support/Device';
 import { emptyFactoryTest, saveScreenshot, test } from './fixtures';
+import { chooseOption, scrollToHeading, sendServerError } from './pageActions';
 
 const SECTION_TITLES = {
   'heat-map': 'Where defects occur',
@@ -8,20 +8,13 @@ const SECTION_TITLES = {
   measurements: 'Measurements',
 };
 
-async function scrollToSection(device: Device, title: string): Promise<void> {
-  await device.getText(title).evaluate((heading) => {
-    heading.style.scrollMarginTop = '28px';
-    heading.scrollIntoView();
-  });
-}
-
 test('QC Performance', async ({ openDevice }) => {
   const device = await openDevice('manager');
   await device.openTab('Reports');
   await device.getText('Top defects').waitFor();
   await saveScreenshot(device, 'reports-qc');
   for (const [name, title] of Object.entries(SECTION_TITLES)) {
-    await scrollToSection(device, title);
+    await scrollToHeading(device, title);
     await saveScreenshot(device, `reports-qc-${name}`);
   }
 
@@ -32,7 +25,7 @@ test('QC Performance', async ({ openDevice }) => {
   await device.pressButton('Go back', /^Unresolved/);
   await saveScreenshot(device, 'reports-unresolved');
   await device.pressButton('Oldest first', /^Skipped stitch · \d/);
-  await scrollToSection(device, SECTION_TITLES['heat-map']);
+  await scrollToHeading(device, SECTION_TITLES['heat-map']);
   await saveScreenshot(device, 'reports-qc-defect-filter');
   await device.pressButton(/^Skipped stitch · Collar/);
   await saveScreenshot(device, 'reports-unresolved-group');
@@ -46,12 +39,11 @@ test('report filters', async ({ openDevice, deviceSize }) => {
   await device.pressButton('Date: Today');
   await saveScreenshot(device, 'reports-dates');
   await device.getControl('radio', 'Last 7 days').click();
-  await device.pressButton('Date: Last 7 days');
-  await device.getControl('radio', 'Choose dates').click();
+  await chooseOption(device, 'Date: Last 7 days', 'Choose dates');
   await saveScreenshot(device, 'reports-calendar');
   await device.pressButton('Dismiss', /^Line 4 · /);
   await saveScreenshot(device, 'reports-qc-filtered');
-  if (deviceSize === 'tablet') return;
+  if (deviceSize === 'tablet' || deviceSize === 'portraitTablet') return;
   await device.pressButton('Filters');
   await saveScreenshot(device, 'reports-filters');
 });
@@ -70,10 +62,7 @@ emptyFactoryTest('report states', async ({ openDevice }) => {
   await device.getText('Reports need a connection').waitFor();
   await saveScreenshot(device, 'reports-offline');
 
-  const error = { code: 'internal_error', message: 'simulated failure' };
-  await device.page.route('**/reports/**', (route) =>
-    route.fulfill({ status: 500, json: { error } }),
-  );
+  await device.page.route('**/reports/**', sendServerError);
   await device.setOffline(false);
   await device.getText('This did not load').waitFor();
   await saveScreenshot(device, 'reports-error');

@@ -4,6 +4,9 @@ import { emptyFactoryTest as test, saveScreenshot } from './fixtures';
 test('sign-in and sync status', async ({ openDevice }) => {
   const device = await openDevice(null);
   const { userId } = DEMO_LOGINS.supervisor;
+  await device.pressButton('English');
+  await saveScreenshot(device, 'sign-in-language');
+  await device.pressButton('Dismiss');
   await device.getControl('textbox', 'Factory code').fill('DEMO');
   await device.getControl('textbox', 'User ID').fill(userId);
   await device.page.getByLabel('Password', { exact: true }).fill('mistyped');
