@@ -1,8 +1,8 @@
 import { calculateTotals, type HourTotals } from '@topstitch/domain';
 import { millisecondsInHour } from 'date-fns/constants';
+import { formatLocalTime } from '../reports/localTime';
 import { calculateExpectedCount, sumTargetPieces, type ShiftPlan } from './calculateTargetProgress';
 import type { HourCounts } from './figureQueries';
-import { formatLocalTime } from './formatLocalTime';
 import { calculateWorkingMs, listScheduledHourStartsMs } from './shiftSchedule';
 
 /** Returns the target for one full working hour, or null without a target or working time. */
@@ -29,7 +29,7 @@ export function calculateHourlyTotals(
       return {
         ...calculateTotals(rows.filter((row) => row.hourStart === hourStart)),
         hourStart,
-        label: formatLocalTime(startMs, 'HH:mm', timeZone),
+        label: formatLocalTime(startMs, timeZone),
         targetCount: hasTarget ? calculateExpectedCount(plans, { startMs, endMs }) : null,
         isOvertime: !scheduledStartsMs.includes(startMs),
       };

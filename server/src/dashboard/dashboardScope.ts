@@ -2,8 +2,8 @@ import type { DashboardQuery } from '@topstitch/domain';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Session } from '../auth/sessions';
 import type { CatalogCache } from '../reference-data/CatalogCache';
+import { formatLocalDate } from '../reports/localTime';
 import { resolveReportScope, type ReportScope } from '../reports/reportScope';
-import { formatLocalTime } from './formatLocalTime';
 import {
   calculateDistanceMs,
   createShiftSchedule,
@@ -37,7 +37,7 @@ export async function resolveDashboardScope(
     );
 
   const dates = schedules.map((schedule) => schedule.productionDate).sort();
-  const startDate = dates[0] ?? date ?? formatLocalTime(nowMs, 'yyyy-MM-dd', timeZone);
+  const startDate = dates[0] ?? date ?? formatLocalDate(nowMs, timeZone);
   const endDate = dates.at(-1) ?? startDate;
   const scope = await resolveReportScope(catalogCache, session, { ...filters, startDate, endDate });
   return { ...scope, nowMs, schedules };

@@ -10,23 +10,21 @@ const TOP_DEFECT_COUNT = 3;
 export type LineShiftCounts = ResultCounts & { lineId: string; shiftId: string };
 export type HourCounts = ResultCounts & { hourStart: string };
 
-export function loadLineShiftCounts(
+/** Sums the roll-up by line and shift, and by hour, in one scan. */
+export async function loadResultCounts(
   database: Database,
   scope: DashboardScope,
-): Promise<LineShiftCounts[]> {
-  return selectResultCounts(database, scope)
-    .select(['lineId', 'shiftId'])
+): Promise<{ lineRows: LineShiftCounts[]; hourRows: HourCounts[] }> {
+  const rows = await selectResultCounts(database, scope)
+    .select(['lineId', 'shiftId', 'hourStart'])
     .where(buildScheduleCondition(scope))
-    .groupBy(['lineId', 'shiftId'])
+    .groupBy(sql`grouping sets ((line_id, shift_id), (hour_start))`)
+    .$castTo<(LineShiftCounts & { hourStart: null }) | HourCounts>()
     .execute();
-}
-
-export function loadHourCounts(database: Database, scope: DashboardScope): Promise<HourCounts[]> {
-  return selectResultCounts(database, scope)
-    .select('hourStart')
-    .where(buildScheduleCondition(scope))
-    .groupBy('hourStart')
-    .execute();
+  return {
+    lineRows: rows.filter((row) => row.hourStart === null),
+    hourRows: rows.filter((row) => row.hourStart !== null),
+  };
 }
 
 export function loadTopDefectTypes(

@@ -6,8 +6,7 @@ import { calculateTargetProgress, type ShiftPlan } from './calculateTargetProgre
 import type { DashboardScope } from './dashboardScope';
 import {
   countOpenRepairs,
-  loadHourCounts,
-  loadLineShiftCounts,
+  loadResultCounts,
   loadTopDefectTypes,
   type LineShiftCounts,
 } from './figureQueries';
@@ -41,16 +40,14 @@ function getShiftStatus(plan: ShiftPlan | undefined, nowMs: number): Dashboard['
 export async function getDashboard(database: Database, scope: DashboardScope): Promise<Dashboard> {
   const { nowMs, factoryCatalog } = scope;
   const [
-    lineRows,
-    hourRows,
+    { lineRows, hourRows },
     targets,
     openRepairCount,
     topDefectTypes,
     repeatingDefects,
     silentDevices,
   ] = await Promise.all([
-    loadLineShiftCounts(database, scope),
-    loadHourCounts(database, scope),
+    loadResultCounts(database, scope),
     loadEffectiveTargets(database, scope),
     countOpenRepairs(database, scope),
     loadTopDefectTypes(database, scope),

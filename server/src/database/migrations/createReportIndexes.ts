@@ -11,5 +11,11 @@ export async function createReportIndexes(database: Kysely<unknown>): Promise<vo
     create index defects_rejected on defects (factory_id, production_date)
       where status = 'rejected';
     create index repair_tickets_date on repair_tickets (factory_id, state, production_date);
+
+    -- The primary key is so wide that the planner prefers a table scan for a month of rows.
+    create index hourly_totals_date on hourly_totals (factory_id, production_date);
+
+    -- A marker belongs to one style. Without this, the planner overestimates their combinations.
+    create statistics defects_marker (ndistinct) on style_id, marker_id from defects;
   `.execute(database);
 }

@@ -3,27 +3,23 @@ import {
   type DefectCategoryShare,
   type DefectTypeShare,
   type MarkerDefectCount,
+  type QcPerformance,
 } from '@topstitch/domain';
+import { sql } from 'kysely';
 import { indexById } from '../../collections';
 import type { Database } from '../../database/createDatabase';
 import { buildScopeCondition, type ReportScope } from '../reportScope';
 import { getCatalogRow } from './catalogNames';
 
+type DefectTypeRow = Pick<DefectTypeShare, 'defectTypeId' | 'count'>;
+type MarkerRow = Pick<MarkerDefectCount, 'styleId' | 'markerId' | 'count'>;
+type DefectCountRow = (DefectTypeRow & { markerId: null }) | (MarkerRow & { defectTypeId: null });
+
 function sumCounts(rows: readonly { count: number }[]): number {
   return rows.reduce((sum, row) => sum + row.count, 0);
 }
 
-export async function getTopDefectTypes(
-  database: Database,
-  scope: ReportScope,
-): Promise<DefectTypeShare[]> {
-  const rows = await database
-    .selectFrom('defects')
-    .select(({ fn }) => ['defectTypeId', fn.sum<number>('count').as('count')])
-    .where(buildScopeCondition('defects', scope))
-    .where('status', '!=', 'voided')
-    .groupBy('defectTypeId')
-    .execute();
+function rankDefectTypes(scope: ReportScope, rows: DefectTypeRow[]): DefectTypeShare[] {
   const totalCount = sumCounts(rows);
 
   return rows
@@ -41,7 +37,7 @@ export async function getTopDefectTypes(
     }));
 }
 
-export function calculateCategoryShares(defectTypes: DefectTypeShare[]): DefectCategoryShare[] {
+function calculateCategoryShares(defectTypes: DefectTypeShare[]): DefectCategoryShare[] {
   const totalCount = sumCounts(defectTypes);
   return [...new Set(defectTypes.map((defectType) => defectType.category))]
     .map((category) => {
@@ -51,28 +47,43 @@ export function calculateCategoryShares(defectTypes: DefectTypeShare[]): DefectC
     .sort((first, second) => second.count - first.count);
 }
 
-export async function getMarkerDefectCounts(
+function addMarkerLabels(scope: ReportScope, rows: MarkerRow[]): MarkerDefectCount[] {
+  const { catalog, markersById } = scope.factoryCatalog;
+  const stylesById = indexById(catalog.styles);
+  return rows.map(({ styleId, markerId, count }) => ({
+    styleId,
+    styleCode: getCatalogRow(stylesById, styleId).code,
+    markerId,
+    markerLabel: getCatalogRow(markersById, markerId).label,
+    count,
+  }));
+}
+
+/** Counts by defect type and by marker in one scan. `defectTypeId` filters the markers only. */
+export async function getDefectFigures(
   database: Database,
   scope: ReportScope,
   defectTypeId: string | undefined,
-): Promise<MarkerDefectCount[]> {
-  let query = database
-    .selectFrom('defects')
-    .select(({ fn }) => ['styleId', 'markerId', fn.sum<number>('count').as('count')])
-    .where(buildScopeCondition('defects', scope))
-    .where('status', '!=', 'voided')
-    .where('markerId', 'is not', null)
-    .groupBy(['styleId', 'markerId'])
-    .orderBy('count', 'desc')
-    .orderBy('markerId')
-    .$narrowType<{ markerId: string }>();
-  if (defectTypeId) query = query.where('defectTypeId', '=', defectTypeId);
+): Promise<Pick<QcPerformance, 'topDefectTypes' | 'defectCategories' | 'markerDefectCounts'>> {
+  const countSum = defectTypeId
+    ? sql`case when marker_id is null then sum(count)
+        else sum(count) filter (where defect_type_id = ${defectTypeId}) end`
+    : sql`sum(count)`;
+  const { rows } = await sql<DefectCountRow>`
+    select defect_type_id, style_id, marker_id, ${countSum} as count
+    from defects
+    where ${buildScopeCondition('defects', scope)} and status != 'voided'
+    group by grouping sets ((defect_type_id), (style_id, marker_id))
+    having coalesce(defect_type_id, marker_id) is not null and ${countSum} > 0
+    order by count desc, marker_id
+  `.execute(database);
+  const defectTypeRows = rows.filter((row) => row.defectTypeId !== null);
+  const markerRows = rows.filter((row) => row.markerId !== null);
+  const topDefectTypes = rankDefectTypes(scope, defectTypeRows);
 
-  const { catalog, markersById } = scope.factoryCatalog;
-  const stylesById = indexById(catalog.styles);
-  return (await query.execute()).map((row) => ({
-    ...row,
-    styleCode: getCatalogRow(stylesById, row.styleId).code,
-    markerLabel: getCatalogRow(markersById, row.markerId).label,
-  }));
+  return {
+    topDefectTypes,
+    defectCategories: calculateCategoryShares(topDefectTypes),
+    markerDefectCounts: addMarkerLabels(scope, markerRows),
+  };
 }

@@ -1,24 +1,23 @@
 import type { QcPerformance } from '@topstitch/domain';
 import type { Database } from '../../database/createDatabase';
 import type { ReportScope } from '../reportScope';
-import { calculateCategoryShares, getMarkerDefectCounts, getTopDefectTypes } from './defectQueries';
+import { getDefectFigures } from './defectQueries';
 import { getMeasurementPoints } from './getMeasurementPoints';
 import { getUnresolvedTotals } from './getUnresolvedTotals';
 import { listUnresolvedGroups, type GroupListOptions } from './listUnresolvedGroups';
 import { getMedianRepairSeconds, getRejectReasons } from './repairQueries';
 import { getPreviousTotals, getResultFigures } from './resultQueries';
 
-type RollUpField = 'totals' | 'lines' | 'previousTotals' | 'dhuTrend' | 'measurementPoints';
+type ResultField = 'totals' | 'lines' | 'dhuTrend' | 'previousTotals';
 type DefectField = 'topDefectTypes' | 'defectCategories' | 'markerDefectCounts' | 'rejectReasons';
 
-async function loadRollUpSections(
+async function loadResultSections(
   database: Database,
   scope: ReportScope,
-): Promise<Pick<QcPerformance, RollUpField>> {
+): Promise<Pick<QcPerformance, ResultField>> {
   return {
     ...(await getResultFigures(database, scope)),
     previousTotals: await getPreviousTotals(database, scope),
-    measurementPoints: await getMeasurementPoints(database, scope),
   };
 }
 
@@ -27,11 +26,8 @@ async function loadDefectSections(
   scope: ReportScope,
   { defectTypeId }: GroupListOptions,
 ): Promise<Pick<QcPerformance, DefectField>> {
-  const topDefectTypes = await getTopDefectTypes(database, scope);
   return {
-    topDefectTypes,
-    defectCategories: calculateCategoryShares(topDefectTypes),
-    markerDefectCounts: await getMarkerDefectCounts(database, scope, defectTypeId),
+    ...(await getDefectFigures(database, scope, defectTypeId)),
     rejectReasons: await getRejectReasons(database, scope),
   };
 }
@@ -40,7 +36,7 @@ async function loadTicketSections(
   database: Database,
   scope: ReportScope,
   options: GroupListOptions,
-): Promise<Omit<QcPerformance, RollUpField | DefectField>> {
+): Promise<Omit<QcPerformance, ResultField | DefectField | 'measurementPoints'>> {
   return {
     ...(await listUnresolvedGroups(database, scope, options)),
     unresolvedTotals: await getUnresolvedTotals(database, scope),
@@ -48,16 +44,17 @@ async function loadTicketSections(
   };
 }
 
-/** Runs the queries in three concurrent sequences, so one report holds at most 3 connections. */
+/** Runs the queries in four concurrent sequences, so one report holds at most 4 connections. */
 export async function getQcPerformance(
   database: Database,
   scope: ReportScope,
   options: GroupListOptions,
 ): Promise<QcPerformance> {
-  const [rollUpSections, defectSections, ticketSections] = await Promise.all([
-    loadRollUpSections(database, scope),
+  const [resultSections, defectSections, ticketSections, measurementPoints] = await Promise.all([
+    loadResultSections(database, scope),
     loadDefectSections(database, scope, options),
     loadTicketSections(database, scope, options),
+    getMeasurementPoints(database, scope),
   ]);
-  return { ...rollUpSections, ...defectSections, ...ticketSections };
+  return { ...resultSections, ...defectSections, ...ticketSections, measurementPoints };
 }

@@ -75,6 +75,8 @@ async function loadPhotoRows(
       ) as photo_number
       from ${openDefects} open_defects, unnest(photo_ids) with ordinality photo (id, photo_index)
       where group_id = ${anyOf(groups.map((group) => group.id))}
+        -- Implied by group_id, but rejects most rows before their hash is computed.
+        and style_id = ${anyOf(groups.map((group) => group.styleId))}
     )
     select group_id, group_photos.id, pieces.code as piece_code
     from group_photos

@@ -1,4 +1,3 @@
-import { tz } from '@date-fns/tz';
 import {
   calculateTotals,
   getPreviousRange,
@@ -7,26 +6,28 @@ import {
   type ResultCounts,
   type Totals,
 } from '@topstitch/domain';
-import { format } from 'date-fns';
-import { groupBy } from '../../collections';
+import { sql } from 'kysely';
 import type { Database } from '../../database/createDatabase';
+import { formatLocalTime } from '../localTime';
 import type { ReportScope } from '../reportScope';
 import { selectResultCounts } from '../selectResultCounts';
 import { getCatalogRow } from './catalogNames';
 
+type LineCounts = ResultCounts & { lineId: string; intervalStart: null };
+type IntervalCounts = ResultCounts & { lineId: null; intervalStart: string };
 type DhuFigures = Pick<Totals, 'inspectedCount' | 'defectCount' | 'dhuPercent'>;
 
-function calculateDhuFigures(rows: ResultCounts[]): DhuFigures {
-  const { inspectedCount, defectCount, dhuPercent } = calculateTotals(rows);
+function calculateDhuFigures(counts: ResultCounts): DhuFigures {
+  const { inspectedCount, defectCount, dhuPercent } = calculateTotals([counts]);
   return { inspectedCount, defectCount, dhuPercent };
 }
 
-function rankLines(scope: ReportScope, rows: (ResultCounts & { lineId: string })[]): LineDhu[] {
-  return [...groupBy(rows, (row) => row.lineId)]
-    .map(([lineId, lineRows]) => ({
-      lineId,
-      lineName: getCatalogRow(scope.factoryCatalog.linesById, lineId).name,
-      ...calculateDhuFigures(lineRows),
+function rankLines(scope: ReportScope, rows: LineCounts[]): LineDhu[] {
+  return rows
+    .map((row) => ({
+      lineId: row.lineId,
+      lineName: getCatalogRow(scope.factoryCatalog.linesById, row.lineId).name,
+      ...calculateDhuFigures(row),
     }))
     .sort(
       (first, second) =>
@@ -42,20 +43,26 @@ export async function getResultFigures(
 ): Promise<Pick<QcPerformance, 'totals' | 'lines' | 'dhuTrend'>> {
   const isHourly = scope.startDate === scope.endDate;
   const intervalColumn = isHourly ? 'hourStart' : 'productionDate';
-  const timeZone = tz(scope.factoryCatalog.catalog.factory.timeZone);
+  const { timeZone } = scope.factoryCatalog.catalog.factory;
   const rows = await selectResultCounts(database, scope)
     .select([`${intervalColumn} as intervalStart`, 'lineId'])
-    .groupBy([intervalColumn, 'lineId'])
+    .groupBy(sql`grouping sets ((${sql.ref(intervalColumn)}), (line_id))`)
     .orderBy(intervalColumn)
+    .$castTo<LineCounts | IntervalCounts>()
     .execute();
-  const points = [...groupBy(rows, (row) => row.intervalStart)].map(([start, intervalRows]) => ({
-    label: isHourly ? format(start, 'HH:mm', { in: timeZone }) : start,
-    ...calculateDhuFigures(intervalRows),
-  }));
+  const lineRows = rows.filter((row) => row.lineId !== null);
+  const points = rows
+    .filter((row) => row.intervalStart !== null)
+    .map((row) => ({
+      label: isHourly
+        ? formatLocalTime(Date.parse(row.intervalStart), timeZone)
+        : row.intervalStart,
+      ...calculateDhuFigures(row),
+    }));
 
   return {
-    totals: calculateTotals(rows),
-    lines: rankLines(scope, rows),
+    totals: calculateTotals(lineRows),
+    lines: rankLines(scope, lineRows),
     dhuTrend: { interval: isHourly ? 'hour' : 'day', points },
   };
 }
