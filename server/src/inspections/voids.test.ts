@@ -1,6 +1,5 @@
 import { it } from '@test/server/factoryFixtures';
 import { buildInspection, buildReinspection, buildVoid } from '@test/server/recordBuilders';
-import { describeResponse } from '@test/server/TestClient';
 import { describe, expect } from 'vitest';
 
 describe('void of an inspection', () => {

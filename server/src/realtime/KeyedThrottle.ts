@@ -4,7 +4,7 @@
  */
 export class KeyedThrottle {
   private readonly intervalMs: number;
-  private readonly timers = new Map<string, NodeJS.Timeout>();
+  private readonly timers = new Map<string, NodeJS.Timeout | number>();
   private readonly deferredActions = new Map<string, () => void>();
 
   constructor(intervalMs: number) {
