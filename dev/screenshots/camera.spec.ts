@@ -1,7 +1,6 @@
 import { createCameraLaunchOptions } from '../../test/browser/support/fakeCamera';
 import { emptyFactoryTest as test, saveScreenshot } from './fixtures';
-
-const TOAST_TIMEOUT_MS = 2500;
+import { waitUntilToastHidden } from './pageActions';
 
 test.use({ launchOptions: createCameraLaunchOptions('B2-008') });
 
@@ -12,6 +11,6 @@ test('camera', async ({ openDevice }) => {
   await device.pressButton('Pass & Measure');
   await device.setOffline(true);
   await device.pressSave('Save as passed');
-  await device.page.waitForTimeout(TOAST_TIMEOUT_MS);
+  await waitUntilToastHidden(device);
   await saveScreenshot(device, 'scan');
 });

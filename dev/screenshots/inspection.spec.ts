@@ -1,5 +1,5 @@
 import { emptyFactoryTest, saveScreenshot, test } from './fixtures';
-import { chooseOption } from './pageActions';
+import { chooseOption, waitUntilToastHidden } from './pageActions';
 
 test('home, scan and settings', async ({ openDevice }) => {
   const device = await openDevice('supervisor');
@@ -110,7 +110,7 @@ emptyFactoryTest('measurement', async ({ openDevice }) => {
   await saveScreenshot(device, 'defects-measurement');
   await device.pressSave(/^Save and send to repair/);
   await device.pressButton(/^B2-008/);
-  await device.getText('Sent to repair').waitFor({ state: 'hidden' });
+  await waitUntilToastHidden(device);
   await saveScreenshot(device, 'reinspection-measurement');
   await device.pressSave('Close');
 

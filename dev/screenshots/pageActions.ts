@@ -17,6 +17,10 @@ export async function chooseOption(
   await device.getControl('radio', optionName).click();
 }
 
+export async function waitUntilToastHidden(device: Device): Promise<void> {
+  await device.page.getByRole('status').waitFor({ state: 'hidden' });
+}
+
 export async function sendServerError(route: Route): Promise<void> {
   await route.fulfill({
     status: 500,

@@ -4,6 +4,7 @@ import { importTable } from '@topstitch/server/admin/imports/importTable';
 import { pairFakePrinter, setFakePrinterState } from '../../test/printing/browserActions';
 import { REPOSITORY_DIRECTORY } from '../paths';
 import { emptyFactoryTest as test, saveScreenshot, writeScreenshot } from './fixtures';
+import { waitUntilToastHidden } from './pageActions';
 
 const LABEL_LANGUAGES = ['bn', 'ar', 'my'];
 const DEFECTS = [
@@ -52,6 +53,7 @@ test('printer screen', async ({ openDevice }) => {
 
   await setFakePrinterState(device, 'Bluetooth off');
   await device.pressButton('Forget printer');
+  await waitUntilToastHidden(device);
   await saveScreenshot(device, 'printer-forget');
   await device.pressButton('Forget', 'Search for printers');
   await saveScreenshot(device, 'printer-bluetooth-off');

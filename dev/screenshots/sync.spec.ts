@@ -1,5 +1,6 @@
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/demoLogins';
 import { emptyFactoryTest as test, saveScreenshot } from './fixtures';
+import { waitUntilToastHidden } from './pageActions';
 
 test('sign-in and sync status', async ({ openDevice }) => {
   const device = await openDevice(null);
@@ -19,6 +20,7 @@ test('sign-in and sync status', async ({ openDevice }) => {
   await device.passPiece('B1-001');
   await device.pressButton(/^Sync Status/);
   await device.getText('Nothing is waiting').waitFor();
+  await waitUntilToastHidden(device);
   await saveScreenshot(device, 'sync-status-empty');
   await device.pressButton('Go back');
 
@@ -29,6 +31,7 @@ test('sign-in and sync status', async ({ openDevice }) => {
   await device.alterPiece('B1-002');
   await device.rejectPiece('B1-003');
   await device.pressButton(/^Sync Status/);
+  await waitUntilToastHidden(device);
   await saveScreenshot(device, 'sync-status-offline');
   await device.pressButton('Go back', 'Settings', /^Sign out/);
   await saveScreenshot(device, 'sign-out-pending');
@@ -41,7 +44,8 @@ test('sign-in and sync status', async ({ openDevice }) => {
   await device.page.getByLabel('Password', { exact: true }).fill(DEMO_PASSWORD);
   await saveScreenshot(device, 'password-prompt');
   await device.pressButton('Continue');
-  await device.getText('1 failed').click({ trial: true });
+  await device.getText('1 failed').waitFor();
+  await waitUntilToastHidden(device);
   await saveScreenshot(device, 'sync-status-failed');
   await device.pressButton(/^Delete the record/);
   await saveScreenshot(device, 'sync-status-delete');

@@ -7,16 +7,18 @@ const SHORT_MAX_HEIGHT = 699;
 interface Layout {
   /** Two panes fit: a tablet, or any device in landscape. */
   isTablet: boolean;
-  isLandscape: boolean;
+  /** `isTablet` in landscape, for panes that need more width than half a portrait tablet has. */
+  isWide: boolean;
   isNarrow: boolean;
   isShort: boolean;
 }
 
 export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
+  const isTablet = width >= TABLET_MIN_WIDTH || width > height * 1.5;
   return {
-    isTablet: width >= TABLET_MIN_WIDTH || width > height * 1.5,
-    isLandscape: width > height,
+    isTablet,
+    isWide: isTablet && width > height,
     isNarrow: width <= NARROW_MAX_WIDTH,
     isShort: height <= SHORT_MAX_HEIGHT,
   };

@@ -44,7 +44,7 @@ interface FormatterOptions {
   getTimeMs: () => number;
 }
 
-function getOwnName(row: NamedRow): string {
+function getUntranslatedName(row: NamedRow): string {
   if ('name' in row) return row.name;
   return 'label' in row ? row.label : row.point;
 }
@@ -94,7 +94,7 @@ export function createFormatters({
       percent === null
         ? '–'
         : t('percent', { value: normalizeNumerals(decimalFormat.format(percent)) }),
-    formatName: (row) => (row ? (row.translations[language] ?? getOwnName(row)) : ''),
+    formatName: (row) => (row ? (row.translations[language] ?? getUntranslatedName(row)) : ''),
 
     formatTime(time) {
       const isToday = getFactoryTime(time).date === getFactoryTime(getTimeMs()).date;

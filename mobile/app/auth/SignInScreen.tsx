@@ -19,10 +19,9 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
-  const { isTablet, isLandscape, isShort } = useLayout();
-  const hasTwoPanes = isTablet && isLandscape;
+  const { isWide, isShort } = useLayout();
   const hasRecentAccounts = useAppSelector(selectRecentAccounts).length > 0;
-  const isCompact = !hasTwoPanes && (hasRecentAccounts || isShort);
+  const isCompact = !isWide && (hasRecentAccounts || isShort);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -32,9 +31,9 @@ export function SignInScreen(): ReactElement {
         ref={scrollViewRef}
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, hasTwoPanes && styles.panes]}
+        contentContainerStyle={[styles.content, isWide && styles.panes]}
       >
-        <View style={[styles.brand, isCompact && styles.compactBrand, hasTwoPanes && styles.pane]}>
+        <View style={[styles.brand, isCompact && styles.compactBrand, isWide && styles.pane]}>
           <Logo size={isCompact ? 64 : 112} />
           <View style={styles.brandTexts}>
             <AppText
@@ -59,7 +58,7 @@ export function SignInScreen(): ReactElement {
         <View
           style={[
             styles.body,
-            hasTwoPanes && [styles.pane, styles.formPane],
+            isWide && [styles.pane, styles.formPane],
             { paddingBottom: insets.bottom },
           ]}
         >
@@ -67,7 +66,7 @@ export function SignInScreen(): ReactElement {
             <SessionNotice />
             <SignInForm onFailureShown={() => scrollViewRef.current?.scrollToEnd()} />
           </Card>
-          <View style={[styles.language, hasTwoPanes && styles.paneLanguage]}>
+          <View style={[styles.language, isWide && styles.paneLanguage]}>
             <LanguageButton />
           </View>
         </View>

@@ -79,7 +79,7 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
           <LabelOfferBanner />
         </ActionPane>
         {isTablet && previousInspection && garmentStyle?.imageUrl && (
-          <ScrollContent>
+          <ScrollContent style={styles.garmentPane}>
             <ReportedGarmentCard
               garmentStyle={garmentStyle}
               defects={previousInspection.endedRepairTicket?.defects ?? []}
@@ -99,5 +99,6 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  piecePane: { maxWidth: 400, marginEnd: -SPACING.lg },
+  garmentPane: { flex: 1 },
+  piecePane: { flex: 0.8, maxWidth: 400, marginEnd: -SPACING.lg },
 });

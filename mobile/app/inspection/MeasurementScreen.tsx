@@ -22,7 +22,7 @@ export function MeasurementScreen({ draft, onBack }: StepScreenProps): ReactElem
   const { t } = useTranslation('measurement');
   const dispatch = useAppDispatch();
   const { joinDetails } = useFormatters();
-  const { isTablet, isShort } = useLayout();
+  const { isWide, isShort } = useLayout();
   const { saveResult } = useInspectionFlow();
   const form = useMeasurementForm(draft.measurementEntries);
   const [resultToConfirm, setResultToConfirm] = useState<InspectionResult | null>(null);
@@ -67,7 +67,7 @@ export function MeasurementScreen({ draft, onBack }: StepScreenProps): ReactElem
 
   return (
     <Screen title={t('title')} onBack={onBack} subtitle={subtitle}>
-      <View style={[styles.panes, isTablet && styles.tabletPanes]}>
+      <View style={[styles.panes, isWide && styles.widePanes]}>
         <MeasurementList
           points={points}
           activeIndex={activeIndex}
@@ -78,10 +78,10 @@ export function MeasurementScreen({ draft, onBack }: StepScreenProps): ReactElem
           style={[
             styles.keypadPane,
             isShort && styles.shortKeypadPane,
-            isTablet && styles.sideKeypadPane,
+            isWide && styles.sideKeypadPane,
           ]}
         >
-          {isTablet && !isShort && <ActivePointDisplay point={activePoint} />}
+          {isWide && !isShort && <ActivePointDisplay point={activePoint} />}
           <MeasurementKeypad
             unit={activePoint.spec.unit}
             onKeyPress={form.pressKey}
@@ -107,7 +107,7 @@ export function MeasurementScreen({ draft, onBack }: StepScreenProps): ReactElem
 
 const styles = StyleSheet.create({
   panes: { flex: 1 },
-  tabletPanes: { flexDirection: 'row' },
+  widePanes: { flexDirection: 'row' },
   keypadPane: {
     gap: SPACING.md,
     padding: SPACING.md,

@@ -25,7 +25,7 @@ export function ReinspectionScreen({ draft, onBack }: StepScreenProps): ReactEle
   const { t } = useTranslation(['repairs', 'inspection']);
   const dispatch = useAppDispatch();
   const subtitle = usePieceSubtitle(draft);
-  const { isTablet, isShort } = useLayout();
+  const { isWide, isShort } = useLayout();
   const { saveResult, keepInRepair } = useInspectionFlow();
   const { confirmDiscard, discardDialog } = useDiscardConfirmation();
   const garmentStyle = useCatalogIndex().styles.get(draft.bundle?.styleId ?? '');
@@ -56,11 +56,11 @@ export function ReinspectionScreen({ draft, onBack }: StepScreenProps): ReactEle
   return (
     <Screen title={t('reinspection.title')} onBack={onBack} subtitle={subtitle}>
       <View style={styles.panes}>
-        {isTablet && garmentCard && (
+        {isWide && garmentCard && (
           <ScrollContent style={styles.garmentPane}>{garmentCard}</ScrollContent>
         )}
         <ActionPane actions={actions}>
-          {!isTablet && (hasMarkers || !isShort) && garmentCard}
+          {!isWide && (hasMarkers || !isShort) && garmentCard}
           <ReportedDefectsCard draft={draft} ticket={ticket} />
           {draft.isBundleScan && draft.bundle && (
             <BundleSection draft={draft} bundle={draft.bundle} />

@@ -31,7 +31,7 @@ export function RejectEvidenceScreen({ draft, onBack }: StepScreenProps): ReactE
   const { t } = useTranslation(['defects', 'inspection', 'common']);
   const dispatch = useAppDispatch();
   const subtitle = usePieceSubtitle(draft);
-  const { isTablet } = useLayout();
+  const { isWide } = useLayout();
   const { saveResult } = useInspectionFlow();
   const { status, requestAccess } = useCameraPermission();
   const isPhotoMissing =
@@ -58,8 +58,8 @@ export function RejectEvidenceScreen({ draft, onBack }: StepScreenProps): ReactE
 
   return (
     <Screen title={t('evidence.title')} onBack={onBack} subtitle={subtitle} footer={footer}>
-      <ScrollContent contentContainerStyle={isTablet && styles.panes}>
-        <View style={[styles.section, styles.captureSection, isTablet && styles.pane]}>
+      <ScrollContent contentContainerStyle={isWide && styles.panes}>
+        <View style={[styles.section, styles.captureSection, isWide && styles.pane]}>
           {(status === 'denied' || status === 'blocked') && (
             <Notice
               icon="videocam-off"
@@ -76,7 +76,7 @@ export function RejectEvidenceScreen({ draft, onBack }: StepScreenProps): ReactE
           )}
           <EvidenceCaptureArea photoIds={draft.photoIds} />
         </View>
-        <View style={[styles.section, isTablet && styles.pane]}>
+        <View style={[styles.section, isWide && styles.pane]}>
           <SectionTitle title={t('evidence.reasons')} />
           <ListCard>
             {listFlaggedEntries(draft).map(({ spec, text }) => (
@@ -95,7 +95,7 @@ export function RejectEvidenceScreen({ draft, onBack }: StepScreenProps): ReactE
               />
             )}
           </ListCard>
-          {isTablet && garmentStyle?.imageUrl && (
+          {isWide && garmentStyle?.imageUrl && (
             <ReportedGarmentCard garmentStyle={garmentStyle} defects={defects} />
           )}
         </View>

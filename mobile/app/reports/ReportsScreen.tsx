@@ -11,6 +11,7 @@ import { useCurrentProductionDate } from '@/hooks/reports/useCurrentProductionDa
 import { useFilterSummary } from '@/hooks/reports/useFilterSummary';
 import { useLiveReports } from '@/hooks/reports/useLiveReports';
 import { useContentStyle } from '@/hooks/useContentStyle';
+import { useLayout } from '@/hooks/useLayout';
 import { resolvePeriod, type ReportSelection } from '@/services/reports/reportSelection';
 
 const REPORT_NAMES = ['qcPerformance', 'productionSummary'] as const;
@@ -18,6 +19,7 @@ type ReportName = (typeof REPORT_NAMES)[number];
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
+  const { isWide } = useLayout();
   const { padding } = useContentStyle();
   const [reportName, setReportName] = useState<ReportName>('qcPerformance');
   const [selection, setSelection] = useState<ReportSelection>({ period: 'today' });
@@ -39,7 +41,7 @@ export function ReportsScreen(): ReactElement {
           options={REPORT_NAMES.map((value) => ({ value, label: t(value) }))}
           value={reportName}
           onChange={setReportName}
-          style={styles.reportControl}
+          style={isWide && styles.wideControl}
         />
       </View>
       {reportName === 'qcPerformance' ? (
@@ -70,5 +72,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
     backgroundColor: COLORS.background,
   },
-  reportControl: { maxWidth: MAX_COLUMN_WIDTH },
+  wideControl: { maxWidth: MAX_COLUMN_WIDTH },
 });

@@ -39,12 +39,12 @@ export function SettingsScreen(): ReactElement {
   const { factory } = useCatalog();
   const { joinDetails } = useFormatters();
   const { nativeName } = useLanguage();
-  const { isTablet } = useLayout();
+  const { isTablet, isWide } = useLayout();
   const printing = useLabelPrinting();
   const lines = useAppSelector(selectUserLines);
   const isScannerOnly = useAppSelector((state) => state.settings.isScannerOnly);
   const [overlay, setOverlay] = useState<'language' | 'signOut' | null>(null);
-  const columnStyle = [styles.column, isTablet && styles.tabletColumn];
+  const columnStyle = [styles.column, isWide && styles.wideColumn];
 
   return (
     <Screen
@@ -59,7 +59,7 @@ export function SettingsScreen(): ReactElement {
         />
       }
     >
-      <ScrollContent contentContainerStyle={isTablet && styles.tabletColumns}>
+      <ScrollContent contentContainerStyle={isWide && styles.wideColumns}>
         <View style={columnStyle}>
           <HeroCard style={styles.account}>
             <AppText size="heading" weight="bold" color={COLORS.textOnDark}>
@@ -121,8 +121,8 @@ export function SettingsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tabletColumns: { flexDirection: 'row', gap: SPACING.lg },
+  wideColumns: { flexDirection: 'row', gap: SPACING.lg },
   column: { gap: SPACING.md },
-  tabletColumn: { flex: 1 },
+  wideColumn: { flex: 1 },
   account: { gap: SPACING.xs },
 });

@@ -15,7 +15,7 @@ import { syncNow } from '@/store/sync/syncThunks';
 export function SyncStatusScreen(): ReactElement {
   const { t } = useTranslation('sync');
   const dispatch = useAppDispatch();
-  const { isTablet } = useLayout();
+  const { isWide } = useLayout();
   const { pendingCount, failedCount } = useSyncSummary();
   const needsPassword = useSyncState().name === 'needsPassword';
 
@@ -44,14 +44,14 @@ export function SyncStatusScreen(): ReactElement {
   return (
     <Screen title={t('title')} footer={footer}>
       <View style={styles.panes}>
-        {isTablet && (
+        {isWide && (
           <View style={styles.overviewPane}>
             <ScrollContent contentContainerStyle={styles.overviewContent}>
               <SyncOverview />
             </ScrollContent>
           </View>
         )}
-        <UnsyncedRecordList header={isTablet ? null : <SyncOverview />} />
+        <UnsyncedRecordList header={isWide ? null : <SyncOverview />} />
       </View>
     </Screen>
   );

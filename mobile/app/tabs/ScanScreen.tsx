@@ -17,21 +17,23 @@ import { useWorkContext } from '@/hooks/useWorkContext';
 export function ScanScreen(): ReactElement {
   const { t } = useTranslation(['scan', 'common']);
   const { joinDetails } = useFormatters();
-  const { isTablet } = useLayout();
+  const { isTablet, isWide } = useLayout();
   const user = useUser();
   const line = useCatalogIndex().lines.get(useWorkContext().lineId ?? '');
   useKeepAwakeWhileFocused();
 
   return (
     <Screen isTab title={t('common:tabs.Scan')} subtitle={joinDetails(user.name, line?.name)}>
-      <View style={[styles.panes, isTablet && styles.tabletPanes]}>
+      <View style={[styles.panes, isWide && styles.widePanes]}>
         <View style={styles.scanArea}>
           <ScanArea />
         </View>
-        <ScrollContent style={isTablet ? styles.sidePanel : styles.bottomPanel}>
+        <ScrollContent
+          style={isWide ? styles.sidePanel : [styles.bottomPanel, isTablet && styles.tallPanel]}
+        >
           <ScanField />
           <LabelOfferBanner />
-          {isTablet && <SectionTitle title={t('recentResults')} />}
+          {isWide && <SectionTitle title={t('recentResults')} />}
           <RecentResults />
         </ScrollContent>
       </View>
@@ -41,8 +43,9 @@ export function ScanScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   panes: { flex: 1 },
-  tabletPanes: { flexDirection: 'row' },
+  widePanes: { flexDirection: 'row' },
   scanArea: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.navyDeep },
   bottomPanel: { flexGrow: 0, maxHeight: 232 },
+  tallPanel: { maxHeight: 400 },
   sidePanel: { flex: 1, maxWidth: 420 },
 });

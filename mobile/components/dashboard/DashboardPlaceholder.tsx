@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, Grid, Skeleton } from '@/components/ui';
+import { useLayout } from '@/hooks/useLayout';
 import { UnreachableError } from '@/services/api/apiErrors';
 import { SectionPair } from './SectionPair';
 
@@ -14,6 +15,7 @@ interface DashboardPlaceholderProps {
 /** The loading, offline or error state of a view that has no cached figures. */
 export function DashboardPlaceholder({ error, onRetry }: DashboardPlaceholderProps): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
+  const { isTablet, isWide } = useLayout();
 
   if (error instanceof UnreachableError) {
     return (
@@ -31,7 +33,7 @@ export function DashboardPlaceholder({ error, onRetry }: DashboardPlaceholderPro
     <>
       <SectionPair>
         <Skeleton height={148} style={{ flexGrow: 1 }} />
-        <Grid columnCount={2}>
+        <Grid columnCount={isTablet && !isWide ? 4 : 2}>
           {TILE_KEYS.map((key) => (
             <Skeleton key={key} height={96} />
           ))}

@@ -24,7 +24,7 @@ export function DashboardSections({
   onLinePress,
 }: DashboardSectionsProps): ReactElement {
   const hasInspections = dashboard.totals.inspectedCount > 0;
-  const areNoticesBesideChart = useLayout().isTablet && hasInspections;
+  const areNoticesBesideChart = useLayout().isWide && hasInspections;
   const notices = (
     <>
       <RepeatingDefectNotices repeatingDefects={dashboard.repeatingDefects} />

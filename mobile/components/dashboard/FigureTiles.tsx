@@ -4,16 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { FigureTile, Grid } from '@/components/ui';
 import { OUTCOME_APPEARANCES } from '@/constants/outcomes';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
 
 const DHU_APPEARANCE = { icon: 'pulse', tone: 'neutral' } as const;
 
 export function FigureTiles({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
   const { formatCount, formatPercent } = useFormatters();
+  const { isTablet, isWide } = useLayout();
   const { totals, openRepairCount } = dashboard;
 
   return (
-    <Grid columnCount={2}>
+    <Grid columnCount={isTablet && !isWide ? 4 : 2}>
       <FigureTile
         appearance={OUTCOME_APPEARANCES.passed}
         label={t('common:figures.passed')}

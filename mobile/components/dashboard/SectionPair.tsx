@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { useLayout } from '@/hooks/useLayout';
 
-/** Lays out two sections side by side on a tablet, and one above the other on a phone. */
+/** Lays out two sections side by side on a wide screen, and otherwise one above the other. */
 export function SectionPair({ children }: PropsWithChildren): ReactElement {
-  const { isTablet } = useLayout();
+  const { isWide } = useLayout();
   const { gap } = useContentStyle();
 
   return (
-    <View style={[{ gap }, isTablet && styles.row]}>
+    <View style={[{ gap }, isWide && styles.row]}>
       {Children.map(
         children,
-        (section) => section && <View style={[{ gap }, isTablet && styles.pane]}>{section}</View>,
+        (section) => section && <View style={[{ gap }, isWide && styles.pane]}>{section}</View>,
       )}
     </View>
   );

@@ -8,6 +8,7 @@ import { COLORS } from '@/constants/theme';
 import { useDashboard } from '@/hooks/dashboard/useDashboard';
 import { useDashboardFilters } from '@/hooks/dashboard/useDashboardFilters';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
 import { useWorkContext } from '@/hooks/useWorkContext';
 import { HeroFigures } from './HeroFigures';
 
@@ -16,6 +17,7 @@ export function FactoryOverview({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation(['home', 'common', 'dashboard']);
   const navigation = useNavigation();
   const { formatTime, joinDetails } = useFormatters();
+  const { isTablet, isWide } = useLayout();
   const { type } = useWorkContext();
   const { changeFilters } = useDashboardFilters();
   const { dashboard, error } = useDashboard({ lineId: null, shiftId: null, type });
@@ -51,7 +53,11 @@ export function FactoryOverview({ children }: PropsWithChildren): ReactElement {
       )}
       {children}
       {dashboard && dashboard.totals.inspectedCount > 0 && (
-        <LineRankingCard dashboard={dashboard} collapsedCount={3} onLinePress={openLine} />
+        <LineRankingCard
+          dashboard={dashboard}
+          collapsedCount={isTablet && !isWide ? 6 : 3}
+          onLinePress={openLine}
+        />
       )}
     </>
   );

@@ -35,11 +35,12 @@ export function MeasurementKeypad({
   onNext,
 }: MeasurementKeypadProps): ReactElement {
   const { t } = useTranslation('measurement');
-  const { isTablet, isShort } = useLayout();
+  const { isTablet, isWide, isShort } = useLayout();
   const isInch = unit === 'in';
   const rowCount = DIGIT_ROWS.length + (isInch ? 1 : 0);
-  const rowHeight = TOUCH_TARGET_SIZE + (isShort ? 0 : KEY_GAP);
-  const size = isTablet
+  const phoneRowHeight = TOUCH_TARGET_SIZE + (isShort ? 0 : KEY_GAP);
+  const rowHeight = isTablet ? MAX_ROW_HEIGHT : phoneRowHeight;
+  const size = isWide
     ? { flex: 10, maxHeight: rowCount * MAX_ROW_HEIGHT }
     : { height: rowCount * rowHeight - KEY_GAP };
 

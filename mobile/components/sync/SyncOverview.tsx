@@ -22,8 +22,8 @@ export function SyncOverview(): ReactElement {
   const { formatCount, formatTime } = useFormatters();
   const { pendingCount, failedCount, lastSyncAt, download, isStorageLow } = useSyncSummary();
   const { name, icon, tone } = useSyncState();
-  const { isTablet } = useLayout();
-  const overviewStyle = [styles.column, isTablet && styles.pane];
+  const { isWide } = useLayout();
+  const overviewStyle = [styles.column, isWide && styles.pane];
   const figures = [
     { label: t('figures.pending'), value: formatCount(pendingCount) },
     { label: t('figures.failed'), value: formatCount(failedCount), isAlert: failedCount > 0 },
@@ -33,13 +33,13 @@ export function SyncOverview(): ReactElement {
   return (
     <View style={overviewStyle}>
       <Card style={overviewStyle}>
-        <View style={isTablet ? styles.paneState : styles.state}>
-          <IconCircle icon={icon} tone={tone} size={isTablet ? 96 : 48} />
-          <View aria-live="polite" style={!isTablet && styles.stateTexts}>
-            <AppText size="title" weight="bold" isCentered={isTablet}>
+        <View style={isWide ? styles.paneState : styles.state}>
+          <IconCircle icon={icon} tone={tone} size={isWide ? 96 : 48} />
+          <View aria-live="polite" style={!isWide && styles.stateTexts}>
+            <AppText size="title" weight="bold" isCentered={isWide}>
               {t(`states.${name}.title`)}
             </AppText>
-            <AppText size="label" color={COLORS.textSecondary} isCentered={isTablet}>
+            <AppText size="label" color={COLORS.textSecondary} isCentered={isWide}>
               {t(`states.${name}.message`)}
             </AppText>
           </View>
@@ -47,7 +47,7 @@ export function SyncOverview(): ReactElement {
         <Divider />
         <View style={styles.figures}>
           {figures.map(({ label, value, isAlert }) => (
-            <View key={label} accessible style={[styles.figure, isTablet && styles.paneFigure]}>
+            <View key={label} accessible style={[styles.figure, isWide && styles.paneFigure]}>
               <AppText size="heading" weight="bold" color={isAlert ? COLORS.reject : COLORS.text}>
                 {value}
               </AppText>

@@ -5,6 +5,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { Badge } from './Badge';
 
 const HOUR_MS = 3_600_000;
+/** From this age on, the label omits the minutes. */
+const WHOLE_HOURS_MIN_AGE_MS = 3 * HOUR_MS;
 
 function getAgeTone(ageMs: number): Tone {
   if (ageMs >= 2 * HOUR_MS) return 'reject';
@@ -15,5 +17,6 @@ function getAgeTone(ageMs: number): Tone {
 export function AgeBadge({ since }: { since: string }): ReactElement {
   const { formatDuration } = useFormatters();
   const ageMs = useCurrentTimeMs() - Date.parse(since);
-  return <Badge icon="time-outline" label={formatDuration(ageMs)} tone={getAgeTone(ageMs)} />;
+  const displayedMs = ageMs < WHOLE_HOURS_MIN_AGE_MS ? ageMs : ageMs - (ageMs % HOUR_MS);
+  return <Badge icon="time-outline" label={formatDuration(displayedMs)} tone={getAgeTone(ageMs)} />;
 }

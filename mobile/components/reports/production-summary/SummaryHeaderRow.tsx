@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '@/components/ui';
-import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { COLORS, FONT_SIZES, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import type { SummaryColumns } from '@/hooks/reports/production-summary/useSummaryColumns';
 import { useLanguage } from '@/hooks/useLanguage';
 import type {
@@ -37,21 +37,18 @@ export function SummaryHeaderRow({
         <AppText
           size="caption"
           weight="semibold"
-          numberOfLines={3}
           color={isSorted ? COLORS.text : COLORS.textSecondary}
           style={[styles.heading, isEndAligned && styles.endAlignedHeading]}
         >
-          {heading}
-        </AppText>
-        {isSorted && (
-          <View style={isEndAligned ? styles.leadingArrow : styles.trailingArrow}>
+          {isSorted ? `${heading} ` : heading}
+          {isSorted && (
             <Icon
               name={sort.direction === 'ascending' ? 'arrow-up' : 'arrow-down'}
-              size={SPACING.md}
+              size={FONT_SIZES.caption}
               color={COLORS.accentText}
             />
-          </View>
-        )}
+          )}
+        </AppText>
       </Touchable>
     );
   }
@@ -73,7 +70,6 @@ export function SummaryHeaderRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: COLORS.border },
   labelCell: {
-    paddingEnd: SPACING.sm,
     borderEndWidth: 1,
     borderColor: COLORS.divider,
     backgroundColor: COLORS.surface,
@@ -86,10 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   startAlignedButton: { paddingStart: SPACING.md, paddingEnd: SPACING.xs },
-  endAlignedButton: { flexDirection: 'row-reverse', marginEnd: SPACING.md },
-  // The arrow overflows into the gap between columns, so sorting does not move the heading.
-  trailingArrow: { marginEnd: -SPACING.md },
-  leadingArrow: { marginStart: -SPACING.md },
+  endAlignedButton: { justifyContent: 'flex-end', paddingEnd: SPACING.md },
   heading: { flexShrink: 1 },
   endAlignedHeading: { textAlign: 'right' },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FigureTile, Grid } from '@/components/ui';
 import { OUTCOME_APPEARANCES } from '@/constants/outcomes';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
 import { FigureChange } from './FigureChange';
 
 const INSPECTED_APPEARANCE = { icon: 'shirt', tone: 'neutral' } as const;
@@ -25,6 +26,7 @@ export function HeadlineTiles({
 }: HeadlineTilesProps): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
   const { formatCount, formatPercent } = useFormatters();
+  const { isNarrow } = useLayout();
   const { totals, previousTotals, unresolvedTotals } = report;
   const { pieceCount, previousPieceCount } = unresolvedTotals;
 
@@ -45,6 +47,7 @@ export function HeadlineTiles({
         label={t('headline.rightFirstTime')}
         appearance={OUTCOME_APPEARANCES.passed}
         value={formatPercent(totals.rightFirstTimePercent)}
+        detail={!isNarrow && t('headline.passed', { value: formatCount(totals.passedCount) })}
         change={
           <FigureChange
             isPercent

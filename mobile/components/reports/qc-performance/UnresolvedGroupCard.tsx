@@ -43,7 +43,7 @@ export function UnresolvedGroupCard({ group, onPress }: UnresolvedGroupCardProps
         <Icon name="chevron-forward" color={COLORS.textSecondary} />
       </Touchable>
       {photos.length > 0 && (
-        <View style={[styles.photos, { padding }]}>
+        <View style={[styles.photos, { padding, paddingTop: 0 }]}>
           <PhotoStrip photos={photos}>
             {hiddenPhotoCount > 0 && (
               <Touchable
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   texts: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
-  photos: { marginTop: -SPACING.xs, paddingTop: 0 },
+  photos: { marginTop: -SPACING.xs },
   morePhotos: {
     minWidth: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,

@@ -83,7 +83,8 @@ export function useSummaryColumns(
   const labelHeading = joinDetails(...groupBy.map((dimension) => t(`common:fields.${dimension}`)));
   const labelTextWidth = estimateTextWidth(
     labelHeading,
-    Math.max(countLabelCharacters(rows, groupBy), countCharacters(t('total'))),
+    // The total's label is one word, which cannot wrap, so it gets a spare character.
+    Math.max(countLabelCharacters(rows, groupBy), countCharacters(t('total')) + 1),
   );
   const labelWidth = Math.min(
     labelTextWidth * fontScale + SPACING.lg,
