@@ -11,13 +11,16 @@ export function calculateLineTotals(
   nowMs: number,
 ): LineTotals[] {
   const rowsByLineId = groupBy(rows, (row) => row.lineId);
+  const targets = plans.flatMap((plan) => plan.targets);
+  const targetsByLineId = groupBy(targets, (target) => target.lineId);
 
   return lines
     .map(({ id: lineId, name: lineName }) => {
       const lineRows = rowsByLineId.get(lineId) ?? [];
+      const lineTargets = targetsByLineId.get(lineId) ?? [];
       const linePlans = plans.map((plan) => ({
         ...plan,
-        targets: plan.targets.filter((target) => target.lineId === lineId),
+        targets: lineTargets.filter((target) => target.shiftId === plan.shiftId),
       }));
       const progress = calculateTargetProgress(linePlans, lineRows, nowMs);
       return { lineId, lineName, ...calculateTotals(lineRows), ...progress };

@@ -1,4 +1,5 @@
 import { calculateTotals, type Target, type TargetProgress } from '@topstitch/domain';
+import { groupBy } from '../collections';
 import type { LineShiftCounts } from './figureQueries';
 import { calculateWorkingFraction, type ShiftSchedule, type TimeRange } from './shiftSchedule';
 
@@ -29,8 +30,9 @@ export function calculateTargetProgress(
   const targets = plans.flatMap((plan) => plan.targets);
   if (targets.length === 0) return { targetCount: null, expectedCount: null, paceDifference: null };
 
+  const targetsByLineId = groupBy(targets, (target) => target.lineId);
   const rowsWithTarget = rows.filter((row) =>
-    targets.some((target) => target.lineId === row.lineId && target.shiftId === row.shiftId),
+    targetsByLineId.get(row.lineId)?.some((target) => target.shiftId === row.shiftId),
   );
   const expectedCount = calculateExpectedCount(plans, { startMs: -Infinity, endMs: nowMs });
   return {

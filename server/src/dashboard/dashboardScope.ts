@@ -3,7 +3,11 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Session } from '../auth/sessions';
 import type { CatalogCache } from '../reference-data/CatalogCache';
 import { formatLocalDate } from '../reports/localTime';
-import { resolveReportScope, type ReportScope } from '../reports/reportScope';
+import {
+  buildCumulativeScopeCondition,
+  resolveReportScope,
+  type ReportScope,
+} from '../reports/reportScope';
 import {
   calculateDistanceMs,
   createShiftSchedule,
@@ -43,11 +47,15 @@ export async function resolveDashboardScope(
   return { ...scope, nowMs, schedules };
 }
 
-/** Narrows `buildScopeCondition` to each shift's own production date. */
-export function buildScheduleCondition({ schedules }: DashboardScope): RawBuilder<SqlBool> {
-  const conditions = schedules.map(
+/**
+ * Matches the rows of `scope` in `table` on each shift's own production date. `startDate` is
+ * implied, and repeating it makes the planner underestimate the row count.
+ */
+export function buildDashboardCondition(table: string, scope: DashboardScope): RawBuilder<SqlBool> {
+  const conditions = scope.schedules.map(
     ({ shiftId, productionDate }) =>
       sql`shift_id = ${shiftId} and production_date = ${productionDate}`,
   );
-  return sql`(${sql.join([sql`false`, ...conditions], sql` or `)})`;
+  const isScheduled = sql.join([sql`false`, ...conditions], sql` or `);
+  return sql`(${buildCumulativeScopeCondition(table, scope)} and (${isScheduled}))`;
 }

@@ -1,9 +1,8 @@
 import type { ResultCounts, TopDefect } from '@topstitch/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/createDatabase';
-import { buildScopeCondition } from '../reports/reportScope';
 import { selectResultCounts } from '../reports/selectResultCounts';
-import { buildScheduleCondition, type DashboardScope } from './dashboardScope';
+import { buildDashboardCondition, type DashboardScope } from './dashboardScope';
 
 const TOP_DEFECT_COUNT = 3;
 
@@ -15,9 +14,8 @@ export async function loadResultCounts(
   database: Database,
   scope: DashboardScope,
 ): Promise<{ lineRows: LineShiftCounts[]; hourRows: HourCounts[] }> {
-  const rows = await selectResultCounts(database, scope)
+  const rows = await selectResultCounts(database, buildDashboardCondition('hourlyTotals', scope))
     .select(['lineId', 'shiftId', 'hourStart'])
-    .where(buildScheduleCondition(scope))
     .groupBy(sql`grouping sets ((line_id, shift_id), (hour_start))`)
     .$castTo<(LineShiftCounts & { hourStart: null }) | HourCounts>()
     .execute();
@@ -34,8 +32,7 @@ export function loadTopDefectTypes(
   return database
     .selectFrom('defects')
     .select(({ fn }) => ['defectTypeId', fn.sum<number>('count').as('defectCount')])
-    .where(buildScopeCondition('defects', scope))
-    .where(buildScheduleCondition(scope))
+    .where(buildDashboardCondition('defects', scope))
     .where('status', '!=', 'voided')
     .groupBy('defectTypeId')
     .orderBy('defectCount', 'desc')
@@ -49,8 +46,7 @@ export async function countOpenRepairs(database: Database, scope: DashboardScope
   const { ticketCount } = await database
     .selectFrom('repairTickets')
     .select(({ fn }) => fn.countAll<number>().as('ticketCount'))
-    .where(buildScopeCondition('repairTickets', scope))
-    .where(buildScheduleCondition(scope))
+    .where(buildDashboardCondition('repairTickets', scope))
     .where('state', '=', 'open')
     .executeTakeFirstOrThrow();
   return ticketCount;

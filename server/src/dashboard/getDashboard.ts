@@ -1,4 +1,5 @@
 import { calculateTotals, type Dashboard, type Line, type Target } from '@topstitch/domain';
+import { indexById } from '../collections';
 import type { Database } from '../database/createDatabase';
 import { calculateHourlyTargetCount, calculateHourlyTotals } from './calculateHourlyTotals';
 import { calculateLineTotals } from './calculateLineTotals';
@@ -22,7 +23,8 @@ function selectWorkingLinesAndShifts(
   const lines = factoryCatalog.catalog.lines
     .filter((line) => !lineIds || lineIds.includes(line.id))
     .filter((line) => !line.isArchived || rows.some((row) => row.lineId === line.id));
-  const lineTargets = targets.filter((target) => lines.some((line) => line.id === target.lineId));
+  const linesById = indexById(lines);
+  const lineTargets = targets.filter((target) => linesById.has(target.lineId));
   const plans = schedules
     .filter(({ shiftId, isArchived }) => !isArchived || rows.some((row) => row.shiftId === shiftId))
     .map((schedule) => ({

@@ -3,8 +3,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
 import { sql } from 'kysely';
 import type { Database } from '../database/createDatabase';
-import { buildScopeCondition } from '../reports/reportScope';
-import { buildScheduleCondition, type DashboardScope } from './dashboardScope';
+import { buildDashboardCondition, type DashboardScope } from './dashboardScope';
 
 const REPEAT_WINDOW_MINUTES = 60;
 const MIN_REPEAT_PIECE_COUNT = 3;
@@ -20,8 +19,7 @@ export async function loadRepeatingDefects(
       min(measurement_spec_id::text) as measurement_spec_id,
       count(distinct piece_id) as piece_count
     from defects
-    where ${buildScopeCondition('defects', { ...scope, type: undefined })}
-      and ${buildScheduleCondition(scope)}
+    where ${buildDashboardCondition('defects', { ...scope, type: undefined })}
       and created_at >= ${subMinutes(scope.nowMs, REPEAT_WINDOW_MINUTES).toISOString()}
       and created_at <= ${new Date(scope.nowMs).toISOString()}
       and status != 'voided'
@@ -43,8 +41,7 @@ export async function loadSilentDevices(
     select line_id, last_contact_at,
       (select name from users where id = inspector_id) as inspector_name
     from devices
-    where ${buildScopeCondition('devices', scope)}
-      and ${buildScheduleCondition(scope)}
+    where ${buildDashboardCondition('devices', scope)}
       and signed_out_at is null
       and last_contact_at <= ${subMinutes(scope.nowMs, MIN_SILENT_MINUTES).toISOString()}
     order by last_contact_at

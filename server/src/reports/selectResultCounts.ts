@@ -1,8 +1,13 @@
 import type { ResultCounts } from '@topstitch/domain';
-import { sql, type AliasedRawBuilder, type SelectQueryBuilder } from 'kysely';
+import {
+  sql,
+  type AliasedRawBuilder,
+  type Expression,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 import type { Database } from '../database/createDatabase';
 import type { Tables } from '../database/tables';
-import { buildScopeCondition, type ReportScope } from './reportScope';
 
 /** False for a roll-up row whose inspections are all voided. */
 const hasInspections = sql<boolean>`passed_count + defective_count + rejected_count > 0`;
@@ -13,10 +18,10 @@ function sumColumn<Column extends keyof ResultCounts>(
   return sql<number>`coalesce(sum(${sql.ref(column)}), 0)`.as(column);
 }
 
-/** Starts a query that sums the hourly roll-up over `scope`. Callers add their own grouping. */
+/** Starts a query that sums the `hourlyTotals` rows matching `condition`. Callers add grouping. */
 export function selectResultCounts(
   database: Database,
-  scope: ReportScope,
+  condition: Expression<SqlBool>,
 ): SelectQueryBuilder<Tables, 'hourlyTotals', ResultCounts> {
   return database
     .selectFrom('hourlyTotals')
@@ -28,6 +33,6 @@ export function selectResultCounts(
       sumColumn('repairedCount'),
       sumColumn('rejectedAfterRepairCount'),
     ])
-    .where(buildScopeCondition('hourlyTotals', scope))
+    .where(condition)
     .where(hasInspections);
 }

@@ -11,7 +11,7 @@ import {
 import { indexById } from '../../collections';
 import type { Database } from '../../database/createDatabase';
 import { ApiError } from '../../http/ApiError';
-import type { ReportScope } from '../reportScope';
+import { buildScopeCondition, type ReportScope } from '../reportScope';
 import { selectResultCounts } from '../selectResultCounts';
 
 const COLUMNS_BY_DIMENSION = {
@@ -35,7 +35,7 @@ async function loadGroupCounts(
   groupBy: SummaryDimension[],
 ): Promise<GroupCounts[]> {
   const columns = groupBy.map((dimension) => COLUMNS_BY_DIMENSION[dimension]);
-  const groups = await selectResultCounts(database, scope)
+  const groups = await selectResultCounts(database, buildScopeCondition('hourlyTotals', scope))
     .innerJoin('lines', 'lines.id', 'hourlyTotals.lineId')
     .select(columns)
     .groupBy(columns)

@@ -9,7 +9,7 @@ import {
 import { sql } from 'kysely';
 import type { Database } from '../../database/createDatabase';
 import { formatLocalTime } from '../localTime';
-import type { ReportScope } from '../reportScope';
+import { buildScopeCondition, type ReportScope } from '../reportScope';
 import { selectResultCounts } from '../selectResultCounts';
 import { getCatalogRow } from './catalogNames';
 
@@ -44,7 +44,7 @@ export async function getResultFigures(
   const isHourly = scope.startDate === scope.endDate;
   const intervalColumn = isHourly ? 'hourStart' : 'productionDate';
   const { timeZone } = scope.factoryCatalog.catalog.factory;
-  const rows = await selectResultCounts(database, scope)
+  const rows = await selectResultCounts(database, buildScopeCondition('hourlyTotals', scope))
     .select([`${intervalColumn} as intervalStart`, 'lineId'])
     .groupBy(sql`grouping sets ((${sql.ref(intervalColumn)}), (line_id))`)
     .orderBy(intervalColumn)
@@ -69,5 +69,10 @@ export async function getResultFigures(
 
 export async function getPreviousTotals(database: Database, scope: ReportScope): Promise<Totals> {
   const previousScope = { ...scope, ...getPreviousRange(scope) };
-  return calculateTotals(await selectResultCounts(database, previousScope).execute());
+  return calculateTotals(
+    await selectResultCounts(
+      database,
+      buildScopeCondition('hourlyTotals', previousScope),
+    ).execute(),
+  );
 }
