@@ -1,5 +1,6 @@
 import {
   formatSpec,
+  MINUTE_MS,
   normalizeDigits,
   type Language,
   type MeasurementSpec,
@@ -7,8 +8,6 @@ import {
 } from '@topstitch/domain';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
-
-const MINUTE_MS = 60_000;
 
 /** An ISO 8601 timestamp or a Unix time in milliseconds. */
 type Time = string | number;

@@ -49,7 +49,7 @@ export function MarkerPickerCard({
         side={side}
         counts={defects}
         variant="entry"
-        minHeight={isShort ? 268 : 330}
+        minHeight={isShort ? 268 : 300}
         onMarkerPress={(marker) => onSelect(marker.id)}
       />
       <AppText size="label" color={COLORS.textSecondary} isCentered>

@@ -34,7 +34,6 @@ const styles = StyleSheet.create({
   display: {
     alignItems: 'center',
     justifyContent: 'center',
-    // Takes the height that remains once the keypad has reached its maximum.
     flexGrow: 1,
     gap: SPACING.xs,
     padding: SPACING.md,

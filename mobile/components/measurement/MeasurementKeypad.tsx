@@ -40,6 +40,7 @@ export function MeasurementKeypad({
   const rowCount = DIGIT_ROWS.length + (isInch ? 1 : 0);
   const phoneRowHeight = TOUCH_TARGET_SIZE + (isShort ? 0 : KEY_GAP);
   const rowHeight = isTablet ? MAX_ROW_HEIGHT : phoneRowHeight;
+  // The large flex factor lets the keypad reach its maximum before the display above it grows.
   const size = isWide
     ? { flex: 10, maxHeight: rowCount * MAX_ROW_HEIGHT }
     : { height: rowCount * rowHeight - KEY_GAP };

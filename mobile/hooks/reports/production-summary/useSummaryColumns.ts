@@ -40,9 +40,9 @@ export interface SummaryColumns {
   formatFigure: (totals: Totals, key: keyof Totals) => string;
 }
 
-/** Leaves out the combining marks that have no width, which are frequent in Burmese and Bengali. */
+/** Leaves out combining marks and direction controls, which have no width. */
 function countCharacters(text: string): number {
-  return text.replace(/\p{Mn}/gu, '').length;
+  return text.replace(/[\p{Mn}\p{Cf}]/gu, '').length;
 }
 
 /** A heading wraps between words, so only its longest word counts. */
@@ -93,7 +93,7 @@ export function useSummaryColumns(
 
   const figureColumns = FIGURE_KEYS.map((key) => ({ key, heading: t(`columns.${key}`) }));
   const figureTextWidths = figureColumns.map(({ key, heading }) =>
-    estimateTextWidth(heading, formatFigure(totals, key).length),
+    estimateTextWidth(heading, countCharacters(formatFigure(totals, key))),
   );
   const minFigureWidth = Math.max(...figureTextWidths) * fontScale + SPACING.lg;
   const fittingColumnCount = Math.floor((tableWidth - labelWidth) / minFigureWidth);

@@ -1,0 +1,29 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { CameraView } from 'expo-camera';
+import { Keyboard } from 'react-native';
+import { renderApp } from '@test/app/renderApp';
+import { advanceTime, alterPiece, openTab, pressButton } from '@test/app/userActions';
+
+it('keeps the keyboard closed after a piece that the camera opened', async () => {
+  await renderApp();
+  await openTab('Scan');
+  await pressButton('Show keyboard');
+
+  fireEvent(screen.UNSAFE_getByType(CameraView), 'barcodeScanned', { data: 'B1-001' });
+  await advanceTime();
+  await pressButton('Pass & Measure', 'Save as passed');
+
+  expect(screen.getByLabelText('Scan or type a code')).toHaveProp('showSoftInputOnFocus', false);
+});
+
+it("releases the search field's focus when the user leaves the Repair Queue", async () => {
+  await renderApp();
+  await alterPiece('B1-001');
+  await openTab('Repairs');
+  fireEvent(screen.getByPlaceholderText('Search by code or defect'), 'focus');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await openTab('Home');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
