@@ -5,10 +5,11 @@ import { countRangeDays } from './dateRange';
 
 /** Keeps a range and its previous range inside the dates that PostgreSQL accepts. */
 const MIN_REPORT_DATE = '1970-01-01';
+const MAX_REPORT_DATE = '2999-12-31';
 
 export const reportDateSchema = dateSchema.refine(
-  (date) => date >= MIN_REPORT_DATE,
-  `must be on or after ${MIN_REPORT_DATE}`,
+  (date) => date >= MIN_REPORT_DATE && date <= MAX_REPORT_DATE,
+  `must be between ${MIN_REPORT_DATE} and ${MAX_REPORT_DATE}`,
 );
 
 /** The filters that both reports share. Add fields with `safeExtend`, which keeps the checks. */
