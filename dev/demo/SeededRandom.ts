@@ -16,6 +16,11 @@ export class SeededRandom {
     return min + (this.state / MODULUS) * (max - min);
   }
 
+  /** Returns an integer from 0 to `limit - 1`. */
+  nextInteger(limit: number): number {
+    return Math.floor(this.nextFloat(0, limit));
+  }
+
   nextBoolean(probability: number): boolean {
     return this.nextFloat() < probability;
   }

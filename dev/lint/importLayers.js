@@ -29,7 +29,7 @@ const PLATFORM_APIS = {
   message: 'domain/ runs on both Hermes and Node.js, so it imports no React, Expo or Node.js API.',
 };
 
-const REACT = {
+const REACT_IMPORT_RESTRICTION = {
   regex: '^react(-redux|-i18next)?$',
   allowTypeImports: true,
   message: 'Services contain no React code. Put it in hooks/ or components/.',
@@ -44,7 +44,11 @@ const RESTRICTIONS_BY_GLOB = {
   'mobile/**': [SERVER_CODE],
   'mobile/{components,contexts,hooks}/**': [SERVER_CODE, restrictMobileLayers('app')],
   'mobile/store/**': [SERVER_CODE, restrictMobileLayers(...UI_LAYERS)],
-  'mobile/services/**': [SERVER_CODE, restrictMobileLayers(...UI_LAYERS, 'store'), REACT],
+  'mobile/services/**': [
+    SERVER_CODE,
+    restrictMobileLayers(...UI_LAYERS, 'store'),
+    REACT_IMPORT_RESTRICTION,
+  ],
   'mobile/{constants,utils,services/device}/**': [
     SERVER_CODE,
     restrictMobileLayers(...UI_LAYERS, 'store'),

@@ -2,7 +2,7 @@ import i18next from 'eslint-plugin-i18next';
 
 /** Matches the names of props that hold user-visible text, such as `title` or `confirmLabel`. */
 const TEXT_PROP = /(label|title|placeholder|hint|message|description|caption|text|^alt|^error)$/i;
-const COLOR = /^(#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$|(rgb|hsl)a?\()/i;
+const COLOR_LITERAL_PATTERN = /^(#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$|(rgb|hsl)a?\()/i;
 const COLOR_PROP = /(color|^fill|^stroke)$/i;
 const COLOR_NAME = /^(white|black|red|green|blue|yellow|orange|navy|gr[ae]y)$/;
 const PHYSICAL_SPACING_PROP = /^(margin|padding)(Left|Right)$/;
@@ -10,8 +10,8 @@ const PHYSICAL_SPACING_PROP = /^(margin|padding)(Left|Right)$/;
 const RESTRICTED_SYNTAX = [
   {
     selectors: [
-      `Literal[value=${COLOR}]`,
-      `TemplateElement[value.raw=${COLOR}]`,
+      `Literal[value=${COLOR_LITERAL_PATTERN}]`,
+      `TemplateElement[value.raw=${COLOR_LITERAL_PATTERN}]`,
       `Property[key.name=${COLOR_PROP}] > Literal[value=${COLOR_NAME}]`,
       `JSXAttribute[name.name=${COLOR_PROP}] > Literal[value=${COLOR_NAME}]`,
     ],

@@ -24,7 +24,9 @@ async function hasOtherFactory(database: Database): Promise<boolean> {
   const otherFactory = await database
     .selectFrom('factories')
     .select('id')
-    .where((eb) => eb('code', '!=', DEMO_FACTORY_CODE).or('id', 'not in', factoryIdsWithTestLogin))
+    .where((builder) =>
+      builder('code', '!=', DEMO_FACTORY_CODE).or('id', 'not in', factoryIdsWithTestLogin),
+    )
     .executeTakeFirst();
   return otherFactory !== undefined;
 }

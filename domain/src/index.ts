@@ -1,5 +1,7 @@
 export * from './dashboard';
+export * from './durations';
 export * from './figures/calculateTotals';
+export * from './indexById';
 export * from './ingest';
 export * from './limits';
 export * from './measurement/formatMeasurement';

@@ -8,7 +8,7 @@ export type ScanSource = 'camera' | 'keyboard';
 export class DuplicateScanFilter {
   private readonly windowStartByKey = new Map<string, number>();
 
-  /** A camera sighting restarts the window, so a label held under the camera is one scan. */
+  /** Each camera read restarts the window, so a label held under the camera is one scan. */
   acceptScan(scannedText: string, source: ScanSource): boolean {
     const timeMs = performance.now();
     for (const [key, startMs] of this.windowStartByKey) {

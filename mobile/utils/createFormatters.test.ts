@@ -1,8 +1,7 @@
+import { MINUTE_MS } from '@topstitch/domain';
 import { expect, it } from 'vitest';
 import { createI18n } from '@/locales/i18n';
 import { createFormatters } from './createFormatters';
-
-const MINUTE_MS = 60_000;
 
 function createYangonFormatters(language = 'en', direction = 'ltr') {
   return createFormatters({

@@ -5,7 +5,7 @@ import type {
   ReinspectionRecord,
 } from '@topstitch/domain';
 
-/** What became of a piece, as the floor sees it. */
+/** A piece's displayed outcome. */
 export type Outcome = InspectionResult | 'repaired';
 
 export function getRecordOutcome(record: InspectionRecord | ReinspectionRecord): Outcome {

@@ -13,6 +13,5 @@ export function groupBy<Item>(
   return groups;
 }
 
-export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
-}
+/** Orders "Line 2" before "Line 10". */
+export const naturalCollator = new Intl.Collator('en', { numeric: true });

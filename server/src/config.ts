@@ -44,13 +44,16 @@ const environmentSchema = z
       .optional(),
     LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
   })
-  .refine((variables) => !variables.TLS_CERTIFICATE_FILE === !variables.TLS_KEY_FILE, {
-    path: ['TLS_CERTIFICATE_FILE'],
-    error: 'and TLS_KEY_FILE must be set together',
-  });
+  .refine(
+    (variables) => Boolean(variables.TLS_CERTIFICATE_FILE) === Boolean(variables.TLS_KEY_FILE),
+    {
+      path: ['TLS_CERTIFICATE_FILE'],
+      error: 'and TLS_KEY_FILE must be set together',
+    },
+  );
 export type ServerConfig = z.infer<typeof environmentSchema>;
 
-/** Loads `.env` from the working directory, if there is one. Variables that are set win. */
+/** Loads `.env` from the working directory, if there is one. Variables that are already set take precedence. */
 export function loadEnvironmentFile(): void {
   if (existsSync('.env')) process.loadEnvFile();
 }

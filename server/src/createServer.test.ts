@@ -52,8 +52,8 @@ describe('database outage', () => {
     factory,
     inspectorClient,
   }) => {
-    const blocker = await database.startTransaction().execute();
-    await sql`lock table hourly_totals`.execute(blocker);
+    const lockingTransaction = await database.startTransaction().execute();
+    await sql`lock table hourly_totals`.execute(lockingTransaction);
     const upload = inspectorClient
       .post('/inspections', buildInspection(factory))
       .then(describeResponse);
@@ -65,7 +65,7 @@ describe('database outage', () => {
       `.execute(database);
       expect(rows).toHaveLength(1);
     });
-    await blocker.commit().execute();
+    await lockingTransaction.commit().execute();
 
     expect(await upload).toBe('503 database_unavailable');
   });

@@ -27,6 +27,8 @@ import { reportRoutes } from './reports/routes';
 const MAX_BODY_BYTES = 5 * 1024 * 1024;
 /** A smaller response, such as one bundle, fits in the first TCP window uncompressed. */
 const MIN_COMPRESSED_BYTES = 12 * 1024;
+/** Below this size, compressing in place costs less than a round trip through the thread pool. */
+const MAX_SYNC_COMPRESSION_BYTES = 64 * 1024;
 /** Longer than the app's timeout for a photo upload. */
 const REQUEST_TIMEOUT_MS = 150_000;
 /** Frees the row locks of an instance that lost power or its network in a transaction. */
@@ -95,6 +97,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   await server.register(compress, {
     encodings: ['gzip'],
     threshold: MIN_COMPRESSED_BYTES,
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
     zlibOptions: { level: zlib.constants.Z_BEST_SPEED },
     globalDecompression: false,
   });

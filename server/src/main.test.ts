@@ -41,14 +41,14 @@ describe('server process', () => {
 
   it('finishes a request in progress on SIGTERM', async ({ testServer, database, factory }) => {
     const { url, stop, getOutput } = await startProcess(testServer);
-    const blocker = await database.startTransaction().execute();
-    await sql`lock table login_attempts`.execute(blocker);
+    const lockingTransaction = await database.startTransaction().execute();
+    await sql`lock table login_attempts`.execute(lockingTransaction);
     const response = postLogin(url, factory);
     await waitUntil(() => expect(getOutput()).toContain('/auth/login'));
 
     const exitCode = stop();
     await waitUntil(() => expect(getOutput()).toContain('shutting down'));
-    await blocker.commit().execute();
+    await lockingTransaction.commit().execute();
 
     expect((await response).status).toBe(200);
     expect(await exitCode).toBe(0);

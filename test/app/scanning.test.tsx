@@ -17,7 +17,7 @@ import {
 
 const DUPLICATE_WINDOW_MS = 3000;
 
-async function showToCamera(code) {
+async function emitCameraScan(code) {
   fireEvent(screen.getByTestId('barcode-camera').parent, 'barcodeScanned', {
     nativeEvent: { data: code },
     data: code,
@@ -100,10 +100,10 @@ describe('camera', () => {
   it('reads a label that is held under the camera for 10 s as one scan', async () => {
     await renderApp();
     await openTab('Scan');
-    await showToCamera('B1-001');
+    await emitCameraScan('B1-001');
     await pressButton('Go back');
 
-    for (let index = 0; index < 17; index += 1) await showToCamera('B1-001');
+    for (let index = 0; index < 17; index += 1) await emitCameraScan('B1-001');
 
     expect(screen.getByRole('heading', { name: 'Scan' })).toBeOnTheScreen();
   });

@@ -6,11 +6,11 @@ import { TEST_STYLES } from '../sync/testCatalog';
 import type { TestServices } from './createTestServices';
 
 /** Longer than the touch guard, as the time between two deliberate taps is. */
-const REACTION_TIME_MS = 350;
+const TAP_INTERVAL_MS = 350;
 const GARMENT_SIZE = 300;
 
 /** Lets pending work render, then runs the timers of `durationMs`. */
-export async function advanceTime(durationMs = REACTION_TIME_MS): Promise<void> {
+export async function advanceTime(durationMs = TAP_INTERVAL_MS): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(0));
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

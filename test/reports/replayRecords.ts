@@ -1,6 +1,10 @@
-import type { InspectionRecord, QualityRecord, ReinspectionRecord } from '@topstitch/domain';
+import {
+  HOUR_MS,
+  type InspectionRecord,
+  type QualityRecord,
+  type ReinspectionRecord,
+} from '@topstitch/domain';
 
-const HOUR_MS = 3_600_000;
 const DHAKA_OFFSET_HOURS = 6;
 /** The test factory's night shift ends at 07:00 and its day shift starts at 08:00. */
 const PRODUCTION_DAY_START_HOURS = 7.5;

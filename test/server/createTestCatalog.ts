@@ -3,7 +3,7 @@ import { OUT_OF_TOLERANCE_CODE, type DefectCategory } from '@topstitch/domain';
 import type { Database } from '@topstitch/server/database/createDatabase';
 import { insertRows } from '@topstitch/server/database/sqlHelpers';
 import type { NewRow } from '@topstitch/server/database/tables';
-import { bumpCatalogVersion } from '@topstitch/server/reference-data/changeTracking';
+import { incrementCatalogVersion } from '@topstitch/server/reference-data/changeTracking';
 
 type Pair<Item> = [Item, Item];
 type Triple<Item> = [Item, Item, Item];
@@ -48,7 +48,7 @@ export async function createTestStyle(
   await insertRows(database, 'styles', [style]);
   await insertRows(database, 'markers', markers);
   await insertRows(database, 'measurementSpecs', specs);
-  await bumpCatalogVersion(database, factoryId);
+  await incrementCatalogVersion(database, factoryId);
   return { ...style, markers, specs };
 }
 

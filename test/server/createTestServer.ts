@@ -1,12 +1,10 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import type { User } from '@topstitch/domain';
 import { recordDeviceSignIn } from '@topstitch/server/auth/devices';
 import { createSession } from '@topstitch/server/auth/sessions';
 import { createServer, type ServerOptions } from '@topstitch/server/createServer';
 import type { FastifyInstance } from 'fastify';
-import { createTestDatabase, type TestDatabase } from './createTestDatabase';
+import type { TestDatabase } from './createTestDatabase';
+import { createTestStorage } from './createTestStorage';
 import { TestClient } from './TestClient';
 
 export interface TestServer extends Omit<TestDatabase, 'drop'> {
@@ -23,9 +21,8 @@ export interface TestServer extends Omit<TestDatabase, 'drop'> {
 
 /** Starts a server on its own database. Share one per test file, with a factory per test. */
 export async function createTestServer(options: Partial<ServerOptions> = {}): Promise<TestServer> {
-  const { drop, ...testDatabase } = await createTestDatabase();
+  const { drop, photoDirectory, ...testDatabase } = await createTestStorage();
   const { database, databaseUrl } = testDatabase;
-  const photoDirectory = await mkdtemp(path.join(tmpdir(), 'topstitch-photos-'));
   let fixedTime: string | null = null;
   const getCurrentTime = (): Date => new Date(fixedTime ?? Date.now());
   const server = await createServer({
@@ -54,7 +51,6 @@ export async function createTestServer(options: Partial<ServerOptions> = {}): Pr
     async close() {
       await server.close();
       await drop();
-      await rm(photoDirectory, { recursive: true });
     },
   };
 }

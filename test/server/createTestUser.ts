@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getCodeKey, type User } from '@topstitch/domain';
 import { hashPassword } from '@topstitch/server/auth/passwords';
 import type { Database } from '@topstitch/server/database/createDatabase';
-import { bumpCatalogVersion } from '@topstitch/server/reference-data/changeTracking';
+import { incrementCatalogVersion } from '@topstitch/server/reference-data/changeTracking';
 
 export const TEST_PASSWORD = 'test-password';
 
@@ -27,6 +27,6 @@ export async function createTestUser(database: Database, options: TestUserOption
     .insertInto('users')
     .values({ ...user, codeKey: getCodeKey(user.displayCode), passwordHash })
     .execute();
-  await bumpCatalogVersion(database, user.factoryId);
+  await incrementCatalogVersion(database, user.factoryId);
   return user;
 }

@@ -112,7 +112,7 @@ describe('route access', () => {
     });
   });
 
-  it("shows another factory's manager no trace of a factory's records", async ({
+  it("shows another factory's manager none of a factory's records", async ({
     testServer,
     factory,
     otherFactory,
@@ -123,21 +123,21 @@ describe('route access', () => {
     const buildRequest = await prepareRouteRequests(testServer, factory);
     const client = await testServer.signIn(otherFactory.manager);
     const jsonRoutes = FIGURE_ROUTES.filter((route) => !/export|targets/.test(route));
-    const getBodies = () =>
+    const fetchResponseBodies = () =>
       Promise.all(
         jsonRoutes.map(
           async (route) =>
             (await client.sendRequest(buildRequest(route, otherFactory.manager))).body,
         ),
       );
-    const bodiesBefore = await getBodies();
+    const bodiesBefore = await fetchResponseBodies();
 
     await inspectorClient.storeRecords(
       buildInspection(factory, { result: 'altered', operation: 'Hem', createdAt }),
       buildInspection(factory, { result: 'rejected', createdAt }),
     );
 
-    expect(await getBodies()).toEqual(bodiesBefore);
+    expect(await fetchResponseBodies()).toEqual(bodiesBefore);
   });
 });
 

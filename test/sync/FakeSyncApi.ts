@@ -30,7 +30,7 @@ export class FakeSyncApi implements SyncApi {
   /** The method of every request that the device attempted, in order. */
   readonly requestLog: Method[] = [];
   private readonly errorCodes = new Map<Method, ErrorCode>();
-  private readonly gates = new Map<Method, Promise<void>>();
+  private readonly barriersByMethod = new Map<Method, Promise<void>>();
   private readonly droppedMethods = new Set<Method>();
 
   constructor(
@@ -51,7 +51,7 @@ export class FakeSyncApi implements SyncApi {
   /** Keeps each request of `method` from the server until the returned function is called. */
   delayRequests(method: Method): () => void {
     let releaseRequests: () => void;
-    this.gates.set(method, new Promise((resolve) => (releaseRequests = resolve)));
+    this.barriersByMethod.set(method, new Promise((resolve) => (releaseRequests = resolve)));
     return () => releaseRequests();
   }
 
@@ -137,7 +137,7 @@ export class FakeSyncApi implements SyncApi {
 
   private async sendRequest<Result>(method: Method, handle: () => Result): Promise<Result> {
     this.requestLog.push(method);
-    await this.gates.get(method);
+    await this.barriersByMethod.get(method);
     if (this.isOffline) throw new UnreachableError(`${method} failed: the device is offline`);
     const errorCode = this.errorCodes.get(method);
     if (errorCode) throw createServerError(errorCode);

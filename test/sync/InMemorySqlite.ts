@@ -13,27 +13,27 @@ export class InMemorySqlite {
     const database = (this.database ??= new (await initSqlJs()).Database());
     this.killConnection();
     const { connectionNumber } = this;
-    const runIfAlive = async <Result>(operation: () => Result): Promise<Result> =>
+    const runIfConnected = async <Result>(operation: () => Result): Promise<Result> =>
       connectionNumber === this.connectionNumber
         ? operation()
         : new Promise<Result>(() => undefined);
 
     return {
       execAsync: (sql) =>
-        runIfAlive(() => {
+        runIfConnected(() => {
           if (sql.startsWith('BEGIN')) this.hasChanges = false;
           if (sql === 'COMMIT' && this.isFull && this.hasChanges)
             throw new Error('database or disk is full');
           database.exec(sql);
         }),
       runAsync: (sql, parameters) =>
-        runIfAlive(() => {
+        runIfConnected(() => {
           const changes = database.run(sql, parameters).getRowsModified();
           this.hasChanges ||= changes > 0;
           return { changes };
         }),
       getAllAsync: <Row>(sql: string, parameters: SqlValue[]) =>
-        runIfAlive(() => selectRows<Row>(database, sql, parameters)),
+        runIfConnected(() => selectRows<Row>(database, sql, parameters)),
     };
   }
 

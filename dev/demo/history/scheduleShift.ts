@@ -16,7 +16,7 @@ export const BUNDLE_QUANTITY = 20;
 export const END_LINE_OPERATION = 'Final check';
 
 /** Output is drawn per interval. Shift and break times are multiples of it. */
-const INTERVAL_MS = millisecondsInHour / 2;
+const OUTPUT_INTERVAL_MS = millisecondsInHour / 2;
 const INLINE_SAMPLE_INTERVAL = 12;
 const BUNDLES_PER_GROUP = 10;
 const FIRST_SEQUENCE_NUMBERS = {
@@ -55,8 +55,8 @@ function listWorkIntervalStarts({ shift, occurrence: { startMs, endMs } }: LineS
     const offsetMs = parseTimeOfDayMs(timeOfDay ?? shift.start) - parseTimeOfDayMs(shift.start);
     return startMs + ((offsetMs + millisecondsInDay) % millisecondsInDay);
   };
-  const length = (endMs - startMs) / INTERVAL_MS;
-  return Array.from({ length }, (_, index) => startMs + index * INTERVAL_MS).filter(
+  const length = (endMs - startMs) / OUTPUT_INTERVAL_MS;
+  return Array.from({ length }, (_, index) => startMs + index * OUTPUT_INTERVAL_MS).filter(
     (timeMs) => timeMs < getTimeMs(shift.breakStart) || timeMs >= getTimeMs(shift.breakEnd),
   );
 }
@@ -71,7 +71,7 @@ function listInspectionTimes(lineShift: LineShift, random: SeededRandom): number
     const efficiency = shiftEfficiency * (intervalIndex === 0 ? 0.7 : random.nextFloat(0.86, 1.14));
     const length = Math.round(targetCount * efficiency);
     return Array.from({ length }, (_, index) =>
-      Math.floor(startMs + ((index + random.nextFloat(0.2, 0.8)) / length) * INTERVAL_MS),
+      Math.floor(startMs + ((index + random.nextFloat(0.2, 0.8)) / length) * OUTPUT_INTERVAL_MS),
     );
   });
 }

@@ -2,7 +2,7 @@ import type { SeededRandom } from '../SeededRandom';
 import type { Fabric } from './drawFabric';
 import { drawRange, drawSoftEllipse, drawStroke, drawThread, GRADIENT_COLORS } from './svgShapes';
 
-const FULL_TURN = 2 * Math.PI;
+const FULL_CIRCLE_RADIANS = 2 * Math.PI;
 
 function formatPolarPoint(angle: number, radius: number): string {
   return `${1.2 * radius * Math.cos(angle)} ${radius * Math.sin(angle)} `;
@@ -10,7 +10,7 @@ function formatPolarPoint(angle: number, radius: number): string {
 
 /** Returns a closed, irregular outline around the origin. */
 function createOutlinePath(radius: number, phase: number, random: SeededRandom): string {
-  const points = drawRange(0, FULL_TURN, 0.1, (angle) => {
+  const points = drawRange(0, FULL_CIRCLE_RADIANS, 0.1, (angle) => {
     const scale = 1 + 0.12 * Math.sin(3 * angle + phase) + 0.06 * Math.sin(5 * angle - phase);
     return formatPolarPoint(angle, radius * scale + random.nextFloat(-1.5, 1.5));
   });
@@ -18,7 +18,7 @@ function createOutlinePath(radius: number, phase: number, random: SeededRandom):
 }
 
 export function drawStain(_fabric: Fabric, random: SeededRandom): string {
-  const phase = random.nextFloat(0, FULL_TURN);
+  const phase = random.nextFloat(0, FULL_CIRCLE_RADIANS);
   const layers = drawRange(30, 56, 3, (radius) => {
     const path = createOutlinePath(radius, phase, random);
     return `<path d="${path}" fill="${GRADIENT_COLORS.oil}" fill-opacity=".06"/>`;
@@ -33,8 +33,8 @@ export function drawStain(_fabric: Fabric, random: SeededRandom): string {
 }
 
 export function drawHole({ color }: Fabric, random: SeededRandom): string {
-  const outlinePath = createOutlinePath(36, random.nextFloat(0, FULL_TURN), random);
-  const yarnEndPath = drawRange(0, FULL_TURN, 0.16, (angle) => {
+  const outlinePath = createOutlinePath(36, random.nextFloat(0, FULL_CIRCLE_RADIANS), random);
+  const yarnEndPath = drawRange(0, FULL_CIRCLE_RADIANS, 0.16, (angle) => {
     const tip = formatPolarPoint(angle + random.nextFloat(-0.3, 0.3), random.nextFloat(20, 35));
     return `M${formatPolarPoint(angle, random.nextFloat(40, 47))}Q${formatPolarPoint(angle, 33)}${tip}`;
   });

@@ -5,7 +5,9 @@ const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x09e6, 0x1040, 0xff10];
 export function normalizeDigits(text: string): string {
   return text.replace(/[^ -~]/g, (character) => {
     const codePoint = character.charCodeAt(0);
-    const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
-    return zero === undefined ? character : String(codePoint - zero);
+    const zeroCodePoint = ZERO_CODE_POINTS.find(
+      (start) => codePoint >= start && codePoint <= start + 9,
+    );
+    return zeroCodePoint === undefined ? character : String(codePoint - zeroCodePoint);
   });
 }

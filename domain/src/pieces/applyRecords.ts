@@ -39,7 +39,10 @@ function isReflected({ latestInspections, openRepairTicket }: PieceState, id: st
 }
 
 function hasInspection(ticket: RepairTicket, inspectionId: string): boolean {
-  return [ticket, ...ticket.defects].some((entry) => entry.inspectionId === inspectionId);
+  return (
+    ticket.inspectionId === inspectionId ||
+    ticket.defects.some((defect) => defect.inspectionId === inspectionId)
+  );
 }
 
 function applyRecord(piece: RecordTarget, record: QualityRecord): PieceState {
@@ -92,7 +95,7 @@ function getTicketDefects({ id, defects, measurements }: InspectionRecord): Tick
   }));
 }
 
-/** The first outcome of a ticket stands, so a reinspection of an ended ticket changes nothing. */
+/** The first outcome of a ticket is final, so a reinspection of an ended ticket changes nothing. */
 function applyReinspection(piece: PieceState, record: ReinspectionRecord): PieceState {
   const ticket = piece.openRepairTicket;
   if (!ticket || !hasInspection(ticket, record.inspectionId)) return piece;

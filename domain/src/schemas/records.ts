@@ -14,7 +14,7 @@ import {
   timestampSchema,
 } from './primitives';
 
-export const defectCountSchema = z
+const defectCountSchema = z
   .int(`must be an integer between 1 and ${MAX_DEFECT_COUNT}`)
   .min(1)
   .max(MAX_DEFECT_COUNT);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { languageSchema } from './primitives';
 
-export const roleSchema = z.enum(['inspector', 'supervisor', 'manager']);
+const roleSchema = z.enum(['inspector', 'supervisor', 'manager']);
 export type Role = z.infer<typeof roleSchema>;
 
 export const userSchema = z.object({

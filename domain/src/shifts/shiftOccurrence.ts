@@ -1,7 +1,5 @@
+import { DAY_MS, MINUTE_MS } from '../durations';
 import type { Shift } from '../schemas/catalog';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** One day's run of a shift. `startMs` and `endMs` are Unix times. */
 export interface ShiftOccurrence {

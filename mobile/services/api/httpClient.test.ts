@@ -16,34 +16,39 @@ async function connectToServer(handleRequest) {
   return createServerServices(`http://127.0.0.1:${server.address().port}/`);
 }
 
-function answerWithHtml(status) {
+function createHtmlHandler(status) {
   return (_request, response) =>
     response.writeHead(status, { 'Content-Type': 'text/html' }).end('<h1>Wi-Fi</h1>');
 }
 
-function answerWithError(status, code) {
+function createErrorHandler(status, code) {
   return (_request, response) =>
     response.writeHead(status).end(JSON.stringify({ error: { code, message: code } }));
 }
 
-it('sends the token and keeps query text intact', async () => {
+it('sends the token', async () => {
   const { httpClient, tokenHolder } = await connectToServer((request, response) => {
-    const code = new URL(request.url, 'http://localhost').searchParams.get('code');
-    response.end(JSON.stringify([request.headers.authorization, code]));
+    response.end(JSON.stringify(request.headers.authorization));
   });
   tokenHolder.token = 'token-1';
 
-  const echo = await httpClient.getJson('/echo', z.array(z.string()), {
-    params: { code: 'A&B +#১' },
+  expect(await httpClient.getJson('/echo', z.string())).toBe('Bearer token-1');
+});
+
+it('keeps query text intact', async () => {
+  const { httpClient } = await connectToServer((request, response) => {
+    response.end(JSON.stringify(new URL(request.url, 'http://localhost').searchParams.get('code')));
   });
 
-  expect(echo).toEqual(['Bearer token-1', 'A&B +#১']);
+  const code = await httpClient.getJson('/echo', z.string(), { params: { code: 'A&B +#১' } });
+
+  expect(code).toBe('A&B +#১');
 });
 
 it.each([200, 401, 403, 413, 502])(
   'keeps a record pending when a captive portal or proxy answers %i with HTML',
   async (status) => {
-    const portal = await connectToServer(answerWithHtml(status));
+    const portal = await connectToServer(createHtmlHandler(status));
     const services = createSyncTestServices();
     services.syncApi.uploadRecords = portal.syncApi.uploadRecords;
     const device = await TestDevice.start(services);
@@ -57,9 +62,9 @@ it.each([200, 401, 403, 413, 502])(
   },
 );
 
-it("does not take a portal's page for an image, a deletion or an unregistered code", async () => {
-  const { syncApi } = await connectToServer(answerWithHtml(200));
-  const proxy = await connectToServer(answerWithHtml(404));
+it("does not parse a captive portal's page as an image, a deletion or an unregistered code", async () => {
+  const { syncApi } = await connectToServer(createHtmlHandler(200));
+  const proxy = await connectToServer(createHtmlHandler(404));
 
   await expect(syncApi.fetchImageDataUri('/image')).rejects.toThrow(UnreachableError);
   await expect(syncApi.deleteFailedRecord('record-1')).rejects.toThrow(UnreachableError);
@@ -75,7 +80,7 @@ it('returns an image as a data URI', async () => {
 });
 
 it('reads the error code of a refused download', async () => {
-  const { httpClient } = await connectToServer(answerWithError(403, 'forbidden'));
+  const { httpClient } = await connectToServer(createErrorHandler(403, 'forbidden'));
 
   await expect(httpClient.getBytes('/export', 'application/')).rejects.toMatchObject({
     status: 403,
@@ -92,7 +97,9 @@ it('reports a timeout as unreachable', async () => {
 });
 
 it("reports a 401 for the current token, but not for the previous user's", async () => {
-  const { syncApi, tokenHolder } = await connectToServer(answerWithError(401, 'unauthenticated'));
+  const { syncApi, tokenHolder } = await connectToServer(
+    createErrorHandler(401, 'unauthenticated'),
+  );
   let rejectionCount = 0;
   tokenHolder.subscribeToRejection(() => (rejectionCount += 1));
 

@@ -98,7 +98,7 @@ function createUnexpectedResponseError(
   { config, status }: AxiosResponse<unknown>,
   cause?: unknown,
 ): UnreachableError {
-  return new UnreachableError(`${config.url} answered ${status} with an unexpected body`, {
+  return new UnreachableError(`${config.url} returned status ${status} with an unexpected body`, {
     cause,
   });
 }

@@ -6,10 +6,10 @@ import {
 } from 'expo-secure-store';
 import type { KeyValueStorage } from './types';
 
-const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const SECURE_STORE_OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const deviceSecureStorage: KeyValueStorage = {
-  getItem: (key) => getItemAsync(key, OPTIONS),
-  setItem: (key, value) => setItemAsync(key, value, OPTIONS),
-  removeItem: (key) => deleteItemAsync(key, OPTIONS),
+  getItem: (key) => getItemAsync(key, SECURE_STORE_OPTIONS),
+  setItem: (key, value) => setItemAsync(key, value, SECURE_STORE_OPTIONS),
+  removeItem: (key) => deleteItemAsync(key, SECURE_STORE_OPTIONS),
 };

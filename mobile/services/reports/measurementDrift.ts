@@ -1,6 +1,6 @@
 import type { MeasurementPointSummary } from '@topstitch/domain';
 
-/** Fewer samples than this say nothing about a trend. */
+/** The minimum sample count for a drift status. */
 const MIN_SAMPLE_COUNT = 3;
 /** A mean beyond this fraction of the way from the band's middle to a limit is drifting. */
 const DRIFT_THRESHOLD = 0.5;

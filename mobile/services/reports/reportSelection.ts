@@ -2,12 +2,11 @@ import {
   addDaysToDate,
   getShiftOccurrence,
   isShiftRunning,
+  MINUTE_MS,
   type DateRange,
   type ReportFilters,
   type Shift,
 } from '@topstitch/domain';
-
-const MINUTE_MS = 60_000;
 
 export const DATE_PRESETS = ['today', 'yesterday', 'last7Days', 'last30Days'] as const;
 export type DatePreset = (typeof DATE_PRESETS)[number];

@@ -1,13 +1,18 @@
-import { getCodeKey, SESSION_DURATION_MS, type User } from '@topstitch/domain';
+import {
+  DAY_MS,
+  FAILED_ATTEMPT_WINDOW_MS,
+  getCodeKey,
+  MAX_FAILED_ATTEMPT_COUNT,
+  SESSION_DURATION_MS,
+  type User,
+} from '@topstitch/domain';
 import { deleteAccount, listAccounts, storeAccount, type Account } from '../database/accounts';
 import type { DeviceContext } from '../sync/syncContext';
 import type { Authentication, Credentials } from './authenticationTypes';
 import { deleteVerifier, findVerifier, storeVerifier } from './credentialStore';
 import { createPasswordVerifier, verifyPassword, type PasswordVerifier } from './passwordVerifier';
 
-const OFFLINE_SIGN_IN_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
-const MAX_FAILED_ATTEMPT_COUNT = 10;
-const FAILED_ATTEMPT_WINDOW_MS = 5 * 60 * 1000;
+const OFFLINE_SIGN_IN_WINDOW_MS = 7 * DAY_MS;
 
 interface OfflineAccount {
   account: Account;

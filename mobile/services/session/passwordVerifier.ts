@@ -3,7 +3,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 /**
- * Hermes interprets the hash on the JavaScript thread, so a server-grade count would block sign-in
+ * Hermes computes the hash on the JavaScript thread, so a server-grade count would block sign-in
  * for minutes. The verifier's main protection is the secure store that holds it.
  */
 const ITERATION_COUNT = 2_000;

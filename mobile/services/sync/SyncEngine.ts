@@ -76,6 +76,7 @@ export class SyncEngine {
   /** Resolves once all of `records` are on disk; rejects with none stored. */
   async saveRecords(records: readonly QualityRecord[]): Promise<void> {
     const validRecords = records.map((record) => qualityRecordSchema.parse(record));
+    // The disk may be full, so a failed commit frees storage and is retried once.
     const counts = await this.commitRecords(validRecords).catch(async () => {
       await reclaimStorage(this.context);
       return this.commitRecords(validRecords);
@@ -111,7 +112,7 @@ export class SyncEngine {
     await this.uploader.waitUntilIdle();
   }
 
-  /** The pull, and then its retries, find out when the server answers again. */
+  /** Marks the device offline. The pull and its retries detect when the server is reachable again. */
   private handleConnectionLoss(): void {
     this.reporter.reportSummary({ isOnline: false });
     void this.pullTask.requestRun();

@@ -36,7 +36,7 @@ export class SyncReporter {
     return counts;
   }
 
-  /** Derives connectivity from a failed JSON request. A slow photo says nothing about it. */
+  /** Derives connectivity from a failed JSON request. Photo upload failures are ignored. */
   reportRequestError(error: unknown): void {
     if (isApiError(error)) this.reportSummary({ isOnline: error instanceof ServerError });
     logUnexpectedError(error);

@@ -65,7 +65,7 @@ describe.each([
     ]);
   });
 
-  it("tallies the user's inspections of the current shift, less voids", async () => {
+  it("tallies the user's inspections of the current shift, excluding voided ones", async () => {
     const alter = buildAlter('B1-002');
     const voided = buildInspection({ pieceCode: 'B1-003', result: 'rejected' });
     const filter = {

@@ -12,7 +12,7 @@ export async function openDeviceContext(services: AppServices): Promise<DeviceCo
   const deviceId = storedDeviceId ?? services.randomSource.createUuid();
 
   if (storedDeviceId === null) {
-    // The iOS keychain survives a reinstall, so a new database can meet old credentials.
+    // The iOS keychain survives a reinstall, so it can hold credentials that predate the database.
     await clearCredentials(services.secureStorage);
     await database.runTransaction((sql) => storeDeviceValue(sql, 'deviceId', deviceId));
   }

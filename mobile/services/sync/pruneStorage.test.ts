@@ -1,11 +1,10 @@
 import { createTestDevice } from '@test/sync/createTestDevice';
 import { buildInspection } from '@test/sync/recordBuilders';
 import { getTestCredentials, TEST_USERS } from '@test/sync/testCatalog';
+import { DAY_MS } from '@topstitch/domain';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { draftStored } from '@/store/draft/draftSlice';
 import { hasSavedRecord } from '@/store/sync/syncThunks';
-
-const DAY_MS = 86_400_000;
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -64,7 +63,7 @@ it("deletes acknowledged photos when storage is low, and keeps today's records",
   expect(device.summary.isStorageLow).toBe(true);
 });
 
-it("deletes orphan photos at start-up, sparing those of records and of any user's draft", async () => {
+it("deletes orphan photos at start-up, except those of records and of any user's draft", async () => {
   const { device, photoStorage, acknowledged, failed } = await createDeviceWithPhotos();
   const draft = {
     userId: TEST_USERS.secondInspector.id,

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@topstitch/domain';
 import { deleteRecords } from '../database/outbox';
 import {
   deletePhotoRows,
@@ -8,7 +9,6 @@ import {
 import { listAcknowledgedIds } from '../database/recordQueries';
 import type { DeviceContext } from './syncContext';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const RETENTION_MS = 7 * DAY_MS;
 /** The last day's rows are small, and they supply the shift's tally and Undo. */
 const LOW_STORAGE_RETENTION_MS = DAY_MS;

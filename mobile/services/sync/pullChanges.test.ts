@@ -8,13 +8,12 @@ import {
   TEST_STYLES,
   TEST_USERS,
 } from '@test/sync/testCatalog';
+import { HOUR_MS } from '@topstitch/domain';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { selectCatalog } from '@/store/catalog/catalogSlice';
 import { loadBundleState } from '@/store/sync/syncThunks';
 import { storeReferencePage } from './storeReferencePage';
 import { loadStyleImage } from './styleImages';
-
-const HOUR_MS = 3_600_000;
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());

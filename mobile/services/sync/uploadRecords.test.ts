@@ -3,9 +3,8 @@ import { createTestDevice } from '@test/sync/createTestDevice';
 import { createServerError } from '@test/sync/FakeSyncApi';
 import { buildInspection, buildReinspection } from '@test/sync/recordBuilders';
 import { buildBundle, TEST_USERS } from '@test/sync/testCatalog';
+import { MINUTE_MS } from '@topstitch/domain';
 import { deleteFailedRecord, hasSavedRecord } from '@/store/sync/syncThunks';
-
-const MINUTE_MS = 60_000;
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());

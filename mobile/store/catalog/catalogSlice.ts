@@ -1,14 +1,15 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type {
-  Catalog,
-  DefectType,
-  Floor,
-  Inspector,
-  Line,
-  Marker,
-  MeasurementSpec,
-  Shift,
-  Style,
+import {
+  indexById,
+  type Catalog,
+  type DefectType,
+  type Floor,
+  type Inspector,
+  type Line,
+  type Marker,
+  type MeasurementSpec,
+  type Shift,
+  type Style,
 } from '@topstitch/domain';
 import type { ReferenceUpdate } from '../../services/sync/syncEvents';
 import type { RootState } from '../types';
@@ -66,7 +67,3 @@ export const selectCatalogIndex = createSelector([selectCatalog], (catalog): Cat
   measurementSpecs: indexById(catalog.measurementSpecs),
   inspectors: indexById(catalog.inspectors),
 }));
-
-function indexById<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
-  return new Map(rows.map((row) => [row.id, row]));
-}

@@ -1,17 +1,17 @@
 import { describe, expect, it } from 'vitest';
 import { cacheDashboard, dashboardReducer } from './dashboardSlice';
 
-function cacheKeysInOrder(cacheKeys) {
+function getKeysAfterCaching(cacheKeys) {
   const actions = cacheKeys.map((cacheKey) => cacheDashboard({ cacheKey, dashboard: {} }));
   return actions.reduce(dashboardReducer, undefined).cacheEntries.map((entry) => entry.cacheKey);
 }
 
 describe('dashboard cache', () => {
   it('keeps one entry for each key', () => {
-    expect(cacheKeysInOrder([...'aba'])).toEqual([...'ab']);
+    expect(getKeysAfterCaching([...'aba'])).toEqual([...'ab']);
   });
 
   it('drops the entry that was fetched longest ago when it is full', () => {
-    expect(cacheKeysInOrder([...'abcdefghai'])).toEqual([...'iahgfedc']);
+    expect(getKeysAfterCaching([...'abcdefghai'])).toEqual([...'iahgfedc']);
   });
 });

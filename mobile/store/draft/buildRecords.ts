@@ -53,7 +53,9 @@ function buildMeasurementDefects(
 ): Defect[] {
   return listFlaggedEntries(draft).map(({ spec }) => {
     if (!outOfToleranceTypeId)
-      throw new Error('the catalog lacks the out-of-tolerance defect type');
+      throw new Error(
+        `outOfToleranceTypeId is required to flag spec ${spec.id}, received ${outOfToleranceTypeId}`,
+      );
     return {
       id: createUuid(),
       defectTypeId: outOfToleranceTypeId,

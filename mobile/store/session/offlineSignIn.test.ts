@@ -1,12 +1,11 @@
 import { createTestDevice } from '@test/sync/createTestDevice';
 import { buildInspection } from '@test/sync/recordBuilders';
 import { getTestCredentials, TEST_USERS } from '@test/sync/testCatalog';
+import { DAY_MS, MINUTE_MS } from '@topstitch/domain';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { passwordPromptDismissed, selectIsPasswordPromptOpen } from './sessionSlice';
 import { reauthenticate } from './sessionThunks';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 const credentials = getTestCredentials();
 
 beforeEach(() => void vi.useFakeTimers());

@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { User } from '@topstitch/domain';
+import { MINUTE_MS, type User } from '@topstitch/domain';
 import { referenceUpdated } from '../catalog/catalogSlice';
 import type { RootState } from '../types';
 
-const PASSWORD_PROMPT_SNOOZE_MS = 5 * 60 * 1000;
+const PASSWORD_PROMPT_DELAY_MS = 5 * MINUTE_MS;
 
 export interface RecentAccount {
   factoryCode: string;
@@ -12,7 +12,7 @@ export interface RecentAccount {
 }
 
 interface SessionState {
-  /** `offline` and `needsPassword` are sessions without a token; the latter has met the server. */
+  /** `offline` and `needsPassword` are sessions without a token; `needsPassword` follows a 401. */
   status: 'signedOut' | 'expired' | 'authenticated' | 'offline' | 'needsPassword';
   /** Outlives a sign-out, so that screens can render once more while they unmount. */
   lastUser: User | null;
@@ -49,7 +49,7 @@ const sessionSlice = createSlice({
     },
     passwordRequested(state, { payload: timeMs }: PayloadAction<number>): void {
       state.status = 'needsPassword';
-      if (timeMs - (state.promptDismissedAtMs ?? 0) >= PASSWORD_PROMPT_SNOOZE_MS) {
+      if (timeMs - (state.promptDismissedAtMs ?? 0) >= PASSWORD_PROMPT_DELAY_MS) {
         state.promptDismissedAtMs = null;
       }
     },

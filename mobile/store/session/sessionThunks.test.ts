@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { createTestDevice } from '@test/sync/createTestDevice';
 import { buildInspection } from '@test/sync/recordBuilders';
 import { getTestCredentials, TEST_PASSWORD, TEST_USERS } from '@test/sync/testCatalog';
+import { HOUR_MS } from '@topstitch/domain';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { selectExpiredUser } from './sessionSlice';
 
-const HOUR_MS = 3_600_000;
 const { inspector, secondInspector } = TEST_USERS;
 
 beforeEach(() => void vi.useFakeTimers());

@@ -5,7 +5,7 @@ import { selectUser } from '../session/sessionSlice';
 import type { RootState } from '../types';
 import type { UserSettings } from './settingsSlice';
 
-/** What the user's records are filed under. An id is null when the factory has none to offer. */
+/** The line, shift, type and operation of the user's new records. An id is null when the factory has none to offer. */
 export interface WorkContext {
   lineId: string | null;
   shiftId: string | null;
@@ -45,7 +45,7 @@ function pickOption<Value>(
   );
 }
 
-/** A choice that the admin has since withdrawn gives way to the user's default. */
+/** A choice that the admin has since withdrawn falls back to the user's default. */
 export const selectWorkContext = createSelector(
   [selectUser, selectUserSettings, selectUserLines, selectActiveShifts, selectCatalog],
   (user, settings, lines, shifts, { factory }): WorkContext => ({

@@ -1,11 +1,14 @@
 import { createHash } from 'node:crypto';
-import { getCodeKey, type LoginRequest } from '@topstitch/domain';
+import {
+  FAILED_ATTEMPT_WINDOW_MS,
+  getCodeKey,
+  MAX_FAILED_ATTEMPT_COUNT,
+  MINUTE_MS,
+  type LoginRequest,
+} from '@topstitch/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/createDatabase';
 import { ApiError } from '../http/ApiError';
-
-const MAX_FAILED_ATTEMPTS = 10;
-const WINDOW_MINUTES = 5;
 
 /**
  * The throttle is per account, because a whole factory shares one address. The key is a hash of
@@ -25,23 +28,23 @@ export async function assertNotThrottled(
     .selectFrom('loginAttempts')
     .select('expiresAt')
     .where('accountHash', '=', accountHash)
-    .where('attemptCount', '>=', MAX_FAILED_ATTEMPTS)
+    .where('attemptCount', '>=', MAX_FAILED_ATTEMPT_COUNT)
     .where('expiresAt', '>', now.toISOString())
     .executeTakeFirst();
   if (exhaustedWindow) {
     throw new ApiError(
       'too_many_attempts',
-      `an account allows ${MAX_FAILED_ATTEMPTS} failed sign-ins in ${WINDOW_MINUTES} minutes; retry after ${exhaustedWindow.expiresAt}`,
+      `an account allows ${MAX_FAILED_ATTEMPT_COUNT} failed sign-ins in ${FAILED_ATTEMPT_WINDOW_MS / MINUTE_MS} minutes; retry after ${exhaustedWindow.expiresAt}`,
     );
   }
 }
 
-export async function countFailedAttempt(
+export async function recordFailedAttempt(
   database: Database,
   accountHash: string,
   now: Date,
 ): Promise<void> {
-  const expiresAt = new Date(now.getTime() + WINDOW_MINUTES * 60_000).toISOString();
+  const expiresAt = new Date(now.getTime() + FAILED_ATTEMPT_WINDOW_MS).toISOString();
   await database.deleteFrom('loginAttempts').where('expiresAt', '<=', now.toISOString()).execute();
   await database
     .insertInto('loginAttempts')

@@ -65,7 +65,10 @@ describe('POST /auth/login', () => {
     expect(JSON.stringify(sessions)).not.toContain(token);
   });
 
-  it('gives one answer for a wrong password, user or factory', async ({ testServer, factory }) => {
+  it('returns the same error for a wrong password, user or factory', async ({
+    testServer,
+    factory,
+  }) => {
     const wrongFields = [{ password: 'wrong' }, { userId: 'wrong' }, { factoryCode: 'wrong' }];
 
     const responses = await Promise.all(
@@ -112,7 +115,7 @@ describe('sign-in throttle', () => {
     },
   );
 
-  it('leaves other accounts at the same address alone', async ({ testServer, factory }) => {
+  it('does not throttle other accounts at the same address', async ({ testServer, factory }) => {
     await failSignIns(testServer, factory, 10);
 
     const response = await postLogin(testServer, factory, { userId: 'QC2' });

@@ -6,7 +6,7 @@ import { recordDeviceSignIn } from './devices';
 import {
   assertNotThrottled,
   clearFailedAttempts,
-  countFailedAttempt,
+  recordFailedAttempt,
   hashAccount,
 } from './loginThrottle';
 import { verifyPassword } from './passwords';
@@ -34,11 +34,11 @@ async function verifyCredentials(
     .where('users.isArchived', '=', false)
     .executeTakeFirst();
   const isPasswordCorrect = await verifyPassword(user?.passwordHash, credentials.password);
-  // Parallel guesses all pass the first check, which only saves the hashing.
+  // Concurrent attempts all pass the first throttle check, which only avoids hashing.
   await assertNotThrottled(database, accountHash, now);
 
   if (!user || !isPasswordCorrect) {
-    await countFailedAttempt(database, accountHash, now);
+    await recordFailedAttempt(database, accountHash, now);
     throw createCredentialsError();
   }
   if (user.isDisabled) throw new ApiError('account_disabled', 'the account is disabled');

@@ -4,7 +4,7 @@ import type { Row } from '../database/tables';
 
 type EntryColumn = 'id' | 'inspectorId' | 'createdAt' | 'isVoided';
 
-export type Dimensions = Omit<DimensionColumns, 'factoryId'>;
+type Dimensions = Omit<DimensionColumns, 'factoryId'>;
 
 export interface InspectionEntry extends Pick<
   Row<'inspections'>,

@@ -89,13 +89,15 @@ describe('dashboard figures', () => {
   it('agrees with the Production Summary and the QC report for the same filters', async () => {
     const { factory, inspector, manager, storeInspections, getDashboard } =
       await createDashboardFixture(testServer);
-    const [repaired, scrapped, voided] = await storeInspections(4, { result: 'altered' });
+    const [repaired, rejectedAfterRepair, voided] = await storeInspections(4, {
+      result: 'altered',
+    });
     await storeInspections(5);
     await storeInspections(1, { type: 'inline' });
     await storeInspections(1, { lineId: factory.lines[1].id });
     await inspector.storeRecords(
       buildReinspection(repaired),
-      buildReinspection(scrapped, { outcome: 'rejected' }),
+      buildReinspection(rejectedAfterRepair, { outcome: 'rejected' }),
       buildVoid(voided),
     );
     const filters = { lineId: factory.lines[0].id, shiftId: factory.dayShift.id, type: 'endline' };

@@ -11,7 +11,7 @@ import {
 import {
   calculateDistanceMs,
   createShiftSchedule,
-  getCurrentProductionDate,
+  getShiftProductionDate,
   type ShiftSchedule,
 } from './shiftSchedule';
 
@@ -33,7 +33,7 @@ export async function resolveDashboardScope(
   const schedules = catalog.shifts
     .filter((shift) => !filters.shiftId || shift.id === filters.shiftId)
     .map((shift) => {
-      const productionDate = date ?? getCurrentProductionDate(shift, nowMs, timeZone);
+      const productionDate = date ?? getShiftProductionDate(shift, nowMs, timeZone);
       return createShiftSchedule(shift, productionDate, timeZone);
     })
     .sort(

@@ -2,7 +2,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { createDashboardFixture } from '@test/dashboard/createDashboardFixture';
 import { createTestServer } from '@test/server/createTestServer';
 import { connectSocket, waitUntil } from '@test/server/testSockets';
-import { bumpCatalogVersion } from '../reference-data/changeTracking';
+import { incrementCatalogVersion } from '../reference-data/changeTracking';
 
 let testServer;
 beforeAll(async () => {
@@ -55,7 +55,7 @@ describe('pace against the target', () => {
       .set({ isArchived: true })
       .where('id', '=', factory.lines[0].id)
       .execute();
-    await bumpCatalogVersion(database, factory.id);
+    await incrementCatalogVersion(database, factory.id);
 
     expect((await getDashboard()).targetCount).toBeNull();
   });

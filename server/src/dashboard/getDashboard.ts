@@ -1,5 +1,10 @@
-import { calculateTotals, type Dashboard, type Line, type Target } from '@topstitch/domain';
-import { indexById } from '../collections';
+import {
+  calculateTotals,
+  indexById,
+  type Dashboard,
+  type Line,
+  type Target,
+} from '@topstitch/domain';
 import type { Database } from '../database/createDatabase';
 import { calculateHourlyTargetCount, calculateHourlyTotals } from './calculateHourlyTotals';
 import { calculateLineTotals } from './calculateLineTotals';

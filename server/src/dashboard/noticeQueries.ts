@@ -32,7 +32,7 @@ export async function loadRepeatingDefects(
   return rows;
 }
 
-/** Returns the device that has been silent longest first. */
+/** Returns the silent devices, oldest `lastContactAt` first. */
 export async function loadSilentDevices(
   database: Database,
   scope: DashboardScope,

@@ -17,7 +17,7 @@ export interface ShiftSchedule extends TimeRange {
 }
 
 /** Returns the production date that a record of `shift` made at `nowMs` gets. */
-export function getCurrentProductionDate(shift: Shift, nowMs: number, timeZone: string): string {
+export function getShiftProductionDate(shift: Shift, nowMs: number, timeZone: string): string {
   return getShiftOccurrence(shift, nowMs, tzOffset(timeZone, new Date(nowMs))).productionDate;
 }
 

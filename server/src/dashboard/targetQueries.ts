@@ -1,7 +1,7 @@
 import type { Target } from '@topstitch/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/createDatabase';
-import { bumpCatalogVersion } from '../reference-data/changeTracking';
+import { incrementCatalogVersion } from '../reference-data/changeTracking';
 import type { DashboardScope } from './dashboardScope';
 
 /** Returns the latest target of each line and shift on or before the shift's production date. */
@@ -33,7 +33,7 @@ export async function saveTarget(
   target: Target,
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
-    await bumpCatalogVersion(transaction, factoryId);
+    await incrementCatalogVersion(transaction, factoryId);
     await transaction
       .insertInto('targets')
       .values({ factoryId, ...target })

@@ -3,7 +3,7 @@ import { getErrorCode } from './databaseErrors';
 
 const DEADLOCK_DETECTED = '40P01';
 const UNIQUE_VIOLATION = '23505';
-const MAX_ATTEMPTS = 4;
+const MAX_ATTEMPT_COUNT = 4;
 
 /**
  * Runs `operation` in a transaction, and again when it lost a race: as a deadlock's victim, or by
@@ -17,8 +17,8 @@ export async function runRetryingTransaction<Result>(
     try {
       return await database.transaction().execute(operation);
     } catch (error) {
-      const isRace = [DEADLOCK_DETECTED, UNIQUE_VIOLATION].includes(getErrorCode(error));
-      if (!isRace || attempt === MAX_ATTEMPTS) throw error;
+      const isRetryable = [DEADLOCK_DETECTED, UNIQUE_VIOLATION].includes(getErrorCode(error));
+      if (!isRetryable || attempt === MAX_ATTEMPT_COUNT) throw error;
     }
   }
 }

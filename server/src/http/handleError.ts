@@ -34,7 +34,8 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const apiError = toApiError(error, request);
-  const isClientGone = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
-  if (apiError.status >= 500 && !isClientGone) request.log.error({ err: error }, 'request failed');
+  const isClientDisconnected = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (apiError.status >= 500 && !isClientDisconnected)
+    request.log.error({ err: error }, 'request failed');
   void reply.code(apiError.status).type('application/json').send({ error: apiError.toBody() });
 }

@@ -7,10 +7,10 @@ import {
 } from '@test/server/recordBuilders';
 import { describeResponse } from '@test/server/TestClient';
 import { describe, expect } from 'vitest';
-import { bumpCatalogVersion } from '../reference-data/changeTracking';
+import { incrementCatalogVersion } from '../reference-data/changeTracking';
 
 async function requireRejectPhotos(database, factory) {
-  const version = await bumpCatalogVersion(database, factory.id);
+  const version = await incrementCatalogVersion(database, factory.id);
   await database
     .updateTable('factories')
     .set({ photoRequiredOnReject: true, photoRequiredSinceVersion: version })
@@ -27,7 +27,7 @@ async function archiveRows(database, factory, tables) {
       .where('factoryId', '=', factory.id)
       .execute();
   }
-  await bumpCatalogVersion(database, factory.id);
+  await incrementCatalogVersion(database, factory.id);
 }
 
 describe('reject-photo rule', () => {
@@ -54,7 +54,11 @@ describe('reject-photo rule', () => {
     expect(describeResponse(response)).toBe('200');
   });
 
-  it('binds a reject at reinspection', async ({ database, factory, inspectorClient }) => {
+  it('refuses a reject at reinspection with no photo', async ({
+    database,
+    factory,
+    inspectorClient,
+  }) => {
     await requireRejectPhotos(database, factory);
     const alter = buildInspection(factory, { result: 'altered' });
     await inspectorClient.storeRecords(alter);

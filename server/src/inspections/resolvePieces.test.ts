@@ -77,10 +77,14 @@ describe('bundle codes', () => {
   });
 
   it('reuses a piece whose inspection was voided', async ({ factory, inspectorClient }) => {
-    const mistake = buildOfflineInspection(factory, 'B1');
+    const voidedInspection = buildOfflineInspection(factory, 'B1');
     const correction = buildOfflineInspection(factory, 'B1');
 
-    const { pieces } = await inspectorClient.storeRecords(mistake, buildVoid(mistake), correction);
+    const { pieces } = await inspectorClient.storeRecords(
+      voidedInspection,
+      buildVoid(voidedInspection),
+      correction,
+    );
 
     expect(pieces[0].latestInspections).toMatchObject([{ id: correction.id }]);
   });

@@ -80,7 +80,7 @@ describe('device activity', () => {
     ]);
   });
 
-  it('stores the time of the last request and of the sign-out', async ({
+  it('stores a sign-out as the last contact of the device', async ({
     testServer,
     factory,
     storedRows,

@@ -12,7 +12,7 @@ interface BundleScope {
   isFullDownload: boolean;
 }
 
-function buildScopeCondition(scope: BundleScope): RawBuilder<SqlBool> {
+function buildBundleScopeCondition(scope: BundleScope): RawBuilder<SqlBool> {
   const isOnLines = sql<SqlBool>`factory_id = ${scope.factoryId} and scope_line_ids && ${scope.lineIds}`;
   if (!scope.isFullDownload) return isOnLines;
   return sql`${isOnLines} and (
@@ -27,7 +27,7 @@ export async function countBundles(database: Database, scope: BundleScope): Prom
   const { bundleCount } = await database
     .selectFrom('bundles')
     .select((builder) => builder.fn.countAll<number>().as('bundleCount'))
-    .where(buildScopeCondition(scope))
+    .where(buildBundleScopeCondition(scope))
     .executeTakeFirstOrThrow();
   return bundleCount;
 }
@@ -42,7 +42,7 @@ export async function listChangedBundles(
   const candidates = await database
     .selectFrom('bundles')
     .select(['changeXid', 'id', 'quantity'])
-    .where(buildScopeCondition(scope))
+    .where(buildBundleScopeCondition(scope))
     .where(sql<SqlBool>`(change_xid, id) > (${after.changeXid}::xid8, ${after.id}::uuid)`)
     .orderBy('changeXid')
     .orderBy('id')

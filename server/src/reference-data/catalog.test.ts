@@ -3,7 +3,7 @@ import { it } from '@test/server/factoryFixtures';
 import { createTestImage } from '@test/server/testImages';
 import { catalogSchema } from '@topstitch/domain';
 import { describe, expect } from 'vitest';
-import { bumpCatalogVersion } from './changeTracking';
+import { incrementCatalogVersion } from './changeTracking';
 
 describe('catalog', () => {
   it("describes the user's factory only", async ({ factory, otherFactory, inspectorClient }) => {
@@ -35,7 +35,7 @@ describe('catalog', () => {
     const unchangedPage = (await inspectorClient.get('/reference-data', { cursor })).json();
     const operations = { operations: ['Hem'], importedOperations: ['Press', 'Hem'] };
     await database.updateTable('factories').set(operations).where('id', '=', factory.id).execute();
-    await bumpCatalogVersion(database, factory.id);
+    await incrementCatalogVersion(database, factory.id);
 
     const changedPage = (await inspectorClient.get('/reference-data', { cursor })).json();
 
@@ -58,7 +58,7 @@ describe('catalog', () => {
       { ...key, date: '2025-02-01', pieces: 500 },
     ];
     await database.insertInto('targets').values(targets).execute();
-    await bumpCatalogVersion(database, factory.id);
+    await incrementCatalogVersion(database, factory.id);
 
     const page = (await inspectorClient.get('/reference-data')).json();
 
@@ -77,7 +77,7 @@ describe('catalog', () => {
       .set({ imageId: image.id })
       .where('id', '=', factory.style.id)
       .execute();
-    await bumpCatalogVersion(database, factory.id);
+    await incrementCatalogVersion(database, factory.id);
     const [style] = (await inspectorClient.get('/reference-data')).json().styles;
 
     const response = await inspectorClient.get(style.imageUrl);

@@ -1,16 +1,14 @@
 import type { Catalog, Marker, Style, Target } from '@topstitch/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/createDatabase';
-import { groupBy } from '../collections';
+import { groupBy, naturalCollator } from '../collections';
 
 /** A device that stays offline needs no target that was replaced before this many days ago. */
 const TARGET_HISTORY_DAYS = 7;
 
-const nameCollator = new Intl.Collator('en', { numeric: true });
-
 /** Sorts "Line 2" before "Line 10". */
 function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
-  return items.sort((first, second) => nameCollator.compare(first.name, second.name));
+  return items.sort((first, second) => naturalCollator.compare(first.name, second.name));
 }
 
 export async function loadFactoryLayout(

@@ -11,7 +11,10 @@ export const bundleChangeAssignments = sql`
  * Call it in the transaction of every catalog write, including users and targets.
  * Returns the new version.
  */
-export async function bumpCatalogVersion(database: Database, factoryId: string): Promise<number> {
+export async function incrementCatalogVersion(
+  database: Database,
+  factoryId: string,
+): Promise<number> {
   const { catalogVersion } = await database
     .updateTable('factories')
     .set((builder) => ({ catalogVersion: builder('catalogVersion', '+', 1) }))

@@ -1,14 +1,14 @@
-import type {
-  Catalog,
-  DefectType,
-  Factory,
-  Line,
-  Marker,
-  MeasurementSpec,
-  Shift,
-  User,
+import {
+  indexById,
+  type Catalog,
+  type DefectType,
+  type Factory,
+  type Line,
+  type Marker,
+  type MeasurementSpec,
+  type Shift,
+  type User,
 } from '@topstitch/domain';
-import { indexById } from '../collections';
 import type { Database } from '../database/createDatabase';
 import type { Row } from '../database/tables';
 import {

@@ -123,7 +123,7 @@ describe('changes since a cursor', () => {
     expect(page.bundles).toContainEqual(expect.objectContaining({ code: 'B1', version: 2 }));
   });
 
-  it('tells the old line about a moved bundle', async ({ database, factory, inspectorClient }) => {
+  it('sends a moved bundle to its old line', async ({ database, factory, inspectorClient }) => {
     const { cursor } = await getPage(inspectorClient);
     const lineId = factory.lines[2].id;
     await updateBundle(database, factory.bundle, { lineId });

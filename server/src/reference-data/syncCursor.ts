@@ -28,6 +28,6 @@ export function decodeSyncCursor(text: string): SyncCursor {
   try {
     return syncCursorSchema.parse(JSON.parse(Buffer.from(text, 'base64url').toString()));
   } catch {
-    throw new ApiError('invalid_request', 'cursor: must be the cursor of an earlier response');
+    throw new ApiError('invalid_request', 'cursor must be the cursor of an earlier response');
   }
 }

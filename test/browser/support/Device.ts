@@ -29,7 +29,7 @@ export async function openDevice(
   return new Device(page, factoryCode);
 }
 
-/** What a user does with the app, in English. */
+/** A page object for the app. Its locators use the English text. */
 export class Device {
   constructor(
     readonly page: Page,

@@ -4,7 +4,8 @@ import { createDemoFactory } from '../../../dev/demo/createDemoFactory';
 import { DEMO_LOGINS } from '../../../dev/demo/demoLogins';
 import type { DeviceSizeName } from '../../deviceSizes';
 import { openDevice, type Device } from './Device';
-import { findTimeZoneAtHour, startBackend, type Backend } from './startBackend';
+import { findTimeZoneAtHour } from './findTimeZoneAtHour';
+import { startBackend, type Backend } from './startBackend';
 
 export { expect } from '@playwright/test';
 

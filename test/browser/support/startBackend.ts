@@ -1,9 +1,6 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import type { Database } from '@topstitch/server/database/createDatabase';
 import { startDevelopmentServer } from '../../../dev/server/startDevelopmentServer';
-import { createTestDatabase } from '../../server/createTestDatabase';
+import { createTestStorage } from '../../server/createTestStorage';
 
 export interface Backend {
   database: Database;
@@ -14,8 +11,7 @@ export interface Backend {
 
 /** Starts the real server on an empty database of its own. */
 export async function startBackend(): Promise<Backend> {
-  const { database, databaseUrl, drop } = await createTestDatabase();
-  const photoDirectory = await mkdtemp(path.join(tmpdir(), 'topstitch-photos-'));
+  const { database, databaseUrl, photoDirectory, drop } = await createTestStorage();
   const server = await startDevelopmentServer({
     databaseUrl,
     photoDirectory,
@@ -26,14 +22,7 @@ export async function startBackend(): Promise<Backend> {
   async function close(): Promise<void> {
     await server.close();
     await drop();
-    await rm(photoDirectory, { recursive: true });
   }
   return { database, photoDirectory, apiPort: server.port, close };
 }
-
-/** Returns a fixed-offset time zone in which the current hour is `localHour`. */
-export function findTimeZoneAtHour(localHour: number): string {
-  const offsetHours = ((localHour - new Date().getUTCHours() + 36) % 24) - 12;
-  // The sign of an Etc/GMT zone is the opposite of its offset.
-  return `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`;
-}
+export { findTimeZoneAtHour } from './findTimeZoneAtHour';

@@ -4,14 +4,14 @@ import { hasSavedRecord } from '@/store/sync/syncThunks';
 import type { TestFactory } from '../../server/createTestFactory';
 import { buildRandomRecords } from './buildRandomRecords';
 import { getFactoryCredentials, type ConnectedDevice } from './createConnectedDevice';
-import type { SeededRandom } from './SeededRandom';
+import type { SeededRandom } from '../../../dev/demo/SeededRandom';
 
 const PHOTO_PROBABILITY = 0.03;
 const SIGN_IN_RETRY_DELAY_MS = 20;
 /** A save takes fewer microtasks than this, so kills fall before, inside and after it. */
 const MAX_MICROTASKS_BEFORE_KILL = 60;
 
-/** The people at one shared device. */
+/** Simulates the users of one shared device. */
 export class SimulatedInspector {
   readonly savedRecords: QualityRecord[] = [];
 
@@ -37,7 +37,7 @@ export class SimulatedInspector {
     const records = await this.scanPiece(pieceCode);
     let isReportedSaved = false;
     if (device.user) void device.saveRecords(...records).then(() => (isReportedSaved = true));
-    for (let count = this.random.pickInteger(MAX_MICROTASKS_BEFORE_KILL); count > 0; count -= 1)
+    for (let count = this.random.nextInteger(MAX_MICROTASKS_BEFORE_KILL); count > 0; count -= 1)
       await Promise.resolve();
     await device.restart(() => wipesState && device.services.stateStorage.values.clear());
 
@@ -55,7 +55,7 @@ export class SimulatedInspector {
   private async scanPiece(pieceCode: string): Promise<QualityRecord[]> {
     const { device, factory, random } = this;
     while (!device.user) {
-      const user = random.pickElement([factory.inspector, factory.secondInspector]);
+      const user = random.pickItem([factory.inspector, factory.secondInspector]);
       if (await device.signIn(getFactoryCredentials(factory, user)))
         await setTimeout(SIGN_IN_RETRY_DELAY_MS);
     }
@@ -71,7 +71,7 @@ export class SimulatedInspector {
         : undefined;
     const state = result.kind === 'unknownOffline' ? result.pieceState : piece;
     if (!state) throw new Error(`lookup of ${pieceCode} returned ${result.kind}`);
-    const photoIds = random.pickBoolean(PHOTO_PROBABILITY) ? [await device.takePhoto()] : [];
+    const photoIds = random.nextBoolean(PHOTO_PROBABILITY) ? [await device.takePhoto()] : [];
     return buildRandomRecords(factory, random, {
       pieceCode,
       pieceId: piece?.id ?? null,

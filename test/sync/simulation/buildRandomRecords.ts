@@ -8,7 +8,7 @@ import type {
 import type { TestFactory } from '../../server/createTestFactory';
 import { buildDefect } from '../../server/recordBuilders';
 import { buildInspection, buildReinspection, buildVoid } from '../recordBuilders';
-import type { SeededRandom } from './SeededRandom';
+import type { SeededRandom } from '../../../dev/demo/SeededRandom';
 
 const RESULTS: InspectionResult[] = [
   'passed',
@@ -18,7 +18,7 @@ const RESULTS: InspectionResult[] = [
   'altered',
   'rejected',
 ];
-const TYPES: InspectionType[] = ['inline', 'endline'];
+const INSPECTION_TYPES: InspectionType[] = ['inline', 'endline'];
 
 interface ScannedPiece extends Pick<QualityRecord, 'pieceCode' | 'pieceId' | 'inspectorId'> {
   state: PieceState;
@@ -34,17 +34,17 @@ export function buildRandomRecords(
   const ticket = state.openRepairTicket;
   if (ticket) {
     const alter = { ...base, id: ticket.inspectionId };
-    if (random.pickBoolean(0.15)) return [buildVoid(alter)];
+    if (random.nextBoolean(0.15)) return [buildVoid(alter)];
     return [
       buildReinspection(alter, {
-        outcome: random.pickBoolean(0.8) ? 'closed' : 'rejected',
+        outcome: random.nextBoolean(0.8) ? 'closed' : 'rejected',
         photoIds,
       }),
     ];
   }
 
-  const type = random.pickElement(TYPES);
-  const result = random.pickElement(RESULTS);
+  const type = random.pickItem(INSPECTION_TYPES);
+  const result = random.pickItem(RESULTS);
   const inspection = buildInspection({
     ...base,
     lineId: factory.lines[0].id,
@@ -53,7 +53,7 @@ export function buildRandomRecords(
     result,
     photoIds,
     defects:
-      result === 'passed' ? [] : [buildDefect(factory, { count: 1 + random.pickInteger(3) })],
+      result === 'passed' ? [] : [buildDefect(factory, { count: 1 + random.nextInteger(3) })],
   });
   const previous = state.latestInspections.find((entry) => entry.type === type);
   if (!previous) return [inspection];
@@ -61,7 +61,7 @@ export function buildRandomRecords(
 
   const reinspectionId = previous.endedRepairTicket?.reinspectionId;
   const undo = buildVoid({ ...base, id: reinspectionId ?? previous.id });
-  return reinspectionId || random.pickBoolean(0.3) ? [undo] : [undo, inspection];
+  return reinspectionId || random.nextBoolean(0.3) ? [undo] : [undo, inspection];
 }
 
 function isOtherUsersReject(

@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifyReply } from 'fastify';
-import type { SeededRandom } from './SeededRandom';
+import type { SeededRandom } from '../../../dev/demo/SeededRandom';
 
 const REQUEST_FAULTS: ((reply: FastifyReply) => void)[] = [
   (reply) => reply.hijack().raw.destroy(),
@@ -9,17 +9,17 @@ const REQUEST_FAULTS: ((reply: FastifyReply) => void)[] = [
   (reply) => reply.code(200).type('text/html').send('<h1>Sign in to the Wi-Fi</h1>'),
 ];
 
-/** Loses or misanswers requests, and loses responses after the commit, each at `getProbability()`. */
+/** Drops or fails requests, and drops responses after the commit, each at `getProbability()`. */
 export function registerFaults(
   server: FastifyInstance,
   random: SeededRandom,
   getProbability: () => number,
 ): void {
   server.addHook('onRequest', (_request, reply, done) => {
-    if (random.pickBoolean(getProbability())) random.pickElement(REQUEST_FAULTS)(reply);
+    if (random.nextBoolean(getProbability())) random.pickItem(REQUEST_FAULTS)(reply);
     else done();
   });
   server.addHook('onSend', async (request) => {
-    if (random.pickBoolean(getProbability())) request.socket.destroy();
+    if (random.nextBoolean(getProbability())) request.socket.destroy();
   });
 }

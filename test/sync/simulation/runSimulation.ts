@@ -10,7 +10,7 @@ import { createFactoryWithPieces } from './createFactoryWithPieces';
 import { findDeviceViolations, findServerViolations } from './findViolations';
 import { registerFaults } from './registerFaults';
 import { RestartableServer } from './RestartableServer';
-import { SeededRandom } from './SeededRandom';
+import { SeededRandom } from '../../../dev/demo/SeededRandom';
 import { SimulatedInspector } from './SimulatedInspector';
 
 const DEVICE_COUNT = 4;
@@ -45,8 +45,8 @@ export async function runSimulation({
   seed: number;
   recordCount: number;
 }): Promise<{ savedCount: number; violations: string[] }> {
-  const random = new SeededRandom(seed);
-  const faultRandom = new SeededRandom(seed + 1);
+  const random = new SeededRandom(`records-${seed}`);
+  const faultRandom = new SeededRandom(`faults-${seed}`);
   let faultProbability = 0;
   const server = await RestartableServer.start(async (instance) =>
     registerFaults(instance, faultRandom, () => faultProbability),
@@ -72,7 +72,7 @@ export async function runSimulation({
     faultProbability = FAULT_PROBABILITY;
     for (let round = 1; round <= ROUND_COUNT; round += 1) await runRound(simulation, round);
     faultProbability = 0;
-    await syncUntilSettled(simulation);
+    await syncUntilConverged(simulation);
 
     const savedRecords = inspectors.flatMap((inspector) => inspector.savedRecords);
     const violationLists = await Promise.all([
@@ -89,30 +89,30 @@ export async function runSimulation({
 async function runRound(simulation: Simulation, round: number): Promise<void> {
   const { server, inspectors, random, recordCount } = simulation;
   while (getProgress(simulation) < round / ROUND_COUNT) {
-    await random.pickElement(inspectors).inspectPiece(pickPieceCode(simulation));
-    if (random.pickBoolean(YIELD_COUNT / recordCount)) await setImmediate();
+    await random.pickItem(inspectors).inspectPiece(pickPieceCode(simulation));
+    if (random.nextBoolean(YIELD_COUNT / recordCount)) await setImmediate();
   }
-  // One device catches up, while the others meet the disruption with requests in flight.
-  await random.pickElement(inspectors).device.syncNow();
+  // One device finishes syncing; the others have requests in flight during the fault.
+  await random.pickItem(inspectors).device.syncNow();
   for (const { device } of inspectors) device.services.deviceEvents.emitForeground();
 
   if (round === BACKUP_ROUND) await server.createBackup();
   else if (round === RESTORE_ROUND) await server.restoreBackup();
-  else await causeDisruption(simulation);
+  else await injectFault(simulation);
 }
 
-async function causeDisruption(simulation: Simulation): Promise<void> {
+async function injectFault(simulation: Simulation): Promise<void> {
   const { server, inspectors, random } = simulation;
-  const inspector = random.pickElement(inspectors);
+  const inspector = random.pickItem(inspectors);
   const disruptions: (() => unknown)[] = [
     () => inspector.setOffline(true),
     () => inspectors.forEach((entry) => entry.setOffline(false)),
     () => inspector.killAppWhileSaving(pickPieceCode(simulation), { wipesState: false }),
     () => inspector.killAppWhileSaving(pickPieceCode(simulation), { wipesState: true }),
     () => inspector.device.signOut(),
-    () => (random.pickBoolean(0.3) ? server.restart() : expireSessions(server)),
+    () => (random.nextBoolean(0.3) ? server.restart() : expireSessions(server)),
   ];
-  await random.pickElement(disruptions)();
+  await random.pickItem(disruptions)();
 }
 
 async function expireSessions(server: RestartableServer): Promise<void> {
@@ -129,10 +129,10 @@ function getProgress({ inspectors, recordCount }: Simulation): number {
 function pickPieceCode(simulation: Simulation): string {
   const { pieces, random } = simulation;
   const firstIndex = Math.floor(getProgress(simulation) * (pieces.length - ACTIVE_PIECE_COUNT));
-  return random.pickElement(pieces.slice(firstIndex, firstIndex + ACTIVE_PIECE_COUNT)).code;
+  return random.pickItem(pieces.slice(firstIndex, firstIndex + ACTIVE_PIECE_COUNT)).code;
 }
 
-/** Does what a supervisor does with an Undo that met another user's reject. */
+/** Deletes, as a supervisor, the voids that failed with `supervisor_required`. */
 async function deleteRefusedVoids({ server, factory }: Simulation): Promise<void> {
   await server.queryDatabase(async (database) => {
     for (const { id, error } of await listFailedRecords(database, factory.supervisor)) {
@@ -143,7 +143,7 @@ async function deleteRefusedVoids({ server, factory }: Simulation): Promise<void
 }
 
 /** After a restore, a record can wait for one of another device, so this takes several passes. */
-async function syncUntilSettled(simulation: Simulation): Promise<void> {
+async function syncUntilConverged(simulation: Simulation): Promise<void> {
   const { inspectors, factory } = simulation;
   for (const inspector of inspectors) {
     const { device } = inspector;

@@ -9,7 +9,7 @@ import { scanForDevices } from './scanForDevices';
 /** A printer accepts one phone at a time, and several tables may share it. */
 const IDLE_DISCONNECT_DELAY_MS = 5_000;
 
-/** What earlier jobs revealed about one printer in one language. */
+/** State kept between jobs for one printer and printer language. */
 interface PrinterHistory {
   hasReportedStatus: boolean;
   /** The length of a job that was cut off, or 0. The printer may still be waiting for its rest. */

@@ -11,7 +11,7 @@ const MAX_CHUNK_BYTES = 180;
 /** `ConnectionPriority.High`: the shortest interval between writes. iOS ignores it. */
 const HIGH_CONNECTION_PRIORITY = 1;
 
-/** How to talk to a connected printer. */
+/** The GATT characteristics and write settings of a connected printer. */
 export interface PrinterChannel {
   printerId: string;
   profile: PrinterProfile;

@@ -1,4 +1,4 @@
-import { bumpCatalogVersion } from '../../reference-data/changeTracking';
+import { incrementCatalogVersion } from '../../reference-data/changeTracking';
 import { getNameKey } from '../catalogKeys';
 import { parseText } from '../cells/parseText';
 import type { FactoryContext } from '../factories/loadFactoryContext';
@@ -35,6 +35,6 @@ export class OperationList {
       .set({ importedOperations: [...this.importedOperations] })
       .where('id', '=', factory.id)
       .execute();
-    await bumpCatalogVersion(database, factory.id);
+    await incrementCatalogVersion(database, factory.id);
   }
 }

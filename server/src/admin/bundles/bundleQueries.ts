@@ -50,7 +50,7 @@ export async function loadPieces(
   return rows;
 }
 
-/** Holds back uploads for the bundles until the import ends. Ingest locks in the same order. */
+/** Blocks uploads for the bundles until the import ends. Ingest locks in the same order. */
 export async function lockBundles(
   { database }: FactoryContext,
   bundleIds: readonly string[],

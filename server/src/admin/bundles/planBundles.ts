@@ -7,7 +7,12 @@ import { parseBoolean } from '../cells/parseChoice';
 import { createIntegerParser } from '../cells/parseNumber';
 import { parseCode, parseSize, parseText } from '../cells/parseText';
 import type { ImportContext } from '../imports/ImportContext';
-import { allowEmpty, parseRows, removeDuplicateRows, requireValue } from '../imports/parseRows';
+import {
+  createOptionalParser,
+  parseRows,
+  removeDuplicateRows,
+  requireValue,
+} from '../imports/parseRows';
 import type { RowRevision } from '../imports/saveCatalogRows';
 import { getColumnCells, type Cell, type SheetRow } from '../spreadsheet/sheet';
 import { loadBundles, type StoredBundle } from './bundleQueries';
@@ -33,7 +38,7 @@ function parseBundleCode(cell: Cell): string {
   return code;
 }
 
-/** Tells apart the orders that have used one bundle code. */
+/** Distinguishes the orders that have used one bundle code. */
 function getOrderKey({ codeKey, styleId, color, size, groupCode }: BundleRow['bundle']): string {
   return [codeKey, styleId, ...[color, size, groupCode].map(getNameKey)].join('\n');
 }
@@ -51,7 +56,7 @@ function parseBundleRows(context: ImportContext, operations: OperationList): Bun
       createIntegerParser(quantityRange, getColumnCells(context.sheet, 'quantity')),
     ),
     operation: requireValue(operations.parseOperation),
-    archived: allowEmpty(parseBoolean),
+    archived: createOptionalParser(parseBoolean),
   }).map((row) => ({
     rowNumber: row.rowNumber,
     cells: row.cells,

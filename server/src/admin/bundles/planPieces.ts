@@ -5,12 +5,12 @@ import { createIntegerParser } from '../cells/parseNumber';
 import { normalizeCode, parseCode } from '../cells/parseText';
 import type { ImportContext } from '../imports/ImportContext';
 import {
-  allowEmpty,
+  createOptionalParser,
   mergeFlag,
   mergeValue,
   parseRows,
   removeDuplicateRows,
-  reportCell,
+  reportCellProblem,
   requireValue,
 } from '../imports/parseRows';
 import { formatCell, getColumnCells, type Cell } from '../spreadsheet/sheet';
@@ -53,8 +53,8 @@ export async function planPieces(
     piece_number: requireValue(
       createIntegerParser(numberRange, getColumnCells(context.sheet, 'piece_number')),
     ),
-    operation: allowEmpty(operations.parseOperation),
-    archived: allowEmpty(parseBoolean),
+    operation: createOptionalParser(operations.parseOperation),
+    archived: createOptionalParser(parseBoolean),
   });
   const rows = removeDuplicateRows(context, parsedRows, 'piece_number', (row) =>
     getPieceKey(row.bundle.id, row.piece_number),
@@ -72,7 +72,7 @@ export async function planPieces(
     const stored = piecesByKey.get(getPieceKey(bundle.id, row.piece_number));
     if (!stored || row.piece_number > bundle.quantity) {
       const message = `is above the quantity of bundle ${bundle.code}, which is ${bundle.quantity}`;
-      reportCell(context, row, 'piece_number', message);
+      reportCellProblem(context, row, 'piece_number', message);
       return [];
     }
     const imported = {

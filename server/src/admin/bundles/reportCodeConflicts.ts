@@ -1,6 +1,6 @@
 import { anyOf } from '../../database/sqlHelpers';
 import type { ImportContext } from '../imports/ImportContext';
-import { reportCell } from '../imports/parseRows';
+import { reportCellProblem } from '../imports/parseRows';
 import type { SheetRow } from '../spreadsheet/sheet';
 
 /** A bundle or piece that the import writes, with the row of the file that causes it. */
@@ -45,7 +45,7 @@ export async function reportCodeConflicts(
   columnName: string,
 ): Promise<void> {
   function reportConflict({ row, imported }: CodeRevision, ownerName: string): void {
-    reportCell(
+    reportCellProblem(
       context,
       row,
       columnName,

@@ -1,7 +1,7 @@
 import { AdminError } from '../AdminError';
 import { getNameKey } from '../catalogKeys';
 import type { ImportContext } from '../imports/ImportContext';
-import { reportCell } from '../imports/parseRows';
+import { reportCellProblem } from '../imports/parseRows';
 import { loadCodesWithOpenTickets, loadLastInspectedNumbers } from './bundleQueries';
 import type { BundleRevision } from './planBundles';
 
@@ -31,11 +31,11 @@ function validateInspectedBundle(
   for (const [columnName, storedValue, importedValue] of fixedValues) {
     if (getNameKey(storedValue) === getNameKey(importedValue)) continue;
     const message = `cannot replace "${storedValue}", because bundle ${stored.code} has inspections. To reuse its code, archive the bundle first`;
-    reportCell(context, row, columnName, message);
+    reportCellProblem(context, row, columnName, message);
   }
   if (imported.quantity < Math.min(stored.quantity, lastInspectedNumber)) {
     const message = `would remove piece ${lastInspectedNumber} of bundle ${stored.code}, which has inspections`;
-    reportCell(context, row, 'quantity', message);
+    reportCellProblem(context, row, 'quantity', message);
   }
 }
 

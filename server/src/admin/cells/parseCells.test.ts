@@ -71,7 +71,7 @@ describe('number cells', () => {
     );
   });
 
-  it('refuses 12.000 when nothing settles it', () => {
+  it('refuses 12.000 when it is ambiguous', () => {
     expect(() => createIntegerParser(range, ['12.000'])('12.000')).toThrow('12 or 12000');
   });
 
@@ -134,7 +134,7 @@ describe('date cells', () => {
     expect(createDateParser([cell])(cell)).toBe('2027-01-31');
   });
 
-  it('names both readings of 03/04/2027 when nothing settles it', () => {
+  it('lists both interpretations of an ambiguous 03/04/2027', () => {
     expect(() => createDateParser(['03/04/2027'])('03/04/2027')).toThrow(
       'is ambiguous: it can mean 2027-04-03 (day first) or 2027-03-04 (month first)',
     );

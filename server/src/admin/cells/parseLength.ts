@@ -43,7 +43,7 @@ function getLengthText(cell: Cell): string {
   return text.replace(UNIT_SUFFIX_PATTERN, '').replace(/[−–]/g, '-');
 }
 
-function getValidLength(parsed: ParsedMeasurement): string {
+function requireValidLength(parsed: ParsedMeasurement): string {
   if (parsed.status === 'valid') return parsed.value;
   throw new CellError(
     MESSAGE_BY_REASON[parsed.status === 'blank' ? 'not_a_number' : parsed.reason],
@@ -51,12 +51,12 @@ function getValidLength(parsed: ParsedMeasurement): string {
 }
 
 export function parseTargetLength(cell: Cell): string {
-  return getValidLength(parseMeasurement(getLengthText(cell)));
+  return requireValidLength(parseMeasurement(getLengthText(cell)));
 }
 
 /** Parses a `tolerance_minus` or `tolerance_plus` cell, whose column gives the direction. */
 export function parseToleranceLimit(cell: Cell): string {
-  return getValidLength(parseTolerance(getLengthText(cell)));
+  return requireValidLength(parseTolerance(getLengthText(cell)));
 }
 
 /** Parses a `tolerance` cell: one length for both directions, or a pair such as `-0 / +0.6`. */

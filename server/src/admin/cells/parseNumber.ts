@@ -31,7 +31,7 @@ function hasNoZeroFraction(cell: Cell): boolean {
 
 /**
  * Returns a parser of whole numbers from `min` to `max`. A value such as 12.000 can mean 12 or
- * 12000: the range or the other `columnCells` settle it, and otherwise it is refused.
+ * 12000: the range or the other `columnCells` disambiguate it, and otherwise it is refused.
  */
 export function createIntegerParser(
   { min, max }: { min: number; max: number },
@@ -39,7 +39,7 @@ export function createIntegerParser(
 ): (cell: Cell) => number {
   const separatesThousands = columnCells.some(hasNoZeroFraction);
 
-  function getReadings(cell: Cell): number[] {
+  function getCandidateValues(cell: Cell): number[] {
     const text = normalizeNumerals(cell).replace(/ ?(pcs?|pieces?)\.?$/i, '');
     const groupedValue = typeof cell === 'string' ? readGroupedInteger(text) : NaN;
     if (Number.isNaN(groupedValue)) return [readDecimal(text)];
@@ -47,8 +47,8 @@ export function createIntegerParser(
   }
 
   return (cell) => {
-    const [value, otherValue] = getReadings(cell).filter(Number.isInteger);
-    // 1,000 is a likelier typing of a thousand than of one, so the range does not settle it.
+    const [value, otherValue] = getCandidateValues(cell).filter(Number.isInteger);
+    // "1,000" more likely means 1000 than 1, so it stays ambiguous even when `max` is under 1000.
     if (otherValue !== undefined && (otherValue <= max || value === 1)) {
       throw new CellError(
         `is ambiguous: it can mean ${value} or ${otherValue}. Write a number up to ${max} without a separator`,

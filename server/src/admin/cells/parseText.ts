@@ -12,8 +12,8 @@ const FULL_DATE_PATTERN = /^(\d\d?[-/.]\d\d?[-/.]20\d\d|20\d\d[-/]\d\d?[-/]\d\d?
 /** A spreadsheet keeps 15 significant digits of a number. */
 const MIN_ROUNDED_NUMBER = 1e15;
 
-const RETYPE_ADVICE = 'Format the column as Text and enter the value again';
-const DATE_CONVERSION_MESSAGE = `was turned into a date by the spreadsheet. ${RETYPE_ADVICE}`;
+const RETYPE_MESSAGE = 'Format the column as Text and enter the value again';
+const DATE_CONVERSION_MESSAGE = `was turned into a date by the spreadsheet. ${RETYPE_MESSAGE}`;
 
 /** Returns the cell's characters unchanged, after checking that they can be stored and shown. */
 export function parseExactText(cell: Cell): string {
@@ -48,7 +48,7 @@ export function parseCode(cell: Cell): string {
     ROUNDED_NUMBER_PATTERN.test(code) ||
     (typeof cell === 'number' && cell >= MIN_ROUNDED_NUMBER)
   ) {
-    throw new CellError(`is a long number that the spreadsheet rounded. ${RETYPE_ADVICE}`);
+    throw new CellError(`is a long number that the spreadsheet rounded. ${RETYPE_MESSAGE}`);
   }
   return code;
 }

@@ -11,13 +11,13 @@ export type RecordTableName = (typeof RECORD_TABLE_NAMES)[number];
 /** The SQL expression of each column. `record` is the inspection or the defect. */
 type ColumnExpressions = Record<string, RawBuilder<unknown>>;
 
-function formatLocalTime(timestamp: RawBuilder<unknown>): RawBuilder<string> {
+function buildLocalTimeSql(timestamp: RawBuilder<unknown>): RawBuilder<string> {
   return sql`to_char(${timestamp} at time zone factories.time_zone, 'YYYY-MM-DD HH24:MI:SS')`;
 }
 
 const SHARED_COLUMNS: ColumnExpressions = {
   production_date: sql`record.production_date`,
-  inspected_at: formatLocalTime(sql`record.created_at`),
+  inspected_at: buildLocalTimeSql(sql`record.created_at`),
   floor: sql`floors.name`,
   line: sql`lines.name`,
   shift: sql`shifts.name`,
@@ -34,43 +34,45 @@ const SHARED_COLUMNS: ColumnExpressions = {
   result: sql`record.result`,
 };
 
-const EXPORTS: Record<RecordTableName, { columns: ColumnExpressions; joins: RawBuilder<unknown> }> =
-  {
-    inspections: {
-      columns: {
-        ...SHARED_COLUMNS,
-        defect_count: sql`record.defect_count`,
-        repair_state: sql`repair_tickets.state`,
-        repair_ended_at: formatLocalTime(sql`repair_tickets.closed_at`),
-        inspection_id: sql`record.id`,
-      },
-      joins: sql`left join repair_tickets on repair_tickets.id = record.repair_ticket_id`,
+const RECORD_EXPORT_DEFINITIONS: Record<
+  RecordTableName,
+  { columns: ColumnExpressions; joins: RawBuilder<unknown> }
+> = {
+  inspections: {
+    columns: {
+      ...SHARED_COLUMNS,
+      defect_count: sql`record.defect_count`,
+      repair_state: sql`repair_tickets.state`,
+      repair_ended_at: buildLocalTimeSql(sql`repair_tickets.closed_at`),
+      inspection_id: sql`record.id`,
     },
-    defects: {
-      columns: {
-        ...SHARED_COLUMNS,
-        defect_code: sql`defect_types.code`,
-        defect: sql`defect_types.name`,
-        category: sql`defect_types.category`,
-        count: sql`record.count`,
-        marker: sql`markers.label`,
-        side: sql`markers.side`,
-        point: sql`measurement_specs.point`,
-        measured_value: sql`record.measured_value`,
-        target: sql`measurement_specs.target`,
-        unit: sql`measurement_specs.unit`,
-        status: sql`record.status`,
-        resolved_at: formatLocalTime(sql`record.resolved_at`),
-        photo_count: sql`cardinality(record.photo_ids)`,
-        inspection_id: sql`record.inspection_id`,
-      },
-      joins: sql`
+    joins: sql`left join repair_tickets on repair_tickets.id = record.repair_ticket_id`,
+  },
+  defects: {
+    columns: {
+      ...SHARED_COLUMNS,
+      defect_code: sql`defect_types.code`,
+      defect: sql`defect_types.name`,
+      category: sql`defect_types.category`,
+      count: sql`record.count`,
+      marker: sql`markers.label`,
+      side: sql`markers.side`,
+      point: sql`measurement_specs.point`,
+      measured_value: sql`record.measured_value`,
+      target: sql`measurement_specs.target`,
+      unit: sql`measurement_specs.unit`,
+      status: sql`record.status`,
+      resolved_at: buildLocalTimeSql(sql`record.resolved_at`),
+      photo_count: sql`cardinality(record.photo_ids)`,
+      inspection_id: sql`record.inspection_id`,
+    },
+    joins: sql`
       join defect_types on defect_types.id = record.defect_type_id
       left join markers on markers.id = record.marker_id
       left join measurement_specs on measurement_specs.id = record.measurement_spec_id
     `,
-    },
-  };
+  },
+};
 
 /** Streams the records of the production dates `from` to `to`, without the voided ones. */
 export function exportRecords(
@@ -79,7 +81,7 @@ export function exportRecords(
   { from, to }: { from: string; to: string },
 ): ExportData {
   if (from > to) throw new AdminError(`--from ${from} is after --to ${to}.`);
-  const { columns, joins } = EXPORTS[tableName];
+  const { columns, joins } = RECORD_EXPORT_DEFINITIONS[tableName];
   const columnNames = Object.keys(columns);
   const isVoided =
     tableName === 'inspections' ? sql`record.is_voided` : sql`record.status = 'voided'`;

@@ -65,10 +65,15 @@ describe('a factory loaded from the documented templates', () => {
       expect(await otherAdmin.exportLines(table)).toEqual(await admin.exportLines(table));
   });
 
-  it('writes CSV with a byte-order mark and no formula', async () => {
+  it('starts CSV with a byte-order mark', async () => {
     const csv = await readFile(await exportFile(admin, 'defect-types', 'csv'), 'utf8');
 
     expect(csv).toMatch(/^\ufeffcode,name/);
+  });
+
+  it('escapes text that a spreadsheet would read as a formula in CSV', async () => {
+    const csv = await readFile(await exportFile(admin, 'defect-types', 'csv'), 'utf8');
+
     expect(csv).toContain(`001,"'=1+1",fabric`);
   });
 

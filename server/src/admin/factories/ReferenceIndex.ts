@@ -1,4 +1,4 @@
-import { indexById } from '../../collections';
+import { indexById } from '@topstitch/domain';
 import { AdminError } from '../AdminError';
 import { CellError } from '../cells/CellError';
 import { parseText } from '../cells/parseText';

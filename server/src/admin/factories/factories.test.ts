@@ -55,7 +55,7 @@ it('records the catalog version at which the photo rule began', async () => {
   });
 });
 
-it('leaves the catalog version when an update changes nothing', async () => {
+it('keeps the catalog version when an update changes nothing', async () => {
   const { database, factoryCode } = await createEmptyAdmin();
 
   const factory = await updateFactory(database, factoryCode, {

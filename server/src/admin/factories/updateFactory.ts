@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../database/createDatabase';
 import type { Row } from '../../database/tables';
-import { bumpCatalogVersion } from '../../reference-data/changeTracking';
+import { incrementCatalogVersion } from '../../reference-data/changeTracking';
 import type { FactorySettings } from './factorySettings';
 import { findFactory } from './findFactory';
 import { lockFactory } from './lockFactory';
@@ -20,7 +20,7 @@ export function updateFactory(
     );
     if (!hasChange) return factory;
 
-    const catalogVersion = await bumpCatalogVersion(transaction, factory.id);
+    const catalogVersion = await incrementCatalogVersion(transaction, factory.id);
     const startsPhotoRule = settings.photoRequiredOnReject && !factory.photoRequiredOnReject;
     return transaction
       .updateTable('factories')

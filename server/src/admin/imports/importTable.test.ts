@@ -64,16 +64,23 @@ it('raises the catalog version on a change', async () => {
   expect((await admin.loadCatalog()).catalogVersion).toBeGreaterThan(catalogVersion);
 });
 
-it('names the ignored columns and counts exact copies once', async () => {
+it('names the ignored columns', async () => {
   const admin = await createAdmin();
 
-  const report = await admin.importCsv('lines', ['floor,line,Remarks', 'F1,L3,a', 'F1,L3,b']);
+  const report = await admin.importCsv('lines', ['floor,line,Remarks', 'F1,L3,a']);
 
-  expect(report.createdCount).toBe(1);
-  expect(report.notes).toEqual([
-    'Rows skipped as exact copies of earlier rows: 1.',
-    'Ignored columns: Remarks.',
-  ]);
+  expect(report.notes).toEqual(['Ignored columns: Remarks.']);
+});
+
+it('counts exact copies of a row once', async () => {
+  const admin = await createAdmin();
+
+  const report = await admin.importCsv('lines', ['floor,line', 'F1,L3', 'F1,L3']);
+
+  expect(report).toMatchObject({
+    createdCount: 1,
+    notes: ['Rows skipped as exact copies of earlier rows: 1.'],
+  });
 });
 
 it('keeps the value of a missing column and clears that of an empty cell', async () => {
@@ -88,7 +95,7 @@ it('keeps the value of a missing column and clears that of an empty cell', async
   expect((await admin.loadCatalog()).defectTypes[0].translations).toEqual({ bn: 'ছিদ্র' });
 });
 
-it('keeps an archived row in the catalog until a file restores it', async () => {
+it('keeps a row archived when a later file has no archived column', async () => {
   const admin = await createAdmin();
   await admin.importCsv('lines', ['floor,line,archived', 'F1,L2,yes']);
 

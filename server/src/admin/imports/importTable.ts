@@ -11,7 +11,7 @@ import type { SheetContext } from './parseRows';
 /** Thrown to roll back the transaction of a dry run. */
 class DryRunRollback extends Error {}
 
-function noteIgnoredColumns({ sheet, report }: SheetContext): void {
+function reportIgnoredColumns({ sheet, report }: SheetContext): void {
   const readIndexes = new Set(sheet.columnIndexByName.values());
   const headers = sheet.header.cells.filter(
     (cell, index) => cell !== '' && !readIndexes.has(index),
@@ -41,6 +41,6 @@ export async function importTable(
   } catch (error) {
     if (!(error instanceof DryRunRollback)) throw error;
   }
-  noteIgnoredColumns({ sheet, report });
+  reportIgnoredColumns({ sheet, report });
   return report;
 }

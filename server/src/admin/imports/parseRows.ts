@@ -22,7 +22,7 @@ export function requireValue<Value>(parseCell: (cell: Cell) => Value): FieldPars
 }
 
 /** An empty cell gives null, which clears a value. A missing column gives undefined. */
-export function allowEmpty<Value>(
+export function createOptionalParser<Value>(
   parseCell: (cell: Cell) => Value,
 ): FieldParser<Value | null | undefined> {
   return (cell) => {
@@ -44,7 +44,7 @@ export function mergeFlag(importedFlag: boolean | null | undefined, storedFlag?:
   return mergeValue(importedFlag, storedFlag) ?? false;
 }
 
-export function reportCell(
+export function reportCellProblem(
   { sheet, report }: SheetContext,
   row: SheetRow,
   columnName: string,
@@ -73,7 +73,7 @@ export function parseRows<Parsers extends Record<string, FieldParser<unknown>>>(
         parsedRow[columnName] = parseField(getCell(context.sheet, row, columnName));
       } catch (error) {
         if (!(error instanceof CellError)) throw error;
-        reportCell(context, row, columnName, error.message);
+        reportCellProblem(context, row, columnName, error.message);
         isValid = false;
       }
     }
@@ -107,7 +107,7 @@ export function removeDuplicateRows<Row extends SheetRow>(
       skippedRowCount += 1;
     } else {
       const message = `is a duplicate of row ${firstRow.rowNumber}, which has other values`;
-      reportCell(context, row, keyColumnName, message);
+      reportCellProblem(context, row, keyColumnName, message);
     }
   }
   if (skippedRowCount > 0) {

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Row } from '../../database/tables';
-import { bumpCatalogVersion } from '../../reference-data/changeTracking';
+import { incrementCatalogVersion } from '../../reference-data/changeTracking';
 import type { CatalogTable, FactoryContext } from '../factories/loadFactoryContext';
 import { describeChanges, type FileRow } from '../tables/fileRows';
 import type { ImportContext } from './ImportContext';
@@ -54,5 +54,5 @@ export async function saveCatalogRows<Table extends CatalogTable>(
   const rows = revisions.filter(isChanged).map(({ imported }) => imported);
   if (rows.length === 0) return;
   await upsertRows(context, table, rows, { keyColumns });
-  await bumpCatalogVersion(context.database, context.factory.id);
+  await incrementCatalogVersion(context.database, context.factory.id);
 }

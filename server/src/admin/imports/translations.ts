@@ -2,14 +2,14 @@ import { LANGUAGES, type Translations } from '@topstitch/domain';
 import { parseText } from '../cells/parseText';
 import { getTranslationColumnName } from '../spreadsheet/headerSpellings';
 import type { FileRow } from '../tables/fileRows';
-import { allowEmpty } from './parseRows';
+import { createOptionalParser } from './parseRows';
 
 /** Returns the `parseRows` parsers of `<columnName>_<language>`. `mergeTranslations` reads them. */
 export function createTranslationParsers(columnName: string): object {
   return Object.fromEntries(
     LANGUAGES.map((language) => [
       getTranslationColumnName(columnName, language),
-      allowEmpty(parseText),
+      createOptionalParser(parseText),
     ]),
   );
 }

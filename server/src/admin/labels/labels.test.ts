@@ -31,7 +31,7 @@ async function printLabels(admin, selection, paper = 'roll') {
   return pages;
 }
 
-it('prints a scannable ticket for the bundle and for each piece', async () => {
+it('prints a scannable label for the bundle and for each piece', async () => {
   const admin = await createAdmin();
   await admin.importBundles('B1,S1,Navy,M,G1,L1,2,Final', 'B2,S1,Navy,M,G1,L1,2,Final');
   await admin.importCsv('pieces', ['piece,bundle,piece_number', '0096619663712,B1,2']);

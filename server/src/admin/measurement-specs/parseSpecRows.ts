@@ -9,7 +9,12 @@ import {
 } from '../cells/parseLength';
 import { parseSize, parseText } from '../cells/parseText';
 import type { ImportContext } from '../imports/ImportContext';
-import { allowEmpty, parseRows, reportCell, requireValue } from '../imports/parseRows';
+import {
+  createOptionalParser,
+  parseRows,
+  reportCellProblem,
+  requireValue,
+} from '../imports/parseRows';
 import { createTranslationParsers } from '../imports/translations';
 import { getCell, type SheetRow } from '../spreadsheet/sheet';
 
@@ -40,7 +45,7 @@ function resolveUnit(
       findStatedUnit(getCell(sheet, sheet.header, columnName) ?? '');
     unit ??= statedUnit;
     if (statedUnit && statedUnit !== unit) {
-      reportCell(
+      reportCellProblem(
         context,
         row,
         columnName,
@@ -51,7 +56,12 @@ function resolveUnit(
   unit ??= options.unit;
   if (!unit) {
     const reportedRow = sheet.columnIndexByName.has('unit') ? row : sheet.header;
-    reportCell(context, reportedRow, 'unit', 'is missing. Add it, or pass --unit cm or --unit in');
+    reportCellProblem(
+      context,
+      reportedRow,
+      'unit',
+      'is missing. Add it, or pass --unit cm or --unit in',
+    );
   }
   return unit;
 }
@@ -65,11 +75,11 @@ export function parseSpecRows(context: ImportContext, chartSize?: string): SpecR
     size: chartSize === undefined ? requireValue(parseSize) : () => chartSize,
     point: requireValue(parseText),
     target: requireValue(parseTargetLength),
-    tolerance: allowEmpty(parseToleranceRange),
-    tolerance_minus: allowEmpty(parseToleranceLimit),
-    tolerance_plus: allowEmpty(parseToleranceLimit),
-    unit: allowEmpty(parseUnit),
-    archived: allowEmpty(parseBoolean),
+    tolerance: createOptionalParser(parseToleranceRange),
+    tolerance_minus: createOptionalParser(parseToleranceLimit),
+    tolerance_plus: createOptionalParser(parseToleranceLimit),
+    unit: createOptionalParser(parseUnit),
+    archived: createOptionalParser(parseBoolean),
     ...createTranslationParsers('point'),
   });
 
@@ -80,7 +90,7 @@ export function parseSpecRows(context: ImportContext, chartSize?: string): SpecR
     if (toleranceMinus === undefined || tolerancePlus === undefined) {
       const limitColumnName = toleranceMinus === undefined ? 'tolerance_minus' : 'tolerance_plus';
       const columnName = row.tolerance === null ? 'tolerance' : limitColumnName;
-      reportCell(context, row, columnName, 'is empty. Write 0 to allow no deviation');
+      reportCellProblem(context, row, columnName, 'is empty. Write 0 to allow no deviation');
       return [];
     }
     return unit ? [{ ...row, styleId: row.style, toleranceMinus, tolerancePlus, unit }] : [];

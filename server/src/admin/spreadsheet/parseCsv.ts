@@ -25,7 +25,7 @@ function splitRows(text: string, delimiter: string, maxRowCount = 0): Papa.Parse
   });
 }
 
-/** Titles and decimal commas mislead a count of separators, so the header decides. */
+/** Picks the delimiter by header match, because titles and decimal commas skew a character count. */
 function chooseDelimiter(text: string, layout: ColumnLayout): string {
   const candidates = DELIMITERS.map((delimiter) => ({
     delimiter,

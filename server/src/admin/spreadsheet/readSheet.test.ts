@@ -82,7 +82,7 @@ describe('CSV files', () => {
       'Row 3 has a value that starts with a quote',
     ],
     ['bundle,color,size\nB1,Navy, dark,M', `Row 2, column 4: "M" is beyond the header's 3 columns`],
-  ])('names the fault of %j', async (content, expectedMessage) => {
+  ])('reports the error in %j', async (content, expectedMessage) => {
     await expect(readRows({ content })).rejects.toThrow(expectedMessage);
   });
 

@@ -1,4 +1,4 @@
-import { indexById } from '../../collections';
+import { indexById } from '@topstitch/domain';
 import type { Row } from '../../database/tables';
 import { loadCatalogRows } from '../factories/loadFactoryContext';
 import {

@@ -25,7 +25,7 @@ describe('bundles', () => {
     ]);
   });
 
-  it('leaves the version of an unchanged bundle', async () => {
+  it('keeps the version of an unchanged bundle', async () => {
     const { admin, client } = await createAdminWithBundle();
 
     await admin.importBundles(B1);
@@ -124,7 +124,7 @@ describe('archived bundles', () => {
     expect(secondReport.unchangedCount).toBe(2);
   });
 
-  it('leaves the new order alone when the old archive file is sent again', async () => {
+  it('keeps the new order active when the old archive file is sent again', async () => {
     const { admin } = await createAdminWithBundle();
     await admin.importBundles(`${B1},yes`);
     await admin.importBundles(NEW_B1);

@@ -1,5 +1,9 @@
-import { getCodeKey, OUT_OF_TOLERANCE_CODE, type DefectCategory } from '@topstitch/domain';
-import { indexById } from '../../collections';
+import {
+  getCodeKey,
+  indexById,
+  OUT_OF_TOLERANCE_CODE,
+  type DefectCategory,
+} from '@topstitch/domain';
 import type { Row } from '../../database/tables';
 import { createCatalogId } from '../catalogKeys';
 import { createChoiceParser, parseBoolean } from '../cells/parseChoice';
@@ -7,11 +11,11 @@ import { parseCode, parseText } from '../cells/parseText';
 import { loadCatalogRows, type FactoryContext } from '../factories/loadFactoryContext';
 import type { ImportContext } from '../imports/ImportContext';
 import {
-  allowEmpty,
+  createOptionalParser,
   mergeFlag,
   parseRows,
   removeDuplicateRows,
-  reportCell,
+  reportCellProblem,
   requireValue,
 } from '../imports/parseRows';
 import { reportRevisions, saveCatalogRows } from '../imports/saveCatalogRows';
@@ -46,7 +50,7 @@ async function importDefectTypes(context: ImportContext): Promise<void> {
     code: requireValue(parseCode),
     name: requireValue(parseText),
     category: requireValue(parseCategory),
-    archived: allowEmpty(parseBoolean),
+    archived: createOptionalParser(parseBoolean),
     ...createTranslationParsers('name'),
   });
   const rows = removeDuplicateRows(context, parsedRows, 'code', (row) => getCodeKey(row.code));
@@ -55,8 +59,9 @@ async function importDefectTypes(context: ImportContext): Promise<void> {
   const revisions = rows.map((row) => {
     const codeKey = getCodeKey(row.code);
     if (codeKey === OUT_OF_TOLERANCE_CODE) {
-      if (row.archived) reportCell(context, row, 'archived', BUILT_IN_MESSAGE);
-      if (row.category !== 'measurement') reportCell(context, row, 'category', BUILT_IN_MESSAGE);
+      if (row.archived) reportCellProblem(context, row, 'archived', BUILT_IN_MESSAGE);
+      if (row.category !== 'measurement')
+        reportCellProblem(context, row, 'category', BUILT_IN_MESSAGE);
     }
     const id = createCatalogId(context.factory.id, 'defect-type', codeKey);
     const stored = storedDefectTypes.get(id);

@@ -1,3 +1,4 @@
+import { naturalCollator } from '../../collections';
 import type { OutputCell } from '../spreadsheet/writeCsv';
 
 /** A stored row as an export writes it: values by column name, with names instead of ids. */
@@ -5,8 +6,6 @@ export type FileRow = Record<string, OutputCell>;
 
 /** The number of rows that a streamed export holds in memory. */
 export const EXPORT_BATCH_ROW_COUNT = 2000;
-
-const naturalCollator = new Intl.Collator('en', { numeric: true });
 
 /** Orders "Line 2" before "Line 10". */
 export function compareNaturally(first: OutputCell, second: OutputCell): number {

@@ -1,4 +1,4 @@
-import { indexById } from '../../collections';
+import { indexById } from '@topstitch/domain';
 import type { Row } from '../../database/tables';
 import { createCatalogId, getNameKey } from '../catalogKeys';
 import { CellError } from '../cells/CellError';
@@ -7,7 +7,7 @@ import { parseText } from '../cells/parseText';
 import { loadCatalogRows, type FactoryContext } from '../factories/loadFactoryContext';
 import type { ImportContext } from '../imports/ImportContext';
 import {
-  allowEmpty,
+  createOptionalParser,
   mergeFlag,
   parseRows,
   removeDuplicateRows,
@@ -38,7 +38,7 @@ async function importLines(context: ImportContext): Promise<void> {
   const parsedRows = parseRows(context, {
     floor: requireValue(parseText),
     line: requireValue(parseLineName),
-    archived: allowEmpty(parseBoolean),
+    archived: createOptionalParser(parseBoolean),
   });
   const rows = removeDuplicateRows(context, parsedRows, 'line', (row) => getNameKey(row.line));
   const storedLines = indexById(await loadCatalogRows(context, 'lines'));

@@ -1,5 +1,4 @@
-import type { GarmentSide } from '@topstitch/domain';
-import { indexById } from '../../collections';
+import { indexById, type GarmentSide } from '@topstitch/domain';
 import type { Row } from '../../database/tables';
 import { createChoiceParser, parseBoolean } from '../cells/parseChoice';
 import { parseCoordinate } from '../cells/parseNumber';
@@ -7,7 +6,7 @@ import { parseText } from '../cells/parseText';
 import { loadCatalogRows, type FactoryContext } from '../factories/loadFactoryContext';
 import type { ImportContext } from '../imports/ImportContext';
 import {
-  allowEmpty,
+  createOptionalParser,
   mergeFlag,
   parseRows,
   removeDuplicateRows,
@@ -55,8 +54,8 @@ async function importMarkers(context: ImportContext): Promise<void> {
     marker: requireValue(parseText),
     x: requireValue(parseCoordinate),
     y: requireValue(parseCoordinate),
-    side: allowEmpty(parseSide),
-    archived: allowEmpty(parseBoolean),
+    side: createOptionalParser(parseSide),
+    archived: createOptionalParser(parseBoolean),
     ...createTranslationParsers('marker'),
   }).map((row) => {
     const side =

@@ -1,4 +1,4 @@
-import { indexById } from '../../collections';
+import { indexById } from '@topstitch/domain';
 import type { Row } from '../../database/tables';
 import { markBundlesChanged } from '../../reference-data/changeTracking';
 import { lockBundles } from '../bundles/bundleQueries';

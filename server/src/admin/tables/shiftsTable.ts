@@ -1,6 +1,5 @@
-import { parseTimeOfDayMs } from '@topstitch/domain';
+import { indexById, parseTimeOfDayMs } from '@topstitch/domain';
 import { millisecondsInDay } from 'date-fns/constants';
-import { indexById } from '../../collections';
 import type { Row } from '../../database/tables';
 import { createCatalogId, getNameKey } from '../catalogKeys';
 import { parseBoolean } from '../cells/parseChoice';
@@ -10,12 +9,12 @@ import { parseTime } from '../cells/parseTime';
 import { loadCatalogRows, type FactoryContext } from '../factories/loadFactoryContext';
 import type { ImportContext } from '../imports/ImportContext';
 import {
-  allowEmpty,
+  createOptionalParser,
   mergeFlag,
   mergeValue,
   parseRows,
   removeDuplicateRows,
-  reportCell,
+  reportCellProblem,
   requireValue,
 } from '../imports/parseRows';
 import { reportRevisions, saveCatalogRows } from '../imports/saveCatalogRows';
@@ -40,7 +39,7 @@ function validateEnd(context: ImportContext, row: SheetRow, shift: Row<'shifts'>
   const hasOneDigitHour = /^[1-9]([:.]\d\d)*$/.test(endText);
   if (hasOneDigitHour && shift.endTime <= shift.startTime && shift.startTime < '13:00') {
     const message = `is ambiguous after a start at ${shift.startTime}. Add AM or PM, or use the 24-hour form HH:mm`;
-    reportCell(context, row, 'end', message);
+    reportCellProblem(context, row, 'end', message);
   }
 }
 
@@ -49,7 +48,12 @@ function validateBreak(context: ImportContext, row: SheetRow, shift: Row<'shifts
   if (breakStartTime === null && breakEndTime === null) return;
   if (breakStartTime === null || breakEndTime === null) {
     const columnName = breakStartTime === null ? 'break_start' : 'break_end';
-    return reportCell(context, row, columnName, 'is empty, and a break needs a start and an end');
+    return reportCellProblem(
+      context,
+      row,
+      columnName,
+      'is empty, and a break needs a start and an end',
+    );
   }
 
   const getElapsedMs = (time: string): number =>
@@ -58,7 +62,7 @@ function validateBreak(context: ImportContext, row: SheetRow, shift: Row<'shifts
   const breakEndMs = getElapsedMs(breakEndTime);
   if (getElapsedMs(breakStartTime) >= breakEndMs || breakEndMs > durationMs) {
     const message = `gives a break of ${breakStartTime}-${breakEndTime}, which is not within the shift of ${startTime}-${endTime}`;
-    reportCell(context, row, 'break_end', message);
+    reportCellProblem(context, row, 'break_end', message);
   }
 }
 
@@ -67,9 +71,9 @@ async function importShifts(context: ImportContext): Promise<void> {
     shift: requireValue(parseText),
     start: requireValue(parseTime),
     end: requireValue(parseTime),
-    break_start: allowEmpty(parseTime),
-    break_end: allowEmpty(parseTime),
-    archived: allowEmpty(parseBoolean),
+    break_start: createOptionalParser(parseTime),
+    break_end: createOptionalParser(parseTime),
+    archived: createOptionalParser(parseBoolean),
   });
   const rows = removeDuplicateRows(context, parsedRows, 'shift', (row) => getNameKey(row.shift));
   const storedShifts = indexById(await loadCatalogRows(context, 'shifts'));

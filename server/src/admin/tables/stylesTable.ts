@@ -1,6 +1,5 @@
 import path from 'node:path';
-import { getCodeKey } from '@topstitch/domain';
-import { indexById } from '../../collections';
+import { getCodeKey, indexById } from '@topstitch/domain';
 import type { Row } from '../../database/tables';
 import { AdminError } from '../AdminError';
 import { createCatalogId } from '../catalogKeys';
@@ -10,11 +9,11 @@ import { loadCatalogRows, type FactoryContext } from '../factories/loadFactoryCo
 import type { GarmentTemplateName } from '../garment-templates/garmentTemplates';
 import type { ImportContext } from '../imports/ImportContext';
 import {
-  allowEmpty,
+  createOptionalParser,
   mergeFlag,
   parseRows,
   removeDuplicateRows,
-  reportCell,
+  reportCellProblem,
   requireValue,
 } from '../imports/parseRows';
 import { reportRevisions, saveCatalogRows, type RowRevision } from '../imports/saveCatalogRows';
@@ -64,7 +63,12 @@ async function storeRowImage(
     );
   } catch (error) {
     if (!(error instanceof AdminError)) throw error;
-    reportCell(context, row, columnName, `cannot be used. ${error.message.replace(/\.$/, '')}`);
+    reportCellProblem(
+      context,
+      row,
+      columnName,
+      `cannot be used. ${error.message.replace(/\.$/, '')}`,
+    );
     return undefined;
   }
 }
@@ -73,10 +77,10 @@ async function importStyles(context: ImportContext): Promise<void> {
   const parsedRows = parseRows(context, {
     style: requireValue((cell) => parseText(parseCode(cell))),
     name: requireValue(parseText),
-    template: allowEmpty(parseTemplate),
-    image_path: allowEmpty(parseExactText),
-    back_image_path: allowEmpty(parseExactText),
-    archived: allowEmpty(parseBoolean),
+    template: createOptionalParser(parseTemplate),
+    image_path: createOptionalParser(parseExactText),
+    back_image_path: createOptionalParser(parseExactText),
+    archived: createOptionalParser(parseBoolean),
   });
   const storedStyles = indexById(await loadCatalogRows(context, 'styles'));
   const revisions: RowRevision<Row<'styles'>>[] = [];
@@ -87,7 +91,7 @@ async function importStyles(context: ImportContext): Promise<void> {
     if (row.template && (row.image_path || row.back_image_path)) {
       const message =
         "cannot be combined with an image, which the template's markers would not fit";
-      reportCell(context, row, 'template', message);
+      reportCellProblem(context, row, 'template', message);
     }
     const codeKey = getCodeKey(row.style);
     const id = createCatalogId(context.factory.id, 'style', codeKey);

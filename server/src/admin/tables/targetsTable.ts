@@ -4,7 +4,12 @@ import { parseBoolean } from '../cells/parseChoice';
 import { createIntegerParser } from '../cells/parseNumber';
 import { loadCatalogRows, type FactoryContext } from '../factories/loadFactoryContext';
 import type { ImportContext } from '../imports/ImportContext';
-import { allowEmpty, parseRows, removeDuplicateRows, requireValue } from '../imports/parseRows';
+import {
+  createOptionalParser,
+  parseRows,
+  removeDuplicateRows,
+  requireValue,
+} from '../imports/parseRows';
 import { reportRevisions, saveCatalogRows } from '../imports/saveCatalogRows';
 import { getColumnCells } from '../spreadsheet/sheet';
 import { sortFileRows, type FileRow } from './fileRows';
@@ -32,7 +37,7 @@ async function importTargets(context: ImportContext): Promise<void> {
     shift: requireValue(context.shifts.parseId),
     date: requireValue(createDateParser(getColumnCells(sheet, 'date'), options.dateOrder)),
     pieces: requireValue(createIntegerParser(pieceRange, getColumnCells(sheet, 'pieces'))),
-    archived: allowEmpty(parseBoolean),
+    archived: createOptionalParser(parseBoolean),
   }).map((row) => ({ ...row, key: getTargetKey(row.line, row.shift, row.date) }));
   const storedTargets = new Map(
     (await loadCatalogRows(context, 'targets')).map((target) => [

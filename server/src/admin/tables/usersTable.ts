@@ -1,6 +1,5 @@
-import { getCodeKey, type Role } from '@topstitch/domain';
+import { getCodeKey, indexById, type Role } from '@topstitch/domain';
 import { endUserSessions } from '../../auth/sessions';
-import { indexById } from '../../collections';
 import type { Row } from '../../database/tables';
 import { createCatalogId } from '../catalogKeys';
 import { CellError } from '../cells/CellError';
@@ -10,7 +9,7 @@ import { loadCatalogRows, type FactoryContext } from '../factories/loadFactoryCo
 import type { ReferenceIndex } from '../factories/ReferenceIndex';
 import type { ImportContext } from '../imports/ImportContext';
 import {
-  allowEmpty,
+  createOptionalParser,
   mergeFlag,
   mergeValue,
   parseRows,
@@ -63,12 +62,12 @@ async function planUsers(context: ImportContext): Promise<RowRevision<Row<'users
     user_id: requireValue(parseCode),
     name: requireValue(parseText),
     role: requireValue(parseRole),
-    lines: allowEmpty((cell) => parseLineIds(cell, context.lines)),
-    shift: allowEmpty(context.shifts.parseId),
-    locale: allowEmpty(parseLanguage),
-    password: allowEmpty(parseExactText),
-    disabled: allowEmpty(parseBoolean),
-    archived: allowEmpty(parseBoolean),
+    lines: createOptionalParser((cell) => parseLineIds(cell, context.lines)),
+    shift: createOptionalParser(context.shifts.parseId),
+    locale: createOptionalParser(parseLanguage),
+    password: createOptionalParser(parseExactText),
+    disabled: createOptionalParser(parseBoolean),
+    archived: createOptionalParser(parseBoolean),
   });
   const rows = removeDuplicateRows(context, parsedRows, 'user_id', (row) =>
     getCodeKey(row.user_id),

@@ -30,7 +30,7 @@ describe('importing users', () => {
     expect(formatImportReport('users', report, true)).not.toContain('password');
   });
 
-  it("reads an HR sheet's spellings and exports no password", async () => {
+  it("reads an HR sheet's header and value spellings", async () => {
     const admin = await createAdmin();
 
     await admin.importCsv('users', [
@@ -106,7 +106,7 @@ describe('user commands', () => {
     expect(await getLoginStatus(admin, 'QC1', INSPECTOR_PASSWORD)).toBe(403);
   });
 
-  it('enables a user without reviving the old session', async () => {
+  it('enables a user without restoring the old session', async () => {
     const { admin, account, getSessionStatus } = await createSignedInUser();
     await setUserDisabled(admin.database, account, true);
 

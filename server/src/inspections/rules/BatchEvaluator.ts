@@ -4,13 +4,14 @@ import { ApiError } from '../../http/ApiError';
 import type { BatchChanges, NewRecord, StoredState, UploadContext } from '../ingestTypes';
 import { applyRecord } from './applyRecord';
 import { FailedRecordRegistry } from './FailedRecordRegistry';
+import { hashRecord } from './hashRecord';
 import { PieceRegistry } from './PieceRegistry';
-import { getEffectiveTime, getParentRecordId, hashRecord } from './recordFields';
+import { getEffectiveTime, getParentRecordId } from './recordFields';
 import { resolvePhotos } from './resolvePhotos';
 import { authorizeRejectVoid, validateRecord } from './validateRecord';
 
 /** Records refused with this status are kept for supervisors, and devices resend them. */
-const KEPT_FAILURE_STATUS = 422;
+const PERSISTED_FAILURE_STATUS = 422;
 
 export interface BatchEvaluation {
   /** The error of each refused record. */
@@ -35,7 +36,7 @@ export class BatchEvaluator {
     this.failures = new FailedRecordRegistry(state.failedRecords);
     this.photoIds = new Set(state.photoIds);
     this.contentHashesById = new Map(state.records.map(({ id, contentHash }) => [id, contentHash]));
-    // Two overlapping uploads of one record can leave it both stored and failed. Stored wins.
+    // Two overlapping uploads of one record can leave it both stored and failed. Drop the failure.
     for (const { id } of state.failedRecords) {
       if (this.pieces.findPieceOfRecord(id)) this.failures.removeFailure(id);
     }
@@ -49,15 +50,15 @@ export class BatchEvaluator {
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
         errors.set(record, error);
-        if (error.status === KEPT_FAILURE_STATUS) {
+        if (error.status === PERSISTED_FAILURE_STATUS) {
           this.failures.addFailure(record, this.findLineId(record), error);
         }
       }
     }
-    // A failure that a later record of the batch voided needs nobody's attention.
+    // Drops the error of a failed record that a later record of the batch voided.
     for (const [record, { status }] of errors) {
       const isVoided = this.failures.getState(record.id) === 'voided';
-      if (status === KEPT_FAILURE_STATUS && isVoided) errors.delete(record);
+      if (status === PERSISTED_FAILURE_STATUS && isVoided) errors.delete(record);
     }
 
     const acceptedIds = records.filter((record) => !errors.has(record)).map(({ id }) => id);
@@ -82,7 +83,11 @@ export class BatchEvaluator {
     const contentHash = hashRecord(record);
     const storedHash = this.contentHashesById.get(id);
     if (storedHash === contentHash) return;
-    if (storedHash) throw new ApiError('record_conflict', `record ${id} has other content`);
+    if (storedHash)
+      throw new ApiError(
+        'record_conflict',
+        `record ${id} is already stored with different content`,
+      );
 
     this.applyToFailedParent(record);
     const failureState = this.failures.getState(id);

@@ -1,5 +1,4 @@
-import type { QualityRecord } from '@topstitch/domain';
-import { indexById } from '../../collections';
+import { indexById, type QualityRecord } from '@topstitch/domain';
 import type { ApiError } from '../../http/ApiError';
 import type { BatchChanges, FailedRecordEntry } from '../ingestTypes';
 import { getParentRecordId } from './recordFields';

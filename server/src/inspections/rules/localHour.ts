@@ -1,7 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
+import { HOUR_MS, MINUTE_MS } from '@topstitch/domain';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 /** Every UTC offset, and the time of every change of offset, is a multiple of this. */
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 

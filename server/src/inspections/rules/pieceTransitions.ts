@@ -22,7 +22,7 @@ export function addReinspection(
   return { ...piece, reinspections: [...piece.reinspections, { ...reinspection, isRedundant }] };
 }
 
-/** A void can reopen a ticket of a piece that has another open one. The older takes over both. */
+/** A void can reopen a ticket of a piece that has another open one. Merges the newer into the older. */
 function mergeOpenTickets(piece: PieceHistory): PieceHistory {
   const [olderId, newerId] = getOpenTicketIds(piece);
   if (!olderId || !newerId) return piece;

@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import type { QualityRecord } from '@topstitch/domain';
 
 /** A device whose clock was reset reports a time before this. */
@@ -15,21 +14,4 @@ export function getEffectiveTime(record: QualityRecord, receivedAt: Date): strin
   const createdAt = new Date(record.createdAt);
   const isPlausible = createdAt <= receivedAt && createdAt.getTime() >= EARLIEST_PLAUSIBLE_TIME_MS;
   return (isPlausible ? createdAt : receivedAt).toISOString();
-}
-
-function toCanonicalValue(value: unknown): unknown {
-  if (Array.isArray(value)) return value.map(toCanonicalValue);
-  if (typeof value !== 'object' || value === null) return value;
-
-  const fields = value as Record<string, unknown>;
-  const canonicalFields: Record<string, unknown> = {};
-  for (const key of Object.keys(fields).sort()) {
-    canonicalFields[key] = toCanonicalValue(fields[key]) ?? undefined;
-  }
-  return canonicalFields;
-}
-
-/** The hash ignores key order and null fields. It is stored, so its definition must not change. */
-export function hashRecord(record: QualityRecord): string {
-  return hash('sha256', JSON.stringify(toCanonicalValue(record)), 'base64url');
 }

@@ -67,5 +67,8 @@ export function authorizeRejectVoid(
 ): void {
   if (rejectInspectorId === record.inspectorId) return;
   if (catalog.usersById.get(record.inspectorId)?.role === 'supervisor') return;
-  throw new ApiError('supervisor_required', "only a supervisor can void another user's reject");
+  throw new ApiError(
+    'supervisor_required',
+    `inspectorId ${record.inspectorId} must be a supervisor to void another user's reject`,
+  );
 }

@@ -1,5 +1,4 @@
-import type { InspectionRecord } from '@topstitch/domain';
-import { indexById } from '../../collections';
+import { indexById, type InspectionRecord } from '@topstitch/domain';
 import type { RecordColumns } from '../../database/recordTables';
 import type { NewRow, Row } from '../../database/tables';
 import type { BatchChanges, NewRecord, UploadContext } from '../ingestTypes';

@@ -4,7 +4,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { createDashboardFixture, TEST_DATE } from '@test/dashboard/createDashboardFixture';
 import { createTestServer } from '@test/server/createTestServer';
 import { buildMeasurement } from '@test/server/recordBuilders';
-import { bumpCatalogVersion } from '../../reference-data/changeTracking';
+import { incrementCatalogVersion } from '../../reference-data/changeTracking';
 import { HEADINGS_BY_LANGUAGE } from './headings';
 
 let testServer;
@@ -34,7 +34,7 @@ async function updateDefectType(factory, changes) {
     .set(changes)
     .where('id', '=', factory.defectTypes[0].id)
     .execute();
-  await bumpCatalogVersion(database, factory.id);
+  await incrementCatalogVersion(database, factory.id);
 }
 
 describe('Production Summary export', () => {

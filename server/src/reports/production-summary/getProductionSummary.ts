@@ -1,5 +1,6 @@
 import {
   calculateTotals,
+  indexById,
   MAX_SUMMARY_ROWS,
   SUMMARY_LABEL_FIELDS,
   type Catalog,
@@ -8,7 +9,7 @@ import {
   type SummaryDimension,
   type SummaryRow,
 } from '@topstitch/domain';
-import { indexById } from '../../collections';
+import { naturalCollator } from '../../collections';
 import type { Database } from '../../database/createDatabase';
 import { ApiError } from '../../http/ApiError';
 import { buildScopeCondition, type ReportScope } from '../reportScope';
@@ -26,8 +27,6 @@ const COLUMNS_BY_DIMENSION = {
 /** Has the columns of the dimensions in `groupBy` only. */
 type GroupCounts = ResultCounts &
   Partial<Record<(typeof COLUMNS_BY_DIMENSION)[SummaryDimension], string>>;
-
-const nameCollator = new Intl.Collator('en', { numeric: true });
 
 async function loadGroupCounts(
   database: Database,
@@ -69,7 +68,7 @@ function buildSummaryRows(groups: GroupCounts[], catalog: Catalog): SummaryRow[]
 function compareLabels(first: SummaryRow, second: SummaryRow, groupBy: SummaryDimension[]): number {
   const fields = groupBy.map((dimension) => SUMMARY_LABEL_FIELDS[dimension]);
   const field = fields.find((labelField) => first[labelField] !== second[labelField]);
-  return field ? nameCollator.compare(first[field] ?? '', second[field] ?? '') : 0;
+  return field ? naturalCollator.compare(first[field] ?? '', second[field] ?? '') : 0;
 }
 
 export async function getProductionSummary(

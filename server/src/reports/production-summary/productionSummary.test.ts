@@ -62,7 +62,7 @@ describe('GET /reports/production-summary', () => {
     },
   );
 
-  it('applies a filter and groups by line by default', async () => {
+  it('lists only the lines of a filtered floor', async () => {
     const response = await requestSummary(fixture.manager, {
       floorId: fixture.factory.floors[1].id,
     });
@@ -90,7 +90,7 @@ describe('GET /reports/production-summary', () => {
     });
   });
 
-  it('has no row for another factory or for a group whose inspections are all voided', async () => {
+  it('has no row for a group whose inspections are all voided', async () => {
     const { inspector, manager, storeInspections } = await createDashboardFixture(testServer);
     const [inspection] = await storeInspections(1);
     await inspector.storeRecords(buildVoid(inspection));

@@ -1,12 +1,12 @@
 import {
   calculatePercent,
+  indexById,
   type DefectCategoryShare,
   type DefectTypeShare,
   type MarkerDefectCount,
   type QcPerformance,
 } from '@topstitch/domain';
 import { sql } from 'kysely';
-import { indexById } from '../../collections';
 import type { Database } from '../../database/createDatabase';
 import { buildScopeCondition, type ReportScope } from '../reportScope';
 import { getCatalogRow } from './catalogNames';

@@ -1,10 +1,11 @@
-import type {
-  UnresolvedGroup,
-  UnresolvedGroupsPage,
-  UnresolvedGroupsQuery,
+import {
+  indexById,
+  type UnresolvedGroup,
+  type UnresolvedGroupsPage,
+  type UnresolvedGroupsQuery,
 } from '@topstitch/domain';
 import { sql, type RawBuilder } from 'kysely';
-import { groupBy, indexById } from '../../collections';
+import { groupBy } from '../../collections';
 import type { Database } from '../../database/createDatabase';
 import { anyOf } from '../../database/sqlHelpers';
 import { loadPage, type PageCursor } from '../pageCursor';

@@ -11,7 +11,7 @@ import {
   buildVoid,
 } from '@test/server/recordBuilders';
 import { insertRows } from '../../database/sqlHelpers';
-import { bumpCatalogVersion } from '../../reference-data/changeTracking';
+import { incrementCatalogVersion } from '../../reference-data/changeTracking';
 
 const TODAY = { startDate: '2026-03-02', endDate: '2026-03-02' };
 const TODAY_TIME = '2026-03-02T04:00:00.000Z';
@@ -111,7 +111,7 @@ describe('unresolved groups', () => {
     const [mediumSpec] = factory.style.specs;
     const largeSpec = { ...mediumSpec, id: randomUUID(), size: 'L', target: '53' };
     await insertRows(testServer.database, 'measurementSpecs', [largeSpec]);
-    await bumpCatalogVersion(testServer.database, factory.id);
+    await incrementCatalogVersion(testServer.database, factory.id);
     const largeBundle = await factory.createBundle('B2', { size: 'L' });
     const buildFlaggedAlter = (piece, spec, value) =>
       buildResult('altered', 0, {

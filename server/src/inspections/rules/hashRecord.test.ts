@@ -1,6 +1,6 @@
 import { qualityRecordSchema } from '@topstitch/domain';
 import { expect, it } from 'vitest';
-import { hashRecord } from './recordFields';
+import { hashRecord } from './hashRecord';
 
 // A change of the hash, or a new default in the schema, would make every resend a conflict.
 it('keeps the hash of a stored record', () => {
