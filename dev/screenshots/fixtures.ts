@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { Device } from '../../test/browser/support/Device';
+import { findTimeZoneAtHour } from '../../test/browser/support/findTimeZoneAtHour';
 import { test as browserTest } from '../../test/browser/support/fixtures';
-import { findTimeZoneAtHour } from '../../test/browser/support/startBackend';
 import { createDemoFactory } from '../demo/createDemoFactory';
 import { DEMO_FACTORY_CODE } from '../demo/demoLogins';
 import { seedDemoHistory } from '../demo/seedDemoHistory';

@@ -28,7 +28,7 @@ async function saveLabelScreenshot(device, name, labelCount, language = 'en') {
   await device.pressButton('Fake printer');
 }
 
-async function alterWithDefects(device, code, defects) {
+async function saveAlterWithDefects(device, code, defects) {
   await device.scanCode(code);
   await device.pressButton('Alter');
   for (const [marker, defectType] of defects) await device.addDefect(marker, defectType);
@@ -87,7 +87,7 @@ test('label offers', async ({ openDevice, backend, factoryCode }) => {
   await device.pressButton('Print label');
   await saveLabelScreenshot(device, 'label-reject', 1);
 
-  await alterWithDefects(device, 'B2-001', [['Collar', 'Đứt chỉ ^XZ'], ...DEFECTS.slice(1)]);
+  await saveAlterWithDefects(device, 'B2-001', [['Collar', 'Đứt chỉ ^XZ'], ...DEFECTS.slice(1)]);
   await device.scanCode('B2-002');
   await saveScreenshot(device, 'label-offer', 'Pass & Measure');
   await device.pressButton('Print label');
@@ -99,7 +99,7 @@ test('labels in other scripts', async ({ openDevice }) => {
   await device.pressButton('Settings', /^Label printer/);
   await pairFakePrinter(device);
   await device.pressButton('Go back', 'Go back');
-  await alterWithDefects(device, 'B2-001', DEFECTS);
+  await saveAlterWithDefects(device, 'B2-001', DEFECTS);
   await device.waitForDuplicateWindow();
   await device.scanCode('B2-001');
 

@@ -1,6 +1,7 @@
 export * from './dashboard';
 export * from './durations';
 export * from './figures/calculateTotals';
+export * from './figures/sumDefectCounts';
 export * from './indexById';
 export * from './ingest';
 export * from './limits';

@@ -29,7 +29,7 @@ export const COLORS = {
   rejectMuted: '#f3c7c7',
   backdrop: 'rgba(10, 20, 48, 0.55)',
   black: '#000000',
-  /** Android's gesture handlers see through a view whose background is fully transparent. */
+  /** Android's gesture handlers do not hit-test a view whose background is fully transparent. */
   touchBarrier: '#00000001',
   transparent: 'transparent',
 } as const;

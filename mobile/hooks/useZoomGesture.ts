@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { NO_ZOOM, panZoom, scaleZoom, type Size, type Zoom } from '@/utils/garmentGeometry';
+import { NO_ZOOM, translateZoom, scaleZoom, type Size, type Zoom } from '@/utils/garmentGeometry';
 
 /** Returns a pinch-and-pan gesture for a view of the size `viewport`, and the zoom that it sets. */
 export function useZoomGesture(viewport: Size): { zoom: Zoom; zoomGesture: ComposedGesture } {
@@ -15,7 +15,7 @@ export function useZoomGesture(viewport: Size): { zoom: Zoom; zoomGesture: Compo
     .enabled(zoom.scale > 1)
     .runOnJS(true)
     .onChange(({ changeX, changeY }) =>
-      setZoom((previous) => panZoom(previous, { x: changeX, y: changeY }, viewport)),
+      setZoom((previous) => translateZoom(previous, { x: changeX, y: changeY }, viewport)),
     );
 
   return { zoom, zoomGesture: Gesture.Simultaneous(pinch, pan) };

@@ -1,6 +1,6 @@
 import { cleanScannedCode, getCodeKey, getLookupKeys } from '@topstitch/domain';
 
-const DUPLICATE_WINDOW_MS = 3000;
+export const DUPLICATE_WINDOW_MS = 3000;
 
 export type ScanSource = 'camera' | 'keyboard';
 

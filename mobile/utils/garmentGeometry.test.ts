@@ -4,7 +4,7 @@ import {
   getImageFrame,
   getMarkerPoint,
   NO_ZOOM,
-  panZoom,
+  translateZoom,
   scaleZoom,
 } from './garmentGeometry';
 
@@ -41,7 +41,7 @@ it('keeps the marker under the fingers in position during a pinch', () => {
 });
 
 it('stops a pan at the edge of the viewport', () => {
-  expect(panZoom({ scale: 2, x: 0, y: 0 }, { x: -999, y: 50 }, VIEWPORT)).toEqual({
+  expect(translateZoom({ scale: 2, x: 0, y: 0 }, { x: -999, y: 50 }, VIEWPORT)).toEqual({
     scale: 2,
     x: -400,
     y: 0,

@@ -60,7 +60,7 @@ function clampValue(value: number, minValue: number, maxValue: number): number {
 }
 
 /** Moves the zoomed image by `offset`, keeping the viewport covered. */
-export function panZoom(zoom: Zoom, offset: Point, viewport: Size): Zoom {
+export function translateZoom(zoom: Zoom, offset: Point, viewport: Size): Zoom {
   return {
     scale: zoom.scale,
     x: clampValue(zoom.x + offset.x, viewport.width * (1 - zoom.scale), 0),
@@ -73,5 +73,5 @@ export function scaleZoom(zoom: Zoom, scaleChange: number, focus: Point, viewpor
   const scale = clampValue(zoom.scale * scaleChange, 1, MAX_ZOOM_SCALE);
   const growth = scale / zoom.scale - 1;
   const offset = { x: (zoom.x - focus.x) * growth, y: (zoom.y - focus.y) * growth };
-  return panZoom({ ...zoom, scale }, offset, viewport);
+  return translateZoom({ ...zoom, scale }, offset, viewport);
 }

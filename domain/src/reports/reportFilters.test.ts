@@ -16,7 +16,8 @@ describe('reportFiltersSchema', () => {
   it.each([
     ['2028-01-01', '2029-01-01', 'range must have at most 366 days, received 367'],
     ['2027-03-02', '2027-03-01', 'must be on or after startDate'],
-    ['0000-01-01', '0000-01-01', 'must be on or after 1970-01-01'],
+    ['0000-01-01', '0000-01-01', 'must be between 1970-01-01 and 2999-12-31'],
+    ['9999-12-31', '9999-12-31', 'must be between 1970-01-01 and 2999-12-31'],
     ['2027-02-30', '2027-03-01', 'Invalid ISO date'],
   ])('refuses %s to %s', (startDate, endDate, expectedMessage) => {
     expect(getMessages(reportFiltersSchema, { startDate, endDate })).toContain(expectedMessage);

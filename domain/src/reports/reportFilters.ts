@@ -3,7 +3,7 @@ import { MAX_REPORT_DAYS } from '../limits';
 import { dateSchema, idSchema, inspectionTypeSchema, shortTextSchema } from '../schemas/primitives';
 import { countRangeDays } from './dateRange';
 
-/** Keeps a range and its previous range inside the dates that PostgreSQL accepts. */
+/** These keep a range, its previous range and its last night shift within four-digit years. */
 const MIN_REPORT_DATE = '1970-01-01';
 const MAX_REPORT_DATE = '2999-12-31';
 

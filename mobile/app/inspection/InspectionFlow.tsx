@@ -36,7 +36,7 @@ interface StepDefinition {
   losesEntriesOnBack: (draft: Draft) => boolean;
 }
 
-const STEPS: Record<DraftStep, StepDefinition> = {
+const STEP_DEFINITIONS: Record<DraftStep, StepDefinition> = {
   inspection: { StepScreen: InspectionScreen, losesEntriesOnBack: hasEntries },
   measurement: { StepScreen: MeasurementScreen, losesEntriesOnBack: hasMeasurements },
   defects: { StepScreen: DefectEntryScreen, losesEntriesOnBack: hasDefectsOrPhotos },
@@ -53,11 +53,11 @@ export function InspectionFlow({ draft }: { draft: Draft }): ReactElement {
   const guardTouches = useTouchGuard();
   const { confirmDiscard, discardDialog } = useDiscardConfirmation();
   const step = getCurrentStep(draft);
-  const { StepScreen } = STEPS[isTablet && step === 'defects' ? 'inspection' : step];
+  const { StepScreen } = STEP_DEFINITIONS[isTablet && step === 'defects' ? 'inspection' : step];
   useKeepAwakeWhileFocused();
 
   function goBack(): void {
-    confirmDiscard(STEPS[step].losesEntriesOnBack(draft), () =>
+    confirmDiscard(STEP_DEFINITIONS[step].losesEntriesOnBack(draft), () =>
       dispatch(draft.steps.length > 1 ? editDraft(popStep) : closeDraft()),
     );
   }

@@ -49,7 +49,7 @@ export function MeasurementScreen({ draft, onBack }: StepScreenProps): ReactElem
   );
   const actions = (
     <MeasurementActions
-      hasRedPoint={points.some(({ evaluation }) => evaluation.state === 'outside')}
+      hasOutOfTolerancePoint={points.some(({ evaluation }) => evaluation.state === 'outside')}
       onPress={submitResult}
     />
   );

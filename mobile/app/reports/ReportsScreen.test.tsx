@@ -98,12 +98,14 @@ describe('figures', () => {
   });
 
   it('puts a drifting point on the report before any sample is out of tolerance', async () => {
-    const steadyPoints = ['Chest', 'Waist', 'Hem'].map((point) =>
+    const nonDriftingPoints = ['Chest', 'Waist', 'Hem'].map((point) =>
       buildMeasurementPoint(point, '0.1'),
     );
 
     await openReports({
-      figures: { measurementPoints: [...steadyPoints, buildMeasurementPoint('Sleeve', '0.7')] },
+      figures: {
+        measurementPoints: [...nonDriftingPoints, buildMeasurementPoint('Sleeve', '0.7')],
+      },
     });
 
     expect(screen.getByText('Running large')).toBeOnTheScreen();
@@ -192,7 +194,7 @@ describe('failures', () => {
     expect(screen.getByText('7.0%')).toBeOnTheScreen();
   });
 
-  it('explains a refusal and keeps the filters within reach', async () => {
+  it("shows a refused request's error beside the filters", async () => {
     await openReports({
       error: new ServerError(403, { code: 'forbidden', message: 'other line' }),
     });

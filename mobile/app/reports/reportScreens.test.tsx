@@ -44,7 +44,7 @@ describe('an unresolved group', () => {
     expect(screen.getByText('B1-007 · Rina Akter · 08:42')).toBeOnTheScreen();
   });
 
-  it('says so when its last piece is closed on another device', async () => {
+  it('shows a message when its last piece is closed on another device', async () => {
     const services = await openGroup();
     services.reportsApi.unresolvedPieces = [];
 

@@ -40,7 +40,7 @@ it('lists a pending record, and sends it on Retry', async () => {
   expect(screen.getByText('0 pending')).toBeOnTheScreen();
 });
 
-it('says so when a retry cannot reach the server', async () => {
+it('shows a message when a retry cannot reach the server', async () => {
   await setOffline(await renderApp(), true);
   await openSyncStatus();
 
@@ -49,7 +49,7 @@ it('says so when a retry cannot reach the server', async () => {
   expect(screen.getByText('The factory server cannot be reached')).toBeOnTheScreen();
 });
 
-it('tells a server problem from being offline', async () => {
+it('distinguishes a server error from being offline', async () => {
   const { syncApi } = await renderApp();
   syncApi.failRequests('uploadRecords', 'database_unavailable');
   await passPiece('B1-001');

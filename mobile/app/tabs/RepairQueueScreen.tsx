@@ -18,7 +18,7 @@ import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { useSyncSummary } from '@/hooks/useSyncSummary';
 import { useWorkContext } from '@/hooks/useWorkContext';
 import type { OpenRepair } from '@/services/sync/loadOpenRepairs';
-import { buildRepairSubject } from '@/store/draft/scanRules';
+import { buildRepairSubject } from '@/store/draft/draftSubjects';
 import { isKeyboardFocusLocked } from '@/utils/keyboardFocus';
 import { matchesSearch } from '@/utils/matchesSearch';
 

@@ -1,11 +1,9 @@
-import type { Dashboard, SilentDevice } from '@topstitch/domain';
+import { MINUTE_MS, type Dashboard, type SilentDevice } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CollapsibleList, Notice } from '@/components/ui';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useFormatters } from '@/hooks/useFormatters';
-
-const MINUTE_MS = 60_000;
 
 export function SilentDeviceNotices({
   silentDevices,

@@ -85,7 +85,7 @@ export function DefectTypeSheet({
     <BottomSheet
       title={getLocationName({ markerId }) || t('typeSheet.title')}
       onClose={onClose}
-      hasOwnScroll
+      hasScrollableChild
     >
       <View style={styles.search}>
         <SearchField placeholder={t('typeSheet.search')} value={query} onChangeText={setQuery} />

@@ -1,4 +1,4 @@
-import type { GarmentSide, Marker, Style } from '@topstitch/domain';
+import { sumDefectCounts, type GarmentSide, type Marker, type Style } from '@topstitch/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +10,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useStyleImageUri } from '@/hooks/useStyleImageUri';
 import { useZoomGesture } from '@/hooks/useZoomGesture';
 import { findNearestMarker, getImageFrame, getMarkerPoint } from '@/utils/garmentGeometry';
-import { sumDefectCounts } from '@/utils/sumDefectCounts';
 import { MarkerPin } from './MarkerPin';
 
 /** The wearer's sides, from the left edge of the image to the right. */

@@ -1,9 +1,13 @@
-import { garmentSideSchema, type GarmentSide, type Style } from '@topstitch/domain';
+import {
+  garmentSideSchema,
+  sumDefectCounts,
+  type GarmentSide,
+  type Style,
+} from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
-import { sumDefectCounts } from '@/utils/sumDefectCounts';
 import type { MarkerCount } from './GarmentMap';
 
 interface GarmentSideControlProps {

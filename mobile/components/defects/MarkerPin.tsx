@@ -4,7 +4,7 @@ import { TYPEFACES } from '@/constants/fonts';
 import { COLORS } from '@/constants/theme';
 import type { Point } from '@/utils/garmentGeometry';
 
-const HOT_INTENSITY = 0.5;
+const HIGH_INTENSITY_THRESHOLD = 0.5;
 
 interface MarkerPinProps {
   center: Point;
@@ -33,10 +33,10 @@ export function MarkerPin({ center, count, intensity, testID }: MarkerPinProps):
   }
 
   const digitCount = String(count).length;
-  const isHot = intensity === undefined || intensity >= HOT_INTENSITY;
+  const isHighIntensity = intensity === undefined || intensity >= HIGH_INTENSITY_THRESHOLD;
   const fontSize = intensity === undefined && digitCount < 3 ? 15 : 12;
   const radius = Math.max(intensity === undefined ? 15 : 11 + 8 * intensity, 4 + 4 * digitCount);
-  const fill = isHot ? COLORS.reject : COLORS.accentMuted;
+  const fill = isHighIntensity ? COLORS.reject : COLORS.accentMuted;
 
   return (
     <G testID={testID}>
@@ -48,7 +48,7 @@ export function MarkerPin({ center, count, intensity, testID }: MarkerPinProps):
         textAnchor="middle"
         fontFamily={TYPEFACES.latin.bold}
         fontSize={fontSize}
-        fill={isHot ? COLORS.textOnDark : COLORS.text}
+        fill={isHighIntensity ? COLORS.textOnDark : COLORS.text}
       >
         {count}
       </Text>

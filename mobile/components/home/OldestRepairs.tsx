@@ -5,7 +5,7 @@ import { Grid, SectionTitle } from '@/components/ui';
 import { useInspectionFlow } from '@/contexts/InspectionFlowContext';
 import { useLayout } from '@/hooks/useLayout';
 import type { OpenRepair } from '@/services/sync/loadOpenRepairs';
-import { buildRepairSubject } from '@/store/draft/scanRules';
+import { buildRepairSubject } from '@/store/draft/draftSubjects';
 
 const ROW_COUNT = 2;
 

@@ -1,4 +1,4 @@
-import { getShiftOccurrence, type Shift } from '@topstitch/domain';
+import { DAY_MS, getShiftOccurrence, type Shift } from '@topstitch/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,8 +14,6 @@ import { selectUtcOffsetMinutes } from '@/store/catalog/catalogSlice';
 import { HeroFigures } from './HeroFigures';
 import { WorkContextSheet } from './WorkContextSheet';
 
-const HALF_DAY_MS = 12 * 60 * 60 * 1000;
-
 function ShiftTally({ shift }: { shift: Shift }): ReactElement {
   const { startMs, endMs } = getShiftOccurrence(
     shift,
@@ -25,7 +23,7 @@ function ShiftTally({ shift }: { shift: Shift }): ReactElement {
   // Records belong to the nearest occurrence, so an early start counts too.
   const { data } = useShiftTally({
     shiftId: shift.id,
-    sinceMs: (startMs + endMs) / 2 - HALF_DAY_MS,
+    sinceMs: (startMs + endMs) / 2 - DAY_MS / 2,
   });
   return <HeroFigures counts={data && { ...data, defectiveCount: data.alteredCount }} />;
 }

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { buildUnknownSubject } from '@/store/draft/draftSubjects';
 import { openDraft } from '@/store/draft/draftThunks';
-import { buildUnknownSubject } from '@/store/draft/scanRules';
 
 /** An unknown code may be a bundle label. The server gives each of its records a piece of its own. */
 export function AnotherPieceButton({ code }: { code: string }): ReactElement {

@@ -7,12 +7,12 @@ import { useWorkContext } from '@/hooks/useWorkContext';
 import type { Draft } from '@/store/draft/draft';
 import { findRejection } from '@/utils/pieceProgress';
 
-/** What the inspector should know before giving the piece a result. */
+/** Warnings about the piece, shown before its result is entered. */
 export function PieceNotices({ draft }: { draft: Draft }): ReactElement {
   const { t } = useTranslation(['inspection', 'common']);
   const { formatTime, joinDetails } = useFormatters();
   const { lines } = useCatalogIndex();
-  const ownLine = lines.get(useWorkContext().lineId ?? '');
+  const selectedLine = lines.get(useWorkContext().lineId ?? '');
   const pieceLine = lines.get(draft.bundle?.lineId ?? '');
   const rejection = findRejection(draft.pieceState);
 
@@ -32,9 +32,12 @@ export function PieceNotices({ draft }: { draft: Draft }): ReactElement {
           )}
         />
       )}
-      {pieceLine && ownLine && pieceLine !== ownLine && (
+      {pieceLine && selectedLine && pieceLine !== selectedLine && (
         <Notice
-          message={t('notices.otherLine', { pieceLine: pieceLine.name, ownLine: ownLine.name })}
+          message={t('notices.otherLine', {
+            pieceLine: pieceLine.name,
+            ownLine: selectedLine.name,
+          })}
         />
       )}
     </>

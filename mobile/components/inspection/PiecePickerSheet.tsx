@@ -111,7 +111,7 @@ export function PiecePickerSheet({
       })}
       onClose={onClose}
       footer={footer}
-      hasOwnScroll
+      hasScrollableChild
     >
       <FlatList
         data={pieces}

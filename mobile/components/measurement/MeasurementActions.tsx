@@ -7,12 +7,12 @@ import { BUTTON_HEIGHT, SPACING } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 
 interface MeasurementActionsProps {
-  hasRedPoint: boolean;
+  hasOutOfTolerancePoint: boolean;
   onPress: (result: InspectionResult) => void;
 }
 
 export function MeasurementActions({
-  hasRedPoint,
+  hasOutOfTolerancePoint,
   onPress,
 }: MeasurementActionsProps): ReactElement {
   const { t } = useTranslation(['measurement', 'inspection']);
@@ -20,7 +20,7 @@ export function MeasurementActions({
 
   return (
     <View style={styles.row}>
-      {hasRedPoint && (
+      {hasOutOfTolerancePoint && (
         <>
           <Button
             label={t('inspection:actions.altered')}

@@ -6,6 +6,8 @@ import type { MeasurementPoint } from '@/hooks/inspection/useMeasurementForm';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { MeasurementRow } from './MeasurementRow';
 
+const NEXT_ROW_HEIGHT = 72;
+
 interface MeasurementListProps {
   points: readonly MeasurementPoint[];
   activeIndex: number;
@@ -13,7 +15,7 @@ interface MeasurementListProps {
   onFlagChange: (index: number, isFlagged: boolean) => void;
 }
 
-/** Lists the points and keeps the active one in the middle of the viewport. */
+/** Lists the points and keeps the active one in view, with the next one when that fits. */
 export function MeasurementList({
   points,
   activeIndex,
@@ -25,15 +27,16 @@ export function MeasurementList({
   const { padding } = useContentStyle();
   const [viewportHeight, setViewportHeight] = useState(0);
   // A row grows by its gauge when it becomes active, so `onLayout` reports each new active row.
-  const [activeCenterY, setActiveCenterY] = useState(0);
+  const [activeRow, setActiveRow] = useState({ y: 0, height: 0 });
 
   useEffect(() => {
     if (viewportHeight === 0) return;
+    const spaceAbove = Math.max(viewportHeight - activeRow.height - NEXT_ROW_HEIGHT, 0);
     scrollRef.current?.scrollTo({
-      y: Math.max(padding + activeCenterY - viewportHeight / 2, 0),
+      y: Math.max(padding + activeRow.y - spaceAbove, 0),
       animated: !isMotionReduced,
     });
-  }, [activeCenterY, isMotionReduced, padding, viewportHeight]);
+  }, [activeRow, isMotionReduced, padding, viewportHeight]);
 
   return (
     <ScrollContent
@@ -46,7 +49,7 @@ export function MeasurementList({
           <View
             key={point.spec.id}
             onLayout={({ nativeEvent: { layout } }) => {
-              if (index === activeIndex) setActiveCenterY(layout.y + layout.height / 2);
+              if (index === activeIndex) setActiveRow(layout);
             }}
           >
             {index > 0 && <Divider />}

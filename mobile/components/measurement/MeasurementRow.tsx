@@ -28,12 +28,12 @@ export function MeasurementRow({
   const { isShort } = useLayout();
   const { spec, evaluation } = point;
   const tone = TONE_BY_STATE[evaluation.state];
-  const isRed = tone === TONES.reject;
+  const hasErrorTone = tone === TONES.reject;
   const entryText = formatEntry(point, isActive);
   const deviation = 'deviation' in evaluation ? evaluation.deviation : undefined;
 
   return (
-    <View style={[styles.row, isRed && styles.redRow]}>
+    <View style={[styles.row, hasErrorTone && styles.errorRow]}>
       <Touchable
         aria-label={joinDetails(
           formatName(spec),
@@ -47,7 +47,7 @@ export function MeasurementRow({
         style={[styles.summary, isShort && styles.shortSummary]}
       >
         <View style={styles.names}>
-          <AppText weight="semibold" color={isRed ? COLORS.reject : COLORS.text}>
+          <AppText weight="semibold" color={hasErrorTone ? COLORS.reject : COLORS.text}>
             {formatName(spec)}
           </AppText>
           <AppText size="label" color={COLORS.textSecondary}>
@@ -56,7 +56,7 @@ export function MeasurementRow({
         </View>
         {deviation !== undefined && (
           <View style={styles.deviation}>
-            <Icon name={isRed ? 'alert-circle' : 'checkmark'} size={16} color={tone.text} />
+            <Icon name={hasErrorTone ? 'alert-circle' : 'checkmark'} size={16} color={tone.text} />
             <AppText kind="code" size="label" weight="semibold" color={tone.text}>
               {formatDeviation(deviation, spec.unit)}
             </AppText>
@@ -65,7 +65,7 @@ export function MeasurementRow({
         <View
           style={[
             styles.value,
-            { backgroundColor: isActive || isRed ? COLORS.surface : tone.background },
+            { backgroundColor: isActive || hasErrorTone ? COLORS.surface : tone.background },
             isActive && { borderColor: tone === TONES.neutral ? COLORS.accent : tone.text },
           ]}
         >
@@ -75,11 +75,11 @@ export function MeasurementRow({
         </View>
       </Touchable>
       {isActive && (
-        <View aria-hidden style={!isRed && styles.lastLine}>
+        <View aria-hidden style={!hasErrorTone && styles.lastLine}>
           <ToleranceGauge
             band={spec}
             deviation={deviation}
-            markerColor={isRed ? COLORS.reject : COLORS.navy}
+            markerColor={hasErrorTone ? COLORS.reject : COLORS.navy}
           />
         </View>
       )}
@@ -103,7 +103,7 @@ export function MeasurementRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.md },
-  redRow: { backgroundColor: COLORS.rejectTint },
+  errorRow: { backgroundColor: COLORS.rejectTint },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,8 +12,9 @@ export function DevicePhotoViewer(props: PhotoViewerProps): ReactElement {
   // The library supports portrait only, and measures the screen once, at launch.
   const fitsWindow = width < height && width === LAUNCH_SCREEN_WIDTH;
   // On Android it passes its source in the form for which React Native's Image drops headers.
-  const losesHeaders = Platform.OS === 'android' && props.images.some((image) => image.headers);
+  const dropsRequestHeaders =
+    Platform.OS === 'android' && props.images.some((image) => image.headers);
 
-  if (!fitsWindow || losesHeaders) return <PagedPhotoViewer {...props} />;
+  if (!fitsWindow || dropsRequestHeaders) return <PagedPhotoViewer {...props} />;
   return <ImageViewing visible {...props} />;
 }

@@ -30,7 +30,7 @@ export function LabelDefectRows({
     <View style={styles.list}>
       {visibleDefects.map(({ count, name, location }, index) => (
         <View key={index} style={[styles.row, { gap }]}>
-          <LabelLine {...lineProps} kind="figure" weight="bold" isRigid>
+          <LabelLine {...lineProps} kind="figure" weight="bold" isShrinkDisabled>
             {t('label.defectCount', { defectCount: count })}
           </LabelLine>
           <View style={[styles.names, { gap }]}>

@@ -12,7 +12,7 @@ interface LabelLineProps {
   kind?: 'code' | 'figure';
   isInverted?: boolean;
   /** Keeps its full width when its row is too narrow. */
-  isRigid?: boolean;
+  isShrinkDisabled?: boolean;
 }
 
 /** One line of label text. Its size is in dots, whatever the system's text size. */
@@ -23,7 +23,7 @@ export function LabelLine({
   weight = 'semibold',
   kind,
   isInverted,
-  isRigid,
+  isShrinkDisabled,
 }: LabelLineProps): ReactElement {
   return (
     <AppText
@@ -34,7 +34,7 @@ export function LabelLine({
       numberOfLines={1}
       ellipsizeMode={kind === 'code' ? 'middle' : 'tail'}
       style={{
-        flexShrink: isRigid ? 0 : 1,
+        flexShrink: isShrinkDisabled ? 0 : 1,
         marginVertical: 0,
         fontSize: metrics.fontSize * pointsPerDot,
         lineHeight: metrics.lineHeight * pointsPerDot,

@@ -10,7 +10,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
 import { getForegroundEntries } from '@/services/printing/labelQueue';
 
-const STATUS_EMBLEMS = {
+const STATUS_ICONS = {
   offered: { icon: 'print', tone: 'accent' },
   queued: { icon: 'print', tone: 'accent' },
   waiting: { icon: 'print', tone: 'alter' },
@@ -47,7 +47,7 @@ export function LabelOfferBanner(): ReactElement | null {
 
   return (
     <Card style={styles.card}>
-      {!isNarrow && <IconCircle {...STATUS_EMBLEMS[status]} />}
+      {!isNarrow && <IconCircle {...STATUS_ICONS[status]} />}
       <View aria-live="polite" style={styles.texts}>
         <AppText size="label" weight="bold">
           {titles[status]}

@@ -33,7 +33,7 @@ export function LabelQueueRunner(): ReactElement | null {
     const errorCode = handlePrinterError(error);
     const isTest = entry.text.kind === 'test';
     if (isTest) dispatch({ type: 'removeByCode', code: entry.text.code });
-    // The labels behind this one would fail for the same reason.
+    // The later labels in the queue would fail for the same reason.
     dispatch({ type: 'changeStatus', from: 'queued', to: 'waiting' });
 
     const retryAction = {

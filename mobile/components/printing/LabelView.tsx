@@ -75,7 +75,7 @@ export function LabelView({ text, layout, pointsPerDot, qrCode }: LabelViewProps
           </View>
           <View style={rowStyle}>
             <LabelLine {...details}>{text.styleAndColor}</LabelLine>
-            <LabelLine {...details} weight="bold" isRigid>
+            <LabelLine {...details} weight="bold" isShrinkDisabled>
               {text.size}
             </LabelLine>
           </View>
@@ -84,7 +84,7 @@ export function LabelView({ text, layout, pointsPerDot, qrCode }: LabelViewProps
       <LabelDefectRows defects={text.defects} layout={layout} pointsPerDot={pointsPerDot} />
       <View style={[rowStyle, styles.footer, { borderTopWidth: toPoints(RULE_DOTS) }]}>
         <LabelLine {...footer}>{text.lineAndInspector}</LabelLine>
-        <LabelLine {...footer} isRigid>
+        <LabelLine {...footer} isShrinkDisabled>
           {text.time}
         </LabelLine>
       </View>

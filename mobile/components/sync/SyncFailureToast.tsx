@@ -7,20 +7,20 @@ import { useSyncSummary } from '@/hooks/useSyncSummary';
 export function SyncFailureToast(): null {
   const { t } = useTranslation('sync');
   const { failedCount, isStorageLow } = useSyncSummary();
-  const announced = useRef({ failedCount, isStorageLow: false });
+  const announcedStateRef = useRef({ failedCount, isStorageLow: false });
 
   useEffect(() => {
-    const count = failedCount - announced.current.failedCount;
+    const count = failedCount - announcedStateRef.current.failedCount;
     if (count > 0) {
       showToast({
         tone: 'reject',
         title: t('failureToast.title', { count }),
         message: t('failureToast.message'),
       });
-    } else if (isStorageLow && !announced.current.isStorageLow) {
+    } else if (isStorageLow && !announcedStateRef.current.isStorageLow) {
       showToast({ tone: 'alter', title: t('lowStorage.title'), message: t('lowStorage.message') });
     }
-    announced.current = { failedCount, isStorageLow };
+    announcedStateRef.current = { failedCount, isStorageLow };
   }, [failedCount, isStorageLow, t]);
 
   return null;

@@ -1,10 +1,10 @@
+import { HOUR_MS } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import type { Tone } from '@/constants/theme';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatters } from '@/hooks/useFormatters';
 import { Badge } from './Badge';
 
-const HOUR_MS = 3_600_000;
 /** From this age on, the label omits the minutes. */
 const WHOLE_HOURS_MIN_AGE_MS = 3 * HOUR_MS;
 

@@ -13,7 +13,7 @@ interface BottomSheetProps extends PropsWithChildren {
   onClose: () => void;
   footer?: ReactNode;
   /** Set when `children` holds its own list, which then also supplies its own padding. */
-  hasOwnScroll?: boolean;
+  hasScrollableChild?: boolean;
 }
 
 /** Shown while mounted. Its children see the app's contexts, but not those of the screen. */
@@ -22,7 +22,7 @@ export function BottomSheet({
   subtitle,
   onClose,
   footer,
-  hasOwnScroll,
+  hasScrollableChild,
   children,
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ export function BottomSheet({
           </View>
         </View>
       </GestureDetector>
-      {hasOwnScroll ? (
+      {hasScrollableChild ? (
         children
       ) : (
         <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>

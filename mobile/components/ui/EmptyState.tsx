@@ -23,13 +23,13 @@ export function EmptyState({
   action,
   isCompact,
 }: EmptyStateProps): ReactElement {
-  const emblemSize = useLayout().isShort || isCompact ? 72 : 116;
+  const iconCircleSize = useLayout().isShort || isCompact ? 72 : 116;
 
   return (
     <View style={styles.container}>
       <View style={styles.emblem}>
-        <View style={[styles.stitch, { width: emblemSize, height: emblemSize }]}>
-          <Icon name={icon} size={emblemSize * 0.45} />
+        <View style={[styles.stitch, { width: iconCircleSize, height: iconCircleSize }]}>
+          <Icon name={icon} size={iconCircleSize * 0.45} />
         </View>
       </View>
       <AppText role="heading" size="title" weight="bold" isCentered>

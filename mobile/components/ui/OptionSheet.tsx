@@ -37,7 +37,7 @@ export function OptionSheet<Value>({
   const [query, setQuery] = useState('');
 
   return (
-    <BottomSheet title={title} onClose={onClose} hasOwnScroll>
+    <BottomSheet title={title} onClose={onClose} hasScrollableChild>
       {options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH && (
         <View style={styles.search}>
           <SearchField placeholder={t('search')} value={query} onChangeText={setQuery} />

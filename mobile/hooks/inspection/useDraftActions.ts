@@ -5,10 +5,10 @@ import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { Draft, PhotoTarget } from '@/store/draft/draft';
 import { selectDraft } from '@/store/draft/draftSlice';
+import { buildNextSubject } from '@/store/draft/draftSubjects';
 import { closeDraft, openDraft } from '@/store/draft/draftThunks';
 import { capturePhoto } from '@/store/draft/photoThunks';
 import { saveDraft, savePasses } from '@/store/draft/saveThunks';
-import { buildNextSubject } from '@/store/draft/scanRules';
 import { selectWorkContext } from '@/store/settings/settingsSelectors';
 import { loadBundleState, saveRecords } from '@/store/sync/syncThunks';
 import { useBundleSummary } from './useBundleSummary';
@@ -30,7 +30,7 @@ export function useDraftActions(enqueueTask: EnqueueTask): DraftActions {
   const { confirmOutcome, confirmRecord } = useResultFeedback();
   const formatBundleSummary = useBundleSummary();
 
-  /** Skips `task` when the draft has been replaced by its turn, as after a double tap on Save. */
+  /** Skips `task` when the draft was replaced while `task` was queued, as after a double tap on Save. */
   function enqueueDraftTask(
     failure: 'save' | 'photo',
     task: (draft: Draft) => Promise<void>,
@@ -53,7 +53,7 @@ export function useDraftActions(enqueueTask: EnqueueTask): DraftActions {
   }
 
   /** Moves on from a saved draft: to the next piece after a bundle scan, otherwise back to Scan. */
-  async function leaveSavedDraft(draft: Draft): Promise<void> {
+  async function advanceAfterSave(draft: Draft): Promise<void> {
     const bundleId = draft.isBundleScan ? draft.bundle?.id : undefined;
     // The record is saved, so a failed read must end the bundle run, not report a failed save.
     const bundleState = bundleId
@@ -69,21 +69,21 @@ export function useDraftActions(enqueueTask: EnqueueTask): DraftActions {
     saveResult: (result) =>
       enqueueDraftTask('save', async (draft) => {
         confirmRecord(await dispatch(saveDraft(draft, result)), draft);
-        await leaveSavedDraft(draft);
+        await advanceAfterSave(draft);
       }),
 
     passPieces: (pieces) =>
       enqueueDraftTask('save', async (draft) => {
         await dispatch(savePasses(pieces));
         confirmOutcome('passed', t('common:pieceCount', { count: pieces.length }));
-        await leaveSavedDraft(draft);
+        await advanceAfterSave(draft);
       }),
 
     keepInRepair: () =>
       enqueueDraftTask('save', async (draft) => {
         if (draft.pendingVoid) await dispatch(saveRecords([draft.pendingVoid]));
         confirmOutcome('altered', draft.pieceCode);
-        await leaveSavedDraft(draft);
+        await advanceAfterSave(draft);
       }),
 
     takePhoto(target) {

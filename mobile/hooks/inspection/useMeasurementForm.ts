@@ -36,7 +36,7 @@ interface MeasurementForm {
   pressKey: (key: string) => void;
   enterTarget: () => void;
   setFlag: (index: number, isFlagged: boolean) => void;
-  /** Calls `onValid` unless a point is invalid, or turns red only now that its entry has ended. */
+  /** Calls `onValid` unless a point is invalid, or the partial entry of the active point is out of tolerance. */
   submitPoints: (onValid: () => void) => void;
 }
 
@@ -81,14 +81,14 @@ export function useMeasurementForm(entries: readonly MeasurementEntry[]): Measur
     [dispatch, subscribe],
   );
 
-  const redCount = points.filter(({ evaluation }) =>
+  const errorCount = points.filter(({ evaluation }) =>
     ['outside', 'invalid'].includes(evaluation.state),
   ).length;
-  const previousRedCount = useRef(redCount);
+  const previousErrorCount = useRef(errorCount);
   useEffect(() => {
-    if (redCount > previousRedCount.current) playHaptic('warning');
-    previousRedCount.current = redCount;
-  }, [redCount]);
+    if (errorCount > previousErrorCount.current) playHaptic('warning');
+    previousErrorCount.current = errorCount;
+  }, [errorCount]);
 
   function selectPoint(index: number): void {
     setActiveIndex(index);

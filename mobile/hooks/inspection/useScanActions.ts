@@ -4,11 +4,12 @@ import { useContext, useState } from 'react';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useRuntime } from '@/hooks/useRuntime';
 import { playHaptic } from '@/services/device/playHaptic';
-import type { DraftSubject } from '@/store/draft/draft';
+import type { Draft, DraftSubject } from '@/store/draft/draft';
 import { selectDraft } from '@/store/draft/draftSlice';
+import { buildLookupSubject } from '@/store/draft/draftSubjects';
 import { closeDraft, openDraft } from '@/store/draft/draftThunks';
 import { saveDraft } from '@/store/draft/saveThunks';
-import { buildLookupSubject, getOpenDraftAction } from '@/store/draft/scanRules';
+import { getOpenDraftAction } from '@/store/draft/scanRules';
 import { selectWorkContext } from '@/store/settings/settingsSelectors';
 import { getShiftStatus, type ShiftStatus } from '@/store/settings/settingsThunks';
 import { lookUpCode } from '@/store/sync/syncThunks';
@@ -19,7 +20,7 @@ import type { EnqueueTask } from './useTaskQueue';
 
 const ROUTES_WITH_SCANNER_INPUT = ['Home', 'Scan', 'RepairQueue'];
 
-/** What a scan has to tell or ask before a piece opens. */
+/** The dialog that a scan shows before a piece opens. */
 type ScanPrompt =
   | { kind: 'notAssigned' }
   | { kind: 'notRegistered'; code: string }
@@ -84,24 +85,34 @@ export function useScanActions(enqueueTask: EnqueueTask): ScanActions {
     // The camera may report a second label before the first one's screen has replaced it.
     if (source === 'camera' && selectDraft(store.getState())) return;
     const subject = await findSubject(scannedText);
-    if (!subject) return showPrompt({ kind: 'notRegistered', code: cleanScannedCode(scannedText) });
-
     const draft = selectDraft(store.getState());
-    if (!draft) return switchToSubject(subject);
 
+    if (!subject) showPrompt({ kind: 'notRegistered', code: cleanScannedCode(scannedText) });
+    else if (draft) await handleScanDuringDraft(draft, subject, scannedText);
+    else switchToSubject(subject);
+  }
+
+  async function handleScanDuringDraft(
+    draft: Draft,
+    subject: DraftSubject,
+    scannedText: string,
+  ): Promise<void> {
     switch (getOpenDraftAction(draft, subject, selectWorkContext(store.getState()))) {
       case 'ignore':
-        return setPrompt(null);
+        setPrompt(null);
+        break;
       case 'ask':
-        return showPrompt({ kind: 'unfinished', subject, openPieceCode: draft.pieceCode });
+        showPrompt({ kind: 'unfinished', subject, openPieceCode: draft.pieceCode });
+        break;
       case 'replace':
-        return switchToSubject(subject);
-      case 'savePass':
+        switchToSubject(subject);
+        break;
+      case 'savePass': {
         confirmRecord(await dispatch(saveDraft(draft, 'passed')), draft);
-        if (!subject.isBundleScan) return switchToSubject(subject);
-        // The pass may have changed which piece of the scanned bundle is next.
-        dispatch(closeDraft());
-        return handleScan(scannedText, source);
+        // The pass may have changed which piece of a scanned bundle is next.
+        const refreshedSubject = subject.isBundleScan ? await findSubject(scannedText) : null;
+        switchToSubject(refreshedSubject ?? subject);
+      }
     }
   }
 

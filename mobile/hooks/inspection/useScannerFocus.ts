@@ -15,7 +15,7 @@ export function useScannerFocus(
 
   useFocusEffect(
     useCallback(() => {
-      function takeFocus(): void {
+      function focusInput(): void {
         const input = inputRef.current;
         if (!input || isKeyboardFocusLocked()) return;
         if (hasNativeFocus.current && input.isFocused()) return;
@@ -24,8 +24,8 @@ export function useScannerFocus(
         input.focus();
       }
 
-      takeFocus();
-      const interval = setInterval(takeFocus, POLL_INTERVAL_MS);
+      focusInput();
+      const interval = setInterval(focusInput, POLL_INTERVAL_MS);
       return () => clearInterval(interval);
     }, [inputRef]),
   );

@@ -1,13 +1,13 @@
-import type {
-  Bundle,
-  Defect,
-  MeasurementSpec,
-  Piece,
-  PieceState,
-  VoidRecord,
+import {
+  sumDefectCounts,
+  type Bundle,
+  type Defect,
+  type MeasurementSpec,
+  type Piece,
+  type PieceState,
+  type VoidRecord,
 } from '@topstitch/domain';
 import { evaluateMeasurement } from '@/utils/evaluateMeasurement';
-import { sumDefectCounts } from '@/utils/sumDefectCounts';
 
 export const DEFECT_RESULTS = ['altered', 'rejected'] as const;
 

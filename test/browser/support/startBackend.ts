@@ -25,4 +25,3 @@ export async function startBackend(): Promise<Backend> {
   }
   return { database, photoDirectory, apiPort: server.port, close };
 }
-export { findTimeZoneAtHour } from './findTimeZoneAtHour';

@@ -44,7 +44,7 @@ export function DhuHeroCard({
           <FigureChange
             isBadge
             isPercent
-            goal="decrease"
+            improvementDirection="decrease"
             value={totals.dhuPercent}
             previousValue={previousTotals.dhuPercent}
           />

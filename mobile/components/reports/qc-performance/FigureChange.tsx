@@ -18,7 +18,7 @@ interface FigureChangeProps {
   previousValue: number | null;
   isPercent?: boolean;
   /** The direction that is an improvement. Without it the change is shown as neutral. */
-  goal?: 'increase' | 'decrease';
+  improvementDirection?: 'increase' | 'decrease';
   /** Draws the change on a light badge, for a dark background. */
   isBadge?: boolean;
 }
@@ -28,16 +28,19 @@ function getDirection(difference: number): Direction {
   return difference > 0 ? 'increase' : 'decrease';
 }
 
-function getTone(direction: Direction, goal: FigureChangeProps['goal']): Tone {
-  if (!goal || direction === 'noChange') return 'neutral';
-  return direction === goal ? 'pass' : 'reject';
+function getTone(
+  direction: Direction,
+  improvementDirection: FigureChangeProps['improvementDirection'],
+): Tone {
+  if (!improvementDirection || direction === 'noChange') return 'neutral';
+  return direction === improvementDirection ? 'pass' : 'reject';
 }
 
 export function FigureChange({
   value,
   previousValue,
   isPercent,
-  goal,
+  improvementDirection,
   isBadge,
 }: FigureChangeProps): ReactElement | null {
   const { t } = useTranslation('reports');
@@ -52,7 +55,7 @@ export function FigureChange({
   const description = t(`headline.${direction}`, { amount });
   const icon = DIRECTION_ICONS[direction];
   const label = icon ? amount : description;
-  const tone = getTone(direction, goal);
+  const tone = getTone(direction, improvementDirection);
 
   return (
     <View accessible role="img" aria-label={description} style={styles.change}>

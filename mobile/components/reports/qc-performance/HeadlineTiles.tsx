@@ -51,7 +51,7 @@ export function HeadlineTiles({
         change={
           <FigureChange
             isPercent
-            goal="increase"
+            improvementDirection="increase"
             value={totals.rightFirstTimePercent}
             previousValue={previousTotals.rightFirstTimePercent}
           />

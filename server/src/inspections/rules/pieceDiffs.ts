@@ -81,7 +81,3 @@ export function getChangedTickets({ before, after }: PieceChange): TicketRow[] {
   );
   return [...withdrawnRows, ...changedRows];
 }
-
-export function countDefects({ defects }: InspectionEntry): number {
-  return defects.reduce((sum, { count }) => sum + count, 0);
-}

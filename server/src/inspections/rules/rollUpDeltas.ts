@@ -1,11 +1,10 @@
-import { calculateDeviation, type ResultCounts } from '@topstitch/domain';
+import { calculateDeviation, sumDefectCounts, type ResultCounts } from '@topstitch/domain';
 import type { InspectionEntry, PieceHistory } from '../../bundles/bundleHistory';
 import { deriveTickets } from '../../bundles/deriveTickets';
 import { groupBy } from '../../collections';
 import type { Row } from '../../database/tables';
 import type { FactoryCatalog } from '../../reference-data/loadFactoryCatalog';
 import type { MeasurementEntry, PieceChange } from '../ingestTypes';
-import { countDefects } from './pieceDiffs';
 import { getReference } from './validateRecord';
 
 export type HourlyDelta = Omit<Row<'hourlyTotals'>, 'factoryId'>;
@@ -46,7 +45,7 @@ export function calculateHourlyDeltas(pieceChanges: PieceChange[]): HourlyDelta[
     for (const inspection of piece.inspections.filter(isCounted)) {
       const delta = getDelta(inspection);
       delta[COUNT_COLUMN_BY_RESULT[inspection.result]] += sign;
-      delta.defectCount += sign * countDefects(inspection);
+      delta.defectCount += sign * sumDefectCounts(inspection.defects);
     }
     for (const { fields, firstInspection } of deriveTickets(piece)) {
       if (fields.state === 'closed') getDelta(firstInspection).repairedCount += sign;

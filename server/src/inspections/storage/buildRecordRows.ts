@@ -1,9 +1,9 @@
-import { indexById, type InspectionRecord } from '@topstitch/domain';
+import { indexById, sumDefectCounts, type InspectionRecord } from '@topstitch/domain';
 import type { RecordColumns } from '../../database/recordTables';
 import type { NewRow, Row } from '../../database/tables';
 import type { BatchChanges, NewRecord, UploadContext } from '../ingestTypes';
 import { deriveMeasurements } from '../rules/deriveInspection';
-import { countDefects, getNewInspections, type InspectionState } from '../rules/pieceDiffs';
+import { getNewInspections, type InspectionState } from '../rules/pieceDiffs';
 
 interface RecordRows {
   inspections: NewRow<'inspections'>[];
@@ -38,7 +38,7 @@ function buildInspectionRow(
   { inspection }: InspectionState,
 ): NewRow<'inspections'> {
   const { dimensions, hourStart, result, repairTicketId, isVoided } = inspection;
-  const defectCount = countDefects(inspection);
+  const defectCount = sumDefectCounts(inspection.defects);
   return {
     hourStart,
     result,
