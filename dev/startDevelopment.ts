@@ -6,7 +6,7 @@ import { getDevelopmentDatabaseUrl } from './server/databaseUrl';
 import { findLanAddress } from './server/findLanAddress';
 import { formatStartupSummary } from './server/formatStartupSummary';
 import { openDevelopmentDatabase } from './server/openDevelopmentDatabase';
-import { resolvePorts } from './server/ports';
+import { resolvePorts, waitForPort } from './server/ports';
 import { readVariable } from './server/readVariable';
 import { runBundlers } from './server/runBundlers';
 import { seedDevelopmentDatabase } from './server/seedDevelopmentDatabase';
@@ -33,7 +33,9 @@ async function startDevelopment(): Promise<void> {
     host: '0.0.0.0',
     port: ports.api,
   });
-  console.log(formatStartupSummary({ ports, lanAddress: findLanAddress(), isSeeded }));
+  void waitForPort(ports.preview).then(() =>
+    console.log(formatStartupSummary({ ports, lanAddress: findLanAddress(), isSeeded })),
+  );
 
   const hasSucceeded = await runBundlers({
     ports,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { PagedPhotoViewer } from '@/components/photos/PagedPhotoViewer';
 import type { AppServices, RootViewProps } from '@/services/AppServices';
 import { createPortableServices } from '@/services/createPortableServices';
+import { deviceEvents } from '@/services/device/deviceEvents';
 import { createDevicePhotoCamera } from '@/services/device/devicePhotoCamera';
 import type { FileSharer, KeyValueStorage } from '@/services/device/types';
 import { createBrowserPrintingServices } from '../printing/createBrowserPrintingServices';
@@ -37,6 +38,7 @@ export function createBrowserServices(
   return {
     ...createPortableServices(serverUrl),
     ...createBrowserPrintingServices(),
+    deviceEvents: { ...deviceEvents, subscribeToBackButton: () => () => undefined },
     secureStorage,
     fileSharer,
     photoStorage: browserPhotoStorage,

@@ -1,9 +1,12 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { connect, createServer } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import { getErrorCode } from '@topstitch/server/database/databaseErrors';
 import { z } from 'zod';
 import { readVariable } from './readVariable';
 import { SetupError } from './SetupError';
+
+const POLL_INTERVAL_MS = 250;
 
 const portSchema = z.coerce.number().int().min(1).max(65_535);
 
@@ -44,4 +47,19 @@ async function resolvePort(variableName: string, defaultPort: number): Promise<n
   }
   await once(server.close(), 'close');
   return port;
+}
+
+/** Resolves once a local program accepts connections on `port`. It does not keep the process alive. */
+export async function waitForPort(port: number): Promise<void> {
+  for (;;) {
+    const socket = connect(port, 'localhost');
+    try {
+      await once(socket, 'connect');
+      return;
+    } catch {
+      await setTimeout(POLL_INTERVAL_MS, undefined, { ref: false });
+    } finally {
+      socket.destroy();
+    }
+  }
 }

@@ -4,6 +4,7 @@ import type { DeviceEvents, Unsubscribe } from '@/services/device/types';
 export class FakeDeviceEvents implements DeviceEvents {
   private readonly networkEvents = new Emitter<boolean>();
   private readonly foregroundEvents = new Emitter();
+  readonly backButtonListeners: (() => boolean)[] = [];
 
   subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscribe {
     return this.networkEvents.subscribe(listener);
@@ -11,6 +12,16 @@ export class FakeDeviceEvents implements DeviceEvents {
 
   subscribeToForeground(listener: () => void): Unsubscribe {
     return this.foregroundEvents.subscribe(listener);
+  }
+
+  subscribeToBackButton(listener: () => boolean): Unsubscribe {
+    const listeners = this.backButtonListeners;
+    listeners.push(listener);
+    return () => listeners.splice(listeners.indexOf(listener), 1);
+  }
+
+  emitBackPress(): void {
+    this.backButtonListeners.findLast((listener) => listener());
   }
 
   emitNetworkChange(isConnected: boolean): void {

@@ -1,24 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 import { renderApp } from '@test/app/renderApp';
 import { addDefect, advanceTime, pressButton, scanCode, tapMarker } from '@test/app/userActions';
 
 describe('hardware back button', () => {
-  let listeners;
+  let deviceEvents;
 
-  /** Calls the listeners as Android does: the newest first, until one returns true. */
   async function pressHardwareBack() {
-    act(() => void listeners.findLast((listener) => listener()));
+    act(() => deviceEvents.emitBackPress());
     await advanceTime();
   }
 
   beforeEach(async () => {
-    listeners = [];
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
-      listeners.push(listener);
-      return { remove: () => (listeners = listeners.filter((entry) => entry !== listener)) };
-    });
-    await renderApp();
+    ({ deviceEvents } = await renderApp());
     await scanCode('B1-001');
     await pressButton('Alter');
     await addDefect();
@@ -35,7 +28,7 @@ describe('hardware back button', () => {
 
   it("closes a sheet whose listener is older than the flow's", async () => {
     await tapMarker('Collar');
-    listeners.push(...listeners.splice(-2).reverse());
+    deviceEvents.backButtonListeners.reverse();
 
     await pressHardwareBack();
 

@@ -1,17 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  type ComponentType,
-  type ReactElement,
-} from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { useContext, useLayoutEffect, type ComponentType, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IsOverlayOpenContext } from '@/contexts/OverlayContext';
 import { useTouchGuard } from '@/contexts/TouchGuardContext';
 import { useDiscardConfirmation } from '@/hooks/inspection/useDiscardConfirmation';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useKeepAwakeWhileFocused } from '@/hooks/useKeepAwakeWhileFocused';
 import { useLayout } from '@/hooks/useLayout';
 import {
@@ -62,16 +56,11 @@ export function InspectionFlow({ draft }: { draft: Draft }): ReactElement {
     );
   }
 
-  const handleBackPress = useEffectEvent(() => {
+  useBackButton(() => {
     if (isOverlayOpen || !navigation.isFocused()) return false;
     goBack();
     return true;
   });
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
 
   useLayoutEffect(() => {
     guardTouches();

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { RepairTicketCard } from '@/components/repairs/RepairTicketCard';
 import { HiddenScannerInput } from '@/components/scan/HiddenScannerInput';
+import { DownloadProgressCard } from '@/components/sync/DownloadProgressCard';
 import { EmptyState, ErrorState, Screen, SearchField, SkeletonList } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useInspectionFlow } from '@/contexts/InspectionFlowContext';
@@ -122,6 +123,7 @@ export function RepairQueueScreen(): ReactElement {
           ) : null
         }
         ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={download && DownloadProgressCard}
         renderItem={({ item }) => (
           <View style={isTablet && styles.tabletCell}>
             <RepairTicketCard repair={item} onPress={() => openRepair(item)} />

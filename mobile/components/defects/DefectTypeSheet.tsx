@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
   grid: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
   heading: { padding: SPACING.xs },
   mostUsedGrid: { flexDirection: 'row', flexWrap: 'wrap' },
-  categories: { marginHorizontal: SPACING.xs, marginVertical: SPACING.sm },
+  categories: { flexWrap: 'wrap', marginHorizontal: SPACING.xs, marginVertical: SPACING.sm },
 });

@@ -1,26 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  Card,
-  CardHeader,
-  Divider,
-  IconCircle,
-  Notice,
-  ProgressBar,
-} from '@/components/ui';
+import { AppText, Card, Divider, IconCircle, Notice } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useSyncState } from '@/hooks/sync/useSyncState';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
 import { useSyncSummary } from '@/hooks/useSyncSummary';
+import { DownloadProgressCard } from './DownloadProgressCard';
 
 /** The state of sync and its figures, then the storage warning and the download, when they apply. */
 export function SyncOverview(): ReactElement {
   const { t } = useTranslation('sync');
   const { formatCount, formatTime } = useFormatters();
-  const { pendingCount, failedCount, lastSyncAt, download, isStorageLow } = useSyncSummary();
+  const { pendingCount, failedCount, lastSyncAt, isStorageLow } = useSyncSummary();
   const { name, icon, tone } = useSyncState();
   const { isWide } = useLayout();
   const overviewStyle = [styles.column, isWide && styles.pane];
@@ -59,21 +52,7 @@ export function SyncOverview(): ReactElement {
         </View>
       </Card>
       {isStorageLow && <Notice title={t('lowStorage.title')} message={t('lowStorage.message')} />}
-      {download && (
-        <Card style={styles.column}>
-          <CardHeader
-            title={t('download.title')}
-            detail={t('download.progress', {
-              done: formatCount(download.bundleCount),
-              total: formatCount(download.totalBundleCount),
-            })}
-          />
-          <ProgressBar fraction={download.bundleCount / Math.max(download.totalBundleCount, 1)} />
-          <AppText size="label" color={COLORS.textSecondary}>
-            {t('download.message')}
-          </AppText>
-        </Card>
-      )}
+      <DownloadProgressCard />
     </View>
   );
 }

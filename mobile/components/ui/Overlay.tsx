@@ -1,14 +1,7 @@
-import {
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useId,
-  useLayoutEffect,
-  type PropsWithChildren,
-} from 'react';
-import { BackHandler } from 'react-native';
+import { useContext, useId, useLayoutEffect, type PropsWithChildren } from 'react';
 import { OverlayContext } from '@/contexts/OverlayContext';
 import { useTouchGuard } from '@/contexts/TouchGuardContext';
+import { useBackButton } from '@/hooks/useBackButton';
 import { OverlayFrame, type OverlayFrameProps } from './OverlayFrame';
 
 /** While mounted, shows its children above every screen and takes Android's back button. */
@@ -16,7 +9,8 @@ export function Overlay(props: PropsWithChildren<OverlayFrameProps>): null {
   const overlayId = useId();
   const setOverlay = useContext(OverlayContext);
   const guardTouches = useTouchGuard();
-  const handleBackPress = useEffectEvent(() => {
+
+  useBackButton(() => {
     props.onClose();
     return true;
   });
@@ -32,11 +26,6 @@ export function Overlay(props: PropsWithChildren<OverlayFrameProps>): null {
       setOverlay(overlayId, null);
     };
   }, [guardTouches, overlayId, setOverlay]);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
 
   return null;
 }

@@ -52,7 +52,7 @@ export function ScreenHeader({
             size={isNarrow ? 'body' : 'title'}
             weight="bold"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.15}
+            maxFontSizeMultiplier={isNarrow ? 1 : 1.15}
           >
             {title}
           </AppText>

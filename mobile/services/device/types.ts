@@ -52,6 +52,8 @@ export interface DeviceEvents {
   /** `isConnected` reports a link such as Wi-Fi, not whether the server is reachable. */
   subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscribe;
   subscribeToForeground(listener: () => void): Unsubscribe;
+  /** Listeners run newest first, until one returns true. */
+  subscribeToBackButton(listener: () => boolean): Unsubscribe;
 }
 
 export interface RandomSource {

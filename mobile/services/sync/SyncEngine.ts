@@ -121,8 +121,6 @@ export class SyncEngine {
   private async pullPages(): Promise<void> {
     await pullChanges(this.context, (page) => this.handlePage(page));
     if (this.context.signal.aborted) return;
-    // socket.io does not reconnect by itself after the server has refused or closed the socket.
-    this.context.realtimeClient.connect();
     // Only a pull proves that no restore has made the acknowledged records necessary again.
     await pruneAcknowledgedRecords(this.context);
   }
@@ -134,6 +132,8 @@ export class SyncEngine {
     reporter.reportEvent({ type: 'referenceUpdated', update: page.update });
     reporter.reportSummary({ isOnline: true, download: page.download });
     if (page.hasBundleChanges) reporter.reportEvent({ type: 'localDataChanged' });
+    // socket.io does not reconnect by itself after the server has refused or closed the socket.
+    if (!this.context.signal.aborted) this.context.realtimeClient.connect();
 
     const { pendingCount } = await reporter.reportCounts();
     if (pendingCount === 0) reporter.reportSyncTime();
