@@ -27,6 +27,7 @@ export default defineConfig(
     files: ['**/*.{ts,tsx}'],
     extends: [tseslint.configs.recommended],
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: ['error', 'smart'],
       'max-lines': ['error', 300],
       '@typescript-eslint/no-unused-vars': [

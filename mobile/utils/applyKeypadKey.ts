@@ -6,8 +6,9 @@ const DECIMAL_ENTRY_PATTERN = /^\d{1,3}(\.\d{0,3})?$/;
 
 function splitMixedNumber(text: string): { whole: string; sixteenthCount: number } {
   const match = /^(?:(\d+) )?(\d+)\/(\d+)$/.exec(text);
-  if (match)
+  if (match) {
     return { whole: match[1] ?? '', sixteenthCount: (16 * Number(match[2])) / Number(match[3]) };
+  }
   return { whole: text.split('.')[0] ?? '', sixteenthCount: Math.floor((Number(text) % 1) * 16) };
 }
 

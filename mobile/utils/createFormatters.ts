@@ -105,12 +105,14 @@ export function createFormatters({
       const days = Math.floor(totalMinutes / (24 * 60));
       const hours = Math.floor(totalMinutes / 60) % 24;
       const minutes = totalMinutes % 60;
-      if (days > 0)
+      if (days > 0) {
         return hours > 0 ? t('duration.daysHours', { days, hours }) : t('duration.days', { days });
-      if (hours > 0)
+      }
+      if (hours > 0) {
         return minutes > 0
           ? t('duration.hoursMinutes', { hours, minutes })
           : t('duration.hours', { hours });
+      }
       return t('duration.minutes', { minutes });
     },
 

@@ -172,8 +172,9 @@ export class FakeServer {
     const error = { code, message: code };
     const status = ERROR_STATUS_BY_CODE[code];
     const lineId = record.recordType === 'inspection' ? record.lineId : null;
-    if (status === 422)
+    if (status === 422) {
       this.failedRecords.set(id, { id, lineId, record, error, failedAt: record.createdAt });
+    }
     return { id, status, error };
   }
 

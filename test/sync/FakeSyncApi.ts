@@ -69,8 +69,9 @@ export class FakeSyncApi implements SyncApi {
     return this.sendRequest('logIn', () => {
       const user = server.users.find(({ displayCode }) => displayCode === getCodeKey(userId));
       const isFactory = getCodeKey(factoryCode) === server.catalog.factory.code;
-      if (!user || !isFactory || password !== server.password)
+      if (!user || !isFactory || password !== server.password) {
         throw createServerError('invalid_credentials');
+      }
       if (server.disabledUserIds.has(user.id)) throw createServerError('account_disabled');
 
       const token = randomUUID();
@@ -143,8 +144,9 @@ export class FakeSyncApi implements SyncApi {
     if (errorCode) throw createServerError(errorCode);
 
     const result = handle();
-    if (this.droppedMethods.delete(method))
+    if (this.droppedMethods.delete(method)) {
       throw new UnreachableError(`${method} lost its response`);
+    }
     return result;
   }
 }

@@ -22,8 +22,9 @@ export class InMemorySqlite {
       execAsync: (sql) =>
         runIfConnected(() => {
           if (sql.startsWith('BEGIN')) this.hasChanges = false;
-          if (sql === 'COMMIT' && this.isFull && this.hasChanges)
+          if (sql === 'COMMIT' && this.isFull && this.hasChanges) {
             throw new Error('database or disk is full');
+          }
           database.exec(sql);
         }),
       runAsync: (sql, parameters) =>

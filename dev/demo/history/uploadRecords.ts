@@ -41,7 +41,8 @@ export async function uploadRecords(
   for (const batch of splitIntoChunks(records, BATCH_SIZE)) {
     const { results } = await ingestRecords(storage.database, { ...upload, records: batch });
     const failure = results.find((result) => result.error);
-    if (failure)
+    if (failure) {
       throw new Error(`demo record ${failure.id} was refused: ${failure.error?.message}`);
+    }
   }
 }

@@ -4,8 +4,9 @@ import { TEST_PASSWORD, TEST_USERS } from '@test/sync/testCatalog';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 async function submitFields(valuesByLabel, buttonName = 'Sign in') {
-  for (const [label, value] of Object.entries(valuesByLabel))
+  for (const [label, value] of Object.entries(valuesByLabel)) {
     fireEvent.changeText(screen.getByLabelText(label), value);
+  }
   await pressButton(buttonName);
 }
 

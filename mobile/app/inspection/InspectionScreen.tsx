@@ -45,9 +45,9 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
   );
 
   function chooseResult(result: InspectionResult): void {
-    if (result === 'passed')
+    if (result === 'passed') {
       confirmDiscard(hasDefectsOrPhotos(draft), () => dispatch(editDraft(startMeasurement)));
-    else dispatch(editDraft(startDefectEntry(result)));
+    } else dispatch(editDraft(startDefectEntry(result)));
   }
 
   const actions = previousInspection ? (

@@ -20,8 +20,9 @@ it('applies a range picked across two months', async () => {
   await pressButton('Date: Today');
   await pressControl('radio', 'Choose dates');
 
-  for (const name of ['July 2, 2026', 'Previous month', 'June 28, 2026', 'Show Jun 28 – Jul 2'])
+  for (const name of ['July 2, 2026', 'Previous month', 'June 28, 2026', 'Show Jun 28 – Jul 2']) {
     await pressButton(name);
+  }
 
   expect(reportsApi.latestQcPerformanceQuery).toMatchObject({
     startDate: '2026-06-28',

@@ -87,8 +87,9 @@ describe('rejects', () => {
 
     await pressButton(/^Rejects/);
 
-    for (const text of ['B1-003', 'B1-009', '18 min'])
+    for (const text of ['B1-003', 'B1-009', '18 min']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
+    }
   });
 
   it('opens from a reason with only the pieces of that reason', async () => {

@@ -11,8 +11,9 @@ export function PrinterScreen(): ReactElement {
   const { openSystemSettings } = useServices();
   const { isEnabled, isAvailable, pairedPrinterName } = useLabelPrinting();
 
-  if (isAvailable && pairedPrinterName)
+  if (isAvailable && pairedPrinterName) {
     return <PairedPrinterView printerName={pairedPrinterName} />;
+  }
   if (isAvailable) return <PrinterPairingView />;
 
   return (

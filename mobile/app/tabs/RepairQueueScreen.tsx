@@ -77,7 +77,7 @@ export function RepairQueueScreen(): ReactElement {
   function renderEmptyState(): ReactElement {
     if (isError) return <ErrorState onRetry={refetch} />;
     if (!repairs || (download && repairs.length === 0)) return <SkeletonList rowHeight={88} />;
-    if (repairs.length > 0)
+    if (repairs.length > 0) {
       return (
         <EmptyState
           icon="search-outline"
@@ -85,6 +85,7 @@ export function RepairQueueScreen(): ReactElement {
           message={t('queue.noMatch')}
         />
       );
+    }
     return (
       <EmptyState
         icon="checkmark-done-outline"

@@ -30,7 +30,7 @@ export function DefectEditSheet({ defect, markers, onClose }: DefectEditSheetPro
     dispatch(editDraft(upsertDefect({ ...defect, ...changes })));
   }
 
-  if (editedField === 'type')
+  if (editedField === 'type') {
     return (
       <DefectTypeSheet
         markerId={defect.markerId}
@@ -38,7 +38,8 @@ export function DefectEditSheet({ defect, markers, onClose }: DefectEditSheetPro
         onClose={closeFieldSheet}
       />
     );
-  if (editedField === 'location')
+  }
+  if (editedField === 'location') {
     return (
       <MarkerListSheet
         markers={markers}
@@ -47,6 +48,7 @@ export function DefectEditSheet({ defect, markers, onClose }: DefectEditSheetPro
         onClose={closeFieldSheet}
       />
     );
+  }
 
   const footer = (
     <View style={styles.actions}>

@@ -12,8 +12,9 @@ import { FlaggedPointRow } from './FlaggedPointRow';
 export function DefectSummaryRow({ defect }: { defect: Defect | TicketDefect }): ReactElement {
   const { getCountedName, getLocationName } = useDefectNames();
   const spec = useCatalogIndex().measurementSpecs.get(defect.measurementSpecId ?? '');
-  if (spec && 'measuredValue' in defect)
+  if (spec && 'measuredValue' in defect) {
     return <FlaggedPointRow spec={spec} text={defect.measuredValue ?? ''} />;
+  }
 
   const title = getCountedName(defect);
   const caption = getLocationName(defect);

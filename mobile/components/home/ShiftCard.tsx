@@ -37,8 +37,9 @@ export function ShiftCard(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const line = lines.get(lineId ?? '');
   const shift = shifts.get(shiftId ?? '');
-  if (!line || !shift)
+  if (!line || !shift) {
     return <Notice title={t('scan:notAssigned.title')} message={t('scan:notAssigned.message')} />;
+  }
 
   return (
     <HeroCard>

@@ -47,7 +47,7 @@ export function MeasurementKeypad({
 
   function renderKey(key: string): ReactElement {
     const onPress = (): void => onKeyPress(key);
-    if (key === BACKSPACE_KEY)
+    if (key === BACKSPACE_KEY) {
       return (
         <KeypadKey
           key={key}
@@ -57,6 +57,7 @@ export function MeasurementKeypad({
           onPress={onPress}
         />
       );
+    }
     return (
       <KeypadKey
         key={key}

@@ -23,8 +23,9 @@ export function LabelQueueRunner(): ReactElement | null {
   function reportSuccess({ id, text, confirmsWithToast }: LabelEntry): void {
     dispatch({ type: 'markPrinted', id });
     // The confirmation replaces the toast of an earlier failure.
-    if (confirmsWithToast || hasFailed.current)
+    if (confirmsWithToast || hasFailed.current) {
       showToast({ tone: 'pass', title: t('offer.printed'), message: text.code });
+    }
     hasFailed.current = false;
   }
 

@@ -124,8 +124,9 @@ export function useMeasurementForm(entries: readonly MeasurementEntry[]): Measur
         activePoint?.evaluation.state === 'typing' &&
         isOutOfTolerance(activePoint) &&
         !isImplausible(activePoint)
-      )
+      ) {
         return;
+      }
       void handleSubmit(onValid, (errors) =>
         selectPoint(points.findIndex((_point, index) => errors.fields?.[index])),
       )();

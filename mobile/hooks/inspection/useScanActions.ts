@@ -120,8 +120,9 @@ export function useScanActions(enqueueTask: EnqueueTask): ScanActions {
     prompt,
     dismissPrompt: () => setPrompt(null),
     submitScan(scannedText, source) {
-      if (duplicateFilter.acceptScan(scannedText, source))
+      if (duplicateFilter.acceptScan(scannedText, source)) {
         enqueueTask('lookup', () => handleScan(scannedText, source));
+      }
     },
     switchToSubject,
     openSubject,

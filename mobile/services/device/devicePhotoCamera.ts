@@ -48,8 +48,13 @@ async function launchCamera(): Promise<ImagePickerResult | null> {
     return await launchCameraAsync({ mediaTypes: 'images' });
   } catch (error) {
     // Android 9 and older also ask for storage access, and reject when it is denied.
-    if (error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS')
+    if (
+      error instanceof Error &&
+      'code' in error &&
+      error.code === 'ERR_USER_REJECTED_PERMISSIONS'
+    ) {
       return null;
+    }
     throw error;
   }
 }

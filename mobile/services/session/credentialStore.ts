@@ -41,8 +41,9 @@ export async function storeVerifier(
   verifier: PasswordVerifier,
 ): Promise<void> {
   const userIds = [...new Set([userId, ...(await listVerifierUserIds(storage))])];
-  for (const evictedId of userIds.splice(MAX_VERIFIER_COUNT))
+  for (const evictedId of userIds.splice(MAX_VERIFIER_COUNT)) {
     await deleteVerifier(storage, evictedId);
+  }
   await storage.setItem(VERIFIER_INDEX_KEY, JSON.stringify(userIds));
   await storage.setItem(getVerifierKey(userId), JSON.stringify(verifier));
 }

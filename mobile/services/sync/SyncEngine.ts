@@ -139,8 +139,9 @@ export class SyncEngine {
     if (pendingCount === 0) reporter.reportSyncTime();
     if (wasOffline || page.startsFullDownload) this.uploader.uploadNow();
     else if (page.hasBundleChanges) this.uploader.handleStoredBundles();
-    if (wasOffline || page.hasBundleChanges || page.update.catalog)
+    if (wasOffline || page.hasBundleChanges || page.update.catalog) {
       void this.imageTask.requestRun();
+    }
   }
 
   private async downloadImages(): Promise<void> {

@@ -122,8 +122,9 @@ describe('uploading', () => {
     const { device, syncApi, server } = await createTestDevice();
     const records = Array.from({ length: 9 }, () => buildInspection());
     syncApi.uploadRecords = async (batch) => {
-      if (batch.some(({ id }) => id === records[4].id))
+      if (batch.some(({ id }) => id === records[4].id)) {
         throw createServerError('payload_too_large');
+      }
       return server.storeRecords(...batch);
     };
 

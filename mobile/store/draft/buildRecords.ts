@@ -52,10 +52,11 @@ function buildMeasurementDefects(
   { outOfToleranceTypeId, createUuid }: RecordContext,
 ): Defect[] {
   return listFlaggedEntries(draft).map(({ spec }) => {
-    if (!outOfToleranceTypeId)
+    if (!outOfToleranceTypeId) {
       throw new Error(
         `outOfToleranceTypeId is required to flag spec ${spec.id}, received ${outOfToleranceTypeId}`,
       );
+    }
     return {
       id: createUuid(),
       defectTypeId: outOfToleranceTypeId,
@@ -73,10 +74,11 @@ export function buildPassRecord(
   context: RecordContext,
 ): InspectionRecord {
   const { lineId, shiftId, type, operation } = context;
-  if (!lineId || !shiftId)
+  if (!lineId || !shiftId) {
     throw new Error(
       `an inspection requires a line and a shift, received lineId ${lineId} and shiftId ${shiftId}`,
     );
+  }
 
   return {
     ...buildBaseRecord(key, context),

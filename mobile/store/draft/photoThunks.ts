@@ -27,8 +27,9 @@ export function capturePhoto(target: PhotoTarget): AppThunk<Promise<CaptureResul
     try {
       await flushState();
       const result = await services.photoCamera.capturePhoto();
-      if (result.status === 'captured')
+      if (result.status === 'captured') {
         await dispatch(attachPhoto(result.uri, target, draft.userId));
+      }
       return result.status;
     } finally {
       dispatch(editDraft(() => ({ pendingPhotoTarget: null }), draft.userId));

@@ -46,8 +46,9 @@ export function saveDraft(draft: Draft, result: InspectionResult): AppThunk<Prom
     await dispatch(saveRecords(draft.pendingVoid ? [draft.pendingVoid, record] : [record]));
 
     const shiftKey = dispatch(getShiftStatus())?.shiftKey;
-    if (shiftKey && draft.defects.length > 0)
+    if (shiftKey && draft.defects.length > 0) {
       dispatch(defectsSaved({ defects: draft.defects, shiftKey }));
+    }
     return record;
   };
 }

@@ -35,7 +35,8 @@ export function handleError(
 ): void {
   const apiError = toApiError(error, request);
   const isClientDisconnected = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
-  if (apiError.status >= 500 && !isClientDisconnected)
+  if (apiError.status >= 500 && !isClientDisconnected) {
     request.log.error({ err: error }, 'request failed');
+  }
   void reply.code(apiError.status).type('application/json').send({ error: apiError.toBody() });
 }

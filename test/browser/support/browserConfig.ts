@@ -12,8 +12,9 @@ function findChromiumPath(): string {
   );
   const chromiumPath =
     process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
-  if (!chromiumPath)
+  if (!chromiumPath) {
     throw new Error('Chromium is not on PATH; set CHROMIUM_PATH to its executable');
+  }
   return chromiumPath;
 }
 

@@ -37,8 +37,9 @@ export class SimulatedInspector {
     const records = await this.scanPiece(pieceCode);
     let isReportedSaved = false;
     if (device.user) void device.saveRecords(...records).then(() => (isReportedSaved = true));
-    for (let count = this.random.nextInteger(MAX_MICROTASKS_BEFORE_KILL); count > 0; count -= 1)
+    for (let count = this.random.nextInteger(MAX_MICROTASKS_BEFORE_KILL); count > 0; count -= 1) {
       await Promise.resolve();
+    }
     await device.restart(() => wipesState && device.services.stateStorage.values.clear());
 
     const storedFlags = await Promise.all(
@@ -56,8 +57,9 @@ export class SimulatedInspector {
     const { device, factory, random } = this;
     while (!device.user) {
       const user = random.pickItem([factory.inspector, factory.secondInspector]);
-      if (await device.signIn(getFactoryCredentials(factory, user)))
+      if (await device.signIn(getFactoryCredentials(factory, user))) {
         await setTimeout(SIGN_IN_RETRY_DELAY_MS);
+      }
     }
     const { user } = device;
     const result = await device.lookUpCode(pieceCode);

@@ -54,8 +54,9 @@ export async function findServerViolations(
   const violations = savedRecords.flatMap((record) => {
     const name = `${record.recordType} ${record.id} of ${record.pieceCode}`;
     if (!inspectorIdsByRecordId.has(record.id)) return `${name} is lost`;
-    if (inspectorIdsByRecordId.get(record.id) !== record.inspectorId)
+    if (inspectorIdsByRecordId.get(record.id) !== record.inspectorId) {
       return `${name} has another inspector`;
+    }
     return getRecordPhotoIds(record).every((id) => photoIds.has(id)) ? [] : `${name} lacks a photo`;
   });
   if (rows.length !== savedRecords.length) {

@@ -136,8 +136,9 @@ function pickPieceCode(simulation: Simulation): string {
 async function deleteRefusedVoids({ server, factory }: Simulation): Promise<void> {
   await server.queryDatabase(async (database) => {
     for (const { id, error } of await listFailedRecords(database, factory.supervisor)) {
-      if (error.code === 'supervisor_required')
+      if (error.code === 'supervisor_required') {
         await deleteFailedRecord(database, factory.supervisor, id);
+      }
     }
   });
 }
@@ -149,8 +150,9 @@ async function syncUntilConverged(simulation: Simulation): Promise<void> {
     const { device } = inspector;
     inspector.setOffline(false);
     await device.syncNow();
-    if (device.state.session.status !== 'authenticated')
+    if (device.state.session.status !== 'authenticated') {
       await device.signIn(getFactoryCredentials(factory));
+    }
   }
   for (let syncCount = 0; syncCount < MAX_FINAL_SYNC_COUNT; syncCount += 1) {
     const isSettled = inspectors.every(

@@ -30,8 +30,9 @@ export function FilterSheet({
     onClose: closeSheet,
   };
 
-  if (sheetName === 'period')
+  if (sheetName === 'period') {
     return <PeriodSheet {...periodProps} onOpenCalendar={() => onSheetChange('calendar')} />;
+  }
   if (sheetName === 'calendar') return <DateRangeSheet {...periodProps} />;
   if (sheetName === 'overview') {
     return (

@@ -21,8 +21,9 @@ export function UnresolvedGroupsHeading({
 }: UnresolvedGroupsHeadingProps): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
   const { joinDetails } = useFormatters();
-  if (!firstPage?.unresolvedGroupCount)
+  if (!firstPage?.unresolvedGroupCount) {
     return <CardHeader titleSize="title" title={t('unresolved.title')} />;
+  }
 
   const detail = joinDetails(
     t('unresolved.groupCount', { count: firstPage.unresolvedGroupCount }),

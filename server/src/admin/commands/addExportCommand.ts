@@ -50,8 +50,9 @@ async function loadExportData(
 function runExport(name: ExportName, options: ExportOptions): Promise<void> {
   return readFactory(options.factory, async (context) => {
     const data = await loadExportData(context, name, options);
-    if (options.output === undefined)
+    if (options.output === undefined) {
       return pipeline(streamCsv(data), process.stdout, { end: false });
+    }
     await writeExportFile(data, options.output);
     console.log(`Wrote ${options.output}`);
   });

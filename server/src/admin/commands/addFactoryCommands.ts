@@ -31,8 +31,9 @@ const parseInspectionType = createChoiceParser<InspectionType>({ inline: [], end
 
 function parseInspectionTypes(text: string): InspectionType[] {
   const types = createListParser(parseInspectionType)(text);
-  if (types.length === 0)
+  if (types.length === 0) {
     throw new InvalidArgumentError('A factory needs inline, endline or both.');
+  }
   return types;
 }
 

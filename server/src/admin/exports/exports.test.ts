@@ -58,11 +58,13 @@ describe('a factory loaded from the documented templates', () => {
   it('can be copied to another factory through its exports', async () => {
     const otherAdmin = await createEmptyAdmin();
 
-    for (const table of TABLE_NAMES)
+    for (const table of TABLE_NAMES) {
       await otherAdmin.importFile(table, await exportFile(admin, table, 'csv'));
+    }
 
-    for (const table of TABLE_NAMES)
+    for (const table of TABLE_NAMES) {
       expect(await otherAdmin.exportLines(table)).toEqual(await admin.exportLines(table));
+    }
   });
 
   it('starts CSV with a byte-order mark', async () => {

@@ -46,8 +46,9 @@ export class ReferenceIndex {
   /** Returns the id of a `name` from the command line. `argumentName` starts the error message. */
   requireId(argumentName: string, name: string): string {
     const id = this.findId(name);
-    if (id === undefined)
+    if (id === undefined) {
       throw new AdminError(`${argumentName} "${name}" ${this.describeUnknownName()}.`);
+    }
     return id;
   }
 

@@ -51,11 +51,12 @@ export class ImportReport {
   /** Counts a row that was already stored: as updated, or with no `fieldChanges` as unchanged. */
   addStoredRow(rowName: string, fieldChanges: readonly string[]): void {
     if (fieldChanges.length === 0) this.unchangedCount += 1;
-    else
+    else {
       this.changes.push({
         action: 'update',
         description: `${rowName}: ${fieldChanges.join(', ')}`,
       });
+    }
   }
 
   addProblem(problem: ImportProblem): void {

@@ -28,8 +28,9 @@ async function selectBundles(
     .select(BUNDLE_COLUMNS)
     .where('factoryId', '=', factory.id)
     .where('isArchived', '=', false);
-  if (bundleCodes.length > 0)
+  if (bundleCodes.length > 0) {
     query = query.where('codeKey', '=', anyOf(bundleCodes.map(getCodeKey)));
+  }
   if (style !== undefined) query = query.where('styleId', '=', styles.requireId('--style', style));
   if (line !== undefined) query = query.where('lineId', '=', lines.requireId('--line', line));
   const bundles = (await query.execute()).filter(
@@ -38,8 +39,9 @@ async function selectBundles(
 
   const codeKeys = new Set(bundles.map(({ codeKey }) => codeKey));
   const missingCodes = bundleCodes.filter((code) => !codeKeys.has(getCodeKey(code)));
-  if (missingCodes.length > 0)
+  if (missingCodes.length > 0) {
     throw new AdminError(`No active bundle matches ${missingCodes.join(', ')}.`);
+  }
   if (bundles.length === 0) throw new AdminError('No active bundle matches these options.');
   return bundles.sort((first, second) => compareNaturally(first.code, second.code));
 }

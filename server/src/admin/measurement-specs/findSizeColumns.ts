@@ -64,8 +64,9 @@ export function findSizeColumns(context: ImportContext): SizeColumn[] {
 
   const sizeKeys = columns.map(({ size }) => getCodeKey(size));
   const missingSize = options.sizes?.find((size) => !sizeKeys.includes(getCodeKey(size)));
-  if (missingSize)
+  if (missingSize) {
     throw new AdminError(`--sizes names "${missingSize}", which is not a column of the file.`);
+  }
   const repeatedColumn = columns.find(
     ({ size }, index) => sizeKeys.indexOf(getCodeKey(size)) !== index,
   );

@@ -54,8 +54,9 @@ function readChartRows(context: ImportContext): SpecRow[] {
   sheet.columnIndexByName.delete('size');
   sheet.columnIndexByName.delete('target');
   const columns = findSizeColumns(context);
-  for (const { size, columnIndex } of columns)
+  for (const { size, columnIndex } of columns) {
     sheet.columnIndexByName.set(`size ${size}`, columnIndex);
+  }
   report.addNote(`Columns read as sizes: ${columns.map(({ size }) => size).join(', ')}.`);
 
   for (const row of sheet.rows) {

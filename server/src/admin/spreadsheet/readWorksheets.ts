@@ -90,8 +90,9 @@ export async function readWorksheets(bytes: Buffer): Promise<Worksheet[]> {
       restoreErrorCells(rows, worksheetXml);
       return { name, rows, mergedRanges: findMergedRanges(worksheetXml) };
     });
-    for (const format of readZeroPaddedFormats(bytes))
+    for (const format of readZeroPaddedFormats(bytes)) {
       await applyZeroPadding(worksheets, bytes, format);
+    }
     return worksheets;
   } catch (error) {
     if (error instanceof AdminError) throw error;

@@ -22,8 +22,9 @@ function isSummaryRow(sheet: Sheet, row: SheetRow, layout: ColumnLayout): boolea
   if (!SUBTOTAL_LABEL_PATTERN.test(label)) return false;
 
   const emptyColumnNames = layout.required.filter((name) => getCell(sheet, row, name) === '');
-  if (TOTAL_LABEL_PATTERN.test(label))
+  if (TOTAL_LABEL_PATTERN.test(label)) {
     return emptyColumnNames.length > 0 || row === sheet.rows.at(-1);
+  }
 
   // A point named "Length total" that lacks one value is a faulty data row, and must be reported.
   const values = row.cells.filter(isFilled).slice(1).map(formatCell);

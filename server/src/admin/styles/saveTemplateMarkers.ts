@@ -43,8 +43,9 @@ export async function saveTemplateMarkers(
       const storedMarker = storedMarkers.get(id);
       if (storedMarker) markers.set(id, { ...storedMarker, isArchived: true });
     }
-    for (const marker of await createTemplateMarkers(imported, template))
+    for (const marker of await createTemplateMarkers(imported, template)) {
       markers.set(marker.id, marker);
+    }
   }
 
   const revisions = [...markers].map(([id, imported]) => ({

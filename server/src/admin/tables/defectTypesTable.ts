@@ -60,8 +60,9 @@ async function importDefectTypes(context: ImportContext): Promise<void> {
     const codeKey = getCodeKey(row.code);
     if (codeKey === OUT_OF_TOLERANCE_CODE) {
       if (row.archived) reportCellProblem(context, row, 'archived', BUILT_IN_MESSAGE);
-      if (row.category !== 'measurement')
+      if (row.category !== 'measurement') {
         reportCellProblem(context, row, 'category', BUILT_IN_MESSAGE);
+      }
     }
     const id = createCatalogId(context.factory.id, 'defect-type', codeKey);
     const stored = storedDefectTypes.get(id);

@@ -83,11 +83,12 @@ export class BatchEvaluator {
     const contentHash = hashRecord(record);
     const storedHash = this.contentHashesById.get(id);
     if (storedHash === contentHash) return;
-    if (storedHash)
+    if (storedHash) {
       throw new ApiError(
         'record_conflict',
         `record ${id} is already stored with different content`,
       );
+    }
 
     this.applyToFailedParent(record);
     const failureState = this.failures.getState(id);

@@ -29,8 +29,9 @@ export interface InspectionState {
 
 function getDefectState(piece: PieceHistory, inspection: InspectionEntry): DefectState {
   if (inspection.isVoided) return { status: 'voided', resolvedAt: null };
-  if (inspection.result === 'passed')
+  if (inspection.result === 'passed') {
     return { status: 'resolved', resolvedAt: inspection.createdAt };
+  }
 
   const ticket = deriveTickets(piece).find(({ fields }) => fields.id === inspection.repairTicketId);
   if (!ticket) return { status: INITIAL_DEFECT_STATUS[inspection.result], resolvedAt: null };
