@@ -69,3 +69,15 @@ it('scans no large table to look up, save, upload or refresh a screen', async ()
     expect.soft(tableScans, query).toEqual([]);
   }
 });
+
+it('counts the shift tally from an index, without reading the records', async () => {
+  const connection = await createSyncTestServices().openDatabase();
+  await prepareDatabase(connection);
+  const spy = vi.spyOn(connection, 'getAllAsync');
+
+  await countShiftResults(connection, { inspectorId: 'user', shiftId: 'shift', sinceMs: 0 });
+
+  const [query, parameters] = spy.mock.lastCall;
+  const [{ detail }] = await connection.getAllAsync(`EXPLAIN QUERY PLAN ${query}`, parameters);
+  expect(detail).toContain('COVERING INDEX');
+});

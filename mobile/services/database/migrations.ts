@@ -68,7 +68,8 @@ const CREATE_OUTBOX_TABLES = `
   CREATE INDEX records_by_piece ON records (piece_key);
   CREATE INDEX records_by_code ON records (code_key);
   CREATE INDEX records_by_inspector ON records (inspector_id);
-  CREATE INDEX records_by_shift ON records (inspector_id, shift_id, created_at_ms, result);
+  -- Covers the shift tally, which runs after each save and must not read the rows.
+  CREATE INDEX records_by_shift ON records (inspector_id, shift_id, created_at_ms, result, id);
   CREATE INDEX records_by_target ON records (target_record_id) WHERE target_record_id IS NOT NULL;
   CREATE INDEX records_by_age ON records (acknowledged_at_ms) WHERE acknowledged_at_ms IS NOT NULL;
   CREATE INDEX queued_records ON records (factory_id) WHERE is_queued = 1;
