@@ -8,7 +8,7 @@ import { mobileRulesConfig } from './dev/lint/mobileRules.js';
 const TEST_FILES = ['**/*.{test,spec}.{ts,tsx}'];
 
 export default defineConfig(
-  globalIgnores(['.output', 'data', '**/.expo', '{mobile,dev/phone}/{android,ios}']),
+  globalIgnores(['**/.output', 'data', '**/.expo', '{mobile,dev/phone}/{android,ios}']),
   js.configs.recommended,
   {
     files: ['{mobile,dev/browser,dev/phone,dev/printing}/**/*.{js,ts}', '**/*.tsx'],
