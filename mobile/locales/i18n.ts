@@ -11,15 +11,15 @@ import '@formatjs/intl-pluralrules/locale-data/vi.js';
 import '@formatjs/intl-pluralrules/locale-data/zh.js';
 import type { Language } from '@topstitch/domain';
 import { createInstance, type i18n } from 'i18next';
-import { ar } from './ar';
-import { bn } from './bn';
-import { en } from './en';
-import { he } from './he';
-import { id } from './id';
-import { my } from './my';
-import { tr } from './tr';
-import { vi } from './vi';
-import { zh } from './zh';
+import ar from './ar.json';
+import bn from './bn.json';
+import en from './en.json';
+import he from './he.json';
+import id from './id.json';
+import my from './my.json';
+import tr from './tr.json';
+import vi from './vi.json';
+import zh from './zh.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

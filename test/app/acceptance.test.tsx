@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { COLORS } from '@/constants/theme';
-import arabic from '@/locales/ar/common.json';
+import arabic from '@/locales/ar.json';
 import { createTestServices } from './createTestServices';
 import { renderApp } from './renderApp';
 import {
@@ -132,7 +132,7 @@ it('acceptance check 11: Home is right-to-left with Arabic text when the languag
   await pressButton('Settings', 'Language');
 
   await pressControl('radio', 'العربية');
-  await pressButton(arabic.goBack);
+  await pressButton(arabic.common.goBack);
 
   expect(screen.getByTestId('root-view')).toHaveStyle({ direction: 'rtl' });
   expect(screen.getByRole('tab', { name: 'الرئيسية' })).toBeSelected();
