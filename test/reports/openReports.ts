@@ -3,9 +3,9 @@ import type { User } from '@topstitch/domain';
 import { createTestServices, type TestServices } from '@test/app/createTestServices';
 import { renderApp } from '@test/app/renderApp';
 import { advanceTime, openTab } from '@test/app/userActions';
+import { buildTotals } from '@test/dashboard/figureBuilders';
 import { TEST_LINES, TEST_USERS } from '@test/sync/testCatalog';
 import type { FakeReportsApi } from './FakeReportsApi';
-import { buildTotals } from './reportBuilders';
 
 const REFETCH_TIMEOUT_MS = 4_000;
 

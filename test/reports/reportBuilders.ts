@@ -1,16 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import {
-  calculateTotals,
-  type DefectType,
-  type DefectTypeShare,
-  type Marker,
-  type MarkerDefectCount,
-  type MeasurementPointSummary,
-  type RejectedPiece,
-  type ReportDefect,
-  type ResultCounts,
-  type Totals,
-  type UnresolvedGroup,
+import type {
+  DefectType,
+  DefectTypeShare,
+  Marker,
+  MarkerDefectCount,
+  MeasurementPointSummary,
+  RejectedPiece,
+  ReportDefect,
+  UnresolvedGroup,
 } from '@topstitch/domain';
 import { TEST_DEFECT_TYPES, TEST_LINES, TEST_STYLES } from '@test/sync/testCatalog';
 
@@ -23,10 +20,6 @@ function getMarker(label: string): Marker {
   const marker = STYLE.markers.find((candidate) => candidate.label === label);
   if (!marker) throw new Error(`style ${STYLE.code} has no marker with label ${label}`);
   return marker;
-}
-
-export function buildTotals(counts: Partial<ResultCounts>): Totals {
-  return calculateTotals([{ ...calculateTotals([]), ...counts }]);
 }
 
 export function buildDefectTypeShare(

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ServerError, UnreachableError } from '@/services/api/apiErrors';
 import { advanceTime, pressButton, pressControl, setOffline } from '@test/app/userActions';
+import { buildTotals } from '@test/dashboard/figureBuilders';
 import { emitDashboardUpdate, openReports } from '@test/reports/openReports';
 import {
   buildDefectTypeShare,
   buildMarkerDefectCount,
   buildMeasurementPoint,
-  buildTotals,
   buildUnresolvedGroup,
 } from '@test/reports/reportBuilders';
 import { TEST_DEFECT_TYPES, TEST_LINES } from '@test/sync/testCatalog';

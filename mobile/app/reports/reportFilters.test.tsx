@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { setWindowSize } from '@test/app/setWindowSize';
 import { pressButton, pressControl } from '@test/app/userActions';
+import { buildTotals } from '@test/dashboard/figureBuilders';
 import { openReports } from '@test/reports/openReports';
-import { buildTotals } from '@test/reports/reportBuilders';
 import { TEST_LINES, TEST_SHIFTS, TEST_USERS } from '@test/sync/testCatalog';
 
 it("opens on today for a supervisor's own lines", async () => {

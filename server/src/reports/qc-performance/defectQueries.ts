@@ -1,6 +1,7 @@
 import {
   calculatePercent,
   indexById,
+  sumDefectCounts,
   type DefectCategoryShare,
   type DefectTypeShare,
   type MarkerDefectCount,
@@ -15,12 +16,8 @@ type DefectTypeRow = Pick<DefectTypeShare, 'defectTypeId' | 'count'>;
 type MarkerRow = Pick<MarkerDefectCount, 'styleId' | 'markerId' | 'count'>;
 type DefectCountRow = (DefectTypeRow & { markerId: null }) | (MarkerRow & { defectTypeId: null });
 
-function sumCounts(rows: readonly { count: number }[]): number {
-  return rows.reduce((sum, row) => sum + row.count, 0);
-}
-
 function rankDefectTypes(scope: ReportScope, rows: DefectTypeRow[]): DefectTypeShare[] {
-  const totalCount = sumCounts(rows);
+  const totalCount = sumDefectCounts(rows);
 
   return rows
     .map((row) => {
@@ -33,15 +30,17 @@ function rankDefectTypes(scope: ReportScope, rows: DefectTypeRow[]): DefectTypeS
       ...row,
       sharePercent: calculatePercent(row.count, totalCount) ?? 0,
       cumulativeSharePercent:
-        calculatePercent(sumCounts(ranking.slice(0, index + 1)), totalCount) ?? 0,
+        calculatePercent(sumDefectCounts(ranking.slice(0, index + 1)), totalCount) ?? 0,
     }));
 }
 
 function calculateCategoryShares(defectTypes: DefectTypeShare[]): DefectCategoryShare[] {
-  const totalCount = sumCounts(defectTypes);
+  const totalCount = sumDefectCounts(defectTypes);
   return [...new Set(defectTypes.map((defectType) => defectType.category))]
     .map((category) => {
-      const count = sumCounts(defectTypes.filter((defectType) => defectType.category === category));
+      const count = sumDefectCounts(
+        defectTypes.filter((defectType) => defectType.category === category),
+      );
       return { category, count, sharePercent: calculatePercent(count, totalCount) ?? 0 };
     })
     .sort((first, second) => second.count - first.count);
