@@ -59,11 +59,15 @@ function applyRecord(piece: RecordTarget, record: QualityRecord): PieceState {
 function applyInspection(piece: RecordTarget, record: InspectionRecord): PieceState {
   const { id, type, result, inspectorId, createdAt } = record;
   const operation = record.operation ?? piece.operation ?? '';
+  const latest: LatestInspection = { id, type, operation, result, inspectorId, createdAt };
+  if (result === 'rejected') {
+    latest.rejection = { lineId: record.lineId, defects: getTicketDefects(record) };
+  }
   const latestInspections = [
     ...piece.latestInspections.filter(
       (inspection) => inspection.type !== type || inspection.operation !== operation,
     ),
-    { id, type, operation, result, inspectorId, createdAt },
+    latest,
   ];
   if (result !== 'altered') return { ...piece, latestInspections };
 

@@ -57,6 +57,8 @@ const latestInspectionSchema = z.object({
   createdAt: z.string(),
   /** The inspection's closed or rejected ticket, which an offline void has to reopen. */
   endedRepairTicket: repairTicketSchema.optional(),
+  /** Set for a rejected inspection, so that any device can print its label. */
+  rejection: z.object({ lineId: z.string(), defects: z.array(ticketDefectSchema) }).optional(),
 });
 export type LatestInspection = z.infer<typeof latestInspectionSchema>;
 

@@ -21,6 +21,7 @@ export const ERROR_STATUS_BY_CODE = {
   reference_not_found: 422,
   record_not_found: 422,
   supervisor_required: 422,
+  result_conflict: 422,
   too_many_attempts: 429,
   internal_error: 500,
   database_unavailable: 503,

@@ -57,7 +57,13 @@ const baseRecordSchema = z.object({
   catalogVersion: z.int32().nonnegative().nullish(),
 });
 
-const inspectionRecordSchema = baseRecordSchema.extend({
+const resultRecordSchema = baseRecordSchema.extend({
+  photoIds: photoIdsSchema,
+  /** The record whose void was saved with this one. This one is refused while that one counts. */
+  replacedRecordId: idSchema.nullish(),
+});
+
+const inspectionRecordSchema = resultRecordSchema.extend({
   recordType: z.literal('inspection'),
   lineId: idSchema,
   shiftId: idSchema,
@@ -66,7 +72,8 @@ const inspectionRecordSchema = baseRecordSchema.extend({
   /** Defaults to the piece's operation. */
   operation: shortTextSchema.nullish(),
   repairTicketId: idSchema.nullish(),
-  photoIds: photoIdsSchema,
+  /** The inspector scanned the bundle's label, so the garment can be any of the bundle's pieces. */
+  isBundleScan: z.boolean().nullish(),
   defects: z
     .array(defectSchema)
     .max(MAX_DEFECTS_PER_RECORD, `must have at most ${MAX_DEFECTS_PER_RECORD} defects`)
@@ -79,11 +86,10 @@ const inspectionRecordSchema = baseRecordSchema.extend({
 export type InspectionRecord = z.infer<typeof inspectionRecordSchema>;
 
 /** Ends the repair ticket of the altered inspection `inspectionId`. */
-const reinspectionRecordSchema = baseRecordSchema.extend({
+const reinspectionRecordSchema = resultRecordSchema.extend({
   recordType: z.literal('reinspection'),
   inspectionId: idSchema,
   outcome: z.enum(['closed', 'rejected']),
-  photoIds: photoIdsSchema,
 });
 export type ReinspectionRecord = z.infer<typeof reinspectionRecordSchema>;
 

@@ -29,6 +29,10 @@ function getLatestInspections(piece: PieceHistory, tickets: RepairTicket[]): Lat
     endedRepairTicket: tickets.find(
       ({ id, state }) => id === inspection.repairTicketId && state !== 'open',
     ),
+    rejection:
+      inspection.result === 'rejected'
+        ? { lineId: inspection.dimensions.lineId, defects: inspection.defects }
+        : undefined,
   }));
 }
 
