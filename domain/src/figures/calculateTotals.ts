@@ -3,7 +3,10 @@ import type { Totals } from '../schemas/totals';
 /** The additive part of `Totals`. */
 export type ResultCounts = Omit<Totals, 'inspectedCount' | 'dhuPercent' | 'rightFirstTimePercent'>;
 
-/** Returns `count / totalCount` as a percentage, rounded half up to 1 decimal. Integer arithmetic keeps halves exact. */
+/**
+ * Returns `count / totalCount` as a percentage, rounded half up to 1 decimal. Integer arithmetic
+ * keeps halves exact.
+ */
 export function calculatePercent(count: number, totalCount: number): number | null {
   if (totalCount === 0) return null;
   return Math.floor((count * 2000 + totalCount) / (totalCount * 2)) / 10;

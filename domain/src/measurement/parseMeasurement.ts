@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 import { normalizeDigits } from './normalizeDigits';
 
-/** Exclusive upper bound. No garment measures more, but a scanned barcode does. */
+/** Exclusive upper bound. It refuses a barcode that was scanned into the field. */
 export const MAX_MEASUREMENT = 1000;
 /** Six decimal places represent every multiple of 1/64 exactly. */
 const MAX_DECIMAL_PLACES = 6;
@@ -36,7 +36,7 @@ function parseFraction(text: string): Fraction | MeasurementErrorReason {
   const match = FRACTION_PATTERN.exec(text);
   if (!match) return 'not_a_number';
   const [, whole = '0', numerator = '', denominator = ''] = match;
-  // An improper fraction is a mixed number that lost its space: 211/8 means 21 1/8.
+  // An improper fraction is refused because it is usually a typing error: 211/8 for 21 1/8.
   if (BigInt(numerator) >= BigInt(denominator)) return 'invalid_fraction';
   return new Fraction(`${numerator}/${denominator}`).add(whole);
 }

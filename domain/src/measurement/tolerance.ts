@@ -14,7 +14,7 @@ export function isWithinTolerance(value: string, band: ToleranceBand): boolean {
   return deviation.lte(band.tolerancePlus) && deviation.neg().lte(band.toleranceMinus);
 }
 
-/** A value under half or over twice the target is more likely a typing error than a garment. */
+/** A value under half or over twice the target is treated as a probable typing error. */
 export function isPlausibleMeasurement(value: string, target: string): boolean {
   const ratio = new Fraction(value).div(target);
   return ratio.gte('1/2') && ratio.lte(2);

@@ -4,7 +4,7 @@ import { MAX_CODE_LENGTH } from '../limits';
 export const idSchema = z.uuid().toLowerCase();
 export const timestampSchema = z.iso.datetime({ offset: true });
 /** A production date, `YYYY-MM-DD`. */
-export const dateSchema = z.iso.date();
+export const dateSchema = z.iso.date({ error: 'must be a date as YYYY-MM-DD', abort: true });
 /** A wall-clock time in the factory's time zone, `HH:mm`. */
 export const timeOfDaySchema = z.iso.time({ precision: -1 });
 export const decimalSchema = z.string().regex(/^-?\d+(\.\d+)?$/, 'must be a decimal string');

@@ -1,7 +1,7 @@
-import type { DateRange } from '../dateRange';
-import { languageSchema } from '../../schemas/primitives';
-import { productionSummaryQuerySchema } from '../production-summary';
-import { reportFiltersSchema } from '../reportFilters';
+import type { DateRange } from './dateRange';
+import { languageSchema } from '../schemas/primitives';
+import { productionSummaryQuerySchema } from './productionSummary';
+import { reportFiltersSchema } from './reportFilters';
 
 export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 

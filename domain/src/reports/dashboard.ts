@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { reportDateSchema } from '../reports/reportFilters';
 import {
   dateSchema,
   idSchema,
@@ -8,6 +7,7 @@ import {
   timestampSchema,
 } from '../schemas/primitives';
 import { totalsSchema } from '../schemas/totals';
+import { reportDateSchema } from './reportFilters';
 
 /**
  * An omitted `shiftId`, `lineId` or `type` matches all that the user may see, as in the reports.

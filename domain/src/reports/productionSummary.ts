@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { totalsSchema } from '../../schemas/totals';
-import { reportFiltersSchema } from '../reportFilters';
+import { totalsSchema } from '../schemas/totals';
+import { reportFiltersSchema } from './reportFilters';
 
 export const MAX_SUMMARY_ROWS = 50_000;
 
