@@ -8,7 +8,7 @@ export const loginRequestSchema = z.object({
   factoryCode: shortTextSchema,
   userId: shortTextSchema,
   password: shortTextSchema,
-  deviceId: shortTextSchema.optional(),
+  deviceId: shortTextSchema.nullish(),
 });
 export type LoginRequest = z.infer<typeof loginRequestSchema>;
 

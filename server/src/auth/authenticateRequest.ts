@@ -2,9 +2,8 @@ import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../http/ApiError';
 import type { RouteDependencies } from '../http/RouteDependencies';
 import { recordDeviceContact } from './devices';
+import { parseBearerToken } from './parseBearerToken';
 import { findSession } from './sessions';
-
-const BEARER_PATTERN = /^Bearer (\S+)$/i;
 
 /** Sets `request.session` from the bearer token, or throws 401. */
 export async function authenticateRequest(
@@ -12,7 +11,7 @@ export async function authenticateRequest(
   { database, getCurrentTime }: RouteDependencies,
 ): Promise<void> {
   const now = getCurrentTime();
-  const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
+  const token = parseBearerToken(request.headers.authorization);
   const session = token && (await findSession(database, token, now));
   if (!session) {
     throw new ApiError('unauthenticated', 'the bearer token is missing, expired or revoked');

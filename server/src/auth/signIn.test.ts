@@ -43,12 +43,26 @@ describe('POST /auth/login', () => {
       expiresAt: '2025-07-13T14:00:00.000Z',
       referenceData: { factory: { id: factory.id }, bundles: [{ code: 'B1' }] },
     });
-    expect(
-      (await new TestClient(testServer.server, body.token).get('/reference-data')).statusCode,
-    ).toBe(200);
   });
 
-  it('ignores letter case and outer spaces in the codes', async ({ testServer, factory }) => {
+  it('returns a token that authenticates requests', async ({ testServer, factory }) => {
+    const { token } = (await postLogin(testServer, factory)).json();
+
+    const response = await new TestClient(testServer.server, token).get('/reference-data');
+
+    expect(describeResponse(response)).toBe('200');
+  });
+
+  it('accepts a null deviceId', async ({ testServer, factory }) => {
+    const response = await postLogin(testServer, factory, { deviceId: null });
+
+    expect(describeResponse(response)).toBe('200');
+  });
+
+  it('ignores letter case and surrounding whitespace in the codes', async ({
+    testServer,
+    factory,
+  }) => {
     const response = await postLogin(testServer, factory, {
       factoryCode: factory.code.toLowerCase(),
       userId: ' qc1 ',
@@ -104,7 +118,7 @@ describe('POST /auth/login', () => {
 });
 
 describe('sign-in throttle', () => {
-  it.for(['QC1', 'NOBODY'])(
+  it.for(['QC1', 'UNKNOWN'])(
     'refuses %s after 10 failures',
     async (userId, { testServer, factory }) => {
       await failSignIns(testServer, factory, 10, userId);

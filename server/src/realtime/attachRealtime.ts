@@ -47,11 +47,14 @@ export function attachRealtime(
   const throttle = new KeyedThrottle(UPDATE_INTERVAL_MS);
   const adapterPool = createAdapterPool(databaseUrl);
   const socketServer: SocketServer = new Server(server.server, {
-    transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     adapter: createAdapter(adapterPool, {
-      errorHandler: (error) => server.log.warn({ err: error }, 'Socket.IO adapter query failed'),
+      errorHandler(error) {
+        // Each repeated `adapter.close()` publishes a message, which the ended pool refuses.
+        if (adapterPool.ending) return;
+        server.log.warn({ err: error }, 'Socket.IO adapter query failed');
+      },
     }),
   });
 

@@ -1,6 +1,7 @@
 import { it } from '@test/server/factoryFixtures';
 import { buildInspection } from '@test/server/recordBuilders';
 import { connectSocket, waitUntil } from '@test/server/testSockets';
+import { io } from 'socket.io-client';
 import { describe, expect, onTestFinished } from 'vitest';
 import { endUserSessions } from '../auth/sessions';
 import { createServer } from '../createServer';
@@ -22,6 +23,25 @@ async function inspectOnLine(testServer, factory, { id: lineId }) {
 }
 
 describe('handshake', () => {
+  it.for([
+    ['auth.token', (token) => ({ auth: { token } })],
+    [
+      'an Authorization header',
+      (token) => ({ extraHeaders: { authorization: `Bearer ${token}` } }),
+    ],
+  ])(
+    'accepts %s on the default transports',
+    async ([, buildOptions], { testServer, supervisorClient }) => {
+      const socket = io(testServer.url, {
+        forceNew: true,
+        ...buildOptions(supervisorClient.token),
+      });
+      onTestFinished(() => void socket.close());
+
+      await waitUntil(() => expect(socket.connected).toBe(true));
+    },
+  );
+
   it.for([undefined, 'unknown', { token: 1 }])(
     'refuses the token %j',
     async (token, { testServer }) => {

@@ -1,5 +1,6 @@
 import type { ServerEvents, User } from '@topstitch/domain';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
+import { parseBearerToken } from '../auth/parseBearerToken';
 import { findSession, findSessions, type Session } from '../auth/sessions';
 import type { Database } from '../database/createDatabase';
 
@@ -28,13 +29,14 @@ export function assignRooms(socket: SessionSocket, { factoryId, role, lineIds }:
   void socket.join(rooms);
 }
 
-/** Returns whether the handshake's `auth.token` is valid, and stores its session on the socket. */
+/** Returns whether the handshake's token is valid, and stores its session on the socket. */
 export async function authenticateSocket(
   database: Database,
   socket: SessionSocket,
   now: Date,
 ): Promise<boolean> {
-  const token: unknown = socket.handshake.auth.token;
+  const { auth, headers } = socket.handshake;
+  const token: unknown = auth.token ?? parseBearerToken(headers.authorization);
   const session = typeof token === 'string' && (await findSession(database, token, now));
   if (!session) return false;
   socket.data = { tokenHash: session.tokenHash, user: session.user };

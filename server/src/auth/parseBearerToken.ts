@@ -1,0 +1,3 @@
+export function parseBearerToken(authorizationHeader = ''): string | undefined {
+  return /^Bearer (\S+)$/i.exec(authorizationHeader)?.[1];
+}
