@@ -1,5 +1,6 @@
 import {
   calculateTotals,
+  sumDefectCounts,
   type Dashboard,
   type DashboardQuery,
   type InspectionRecord,
@@ -100,7 +101,7 @@ export class FakeDashboardApi implements DashboardApi {
           passedCount: Number(result === 'passed'),
           defectiveCount: Number(result === 'altered'),
           rejectedCount: Number(result === 'rejected'),
-          defectCount: defects.reduce((sum, defect) => sum + defect.count, 0),
+          defectCount: sumDefectCounts(defects),
           repairedCount: Number(outcome === 'closed'),
           rejectedAfterRepairCount: Number(outcome === 'rejected'),
         };

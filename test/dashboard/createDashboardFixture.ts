@@ -7,6 +7,7 @@ import {
   type Target,
 } from '@topstitch/domain';
 import type { LightMyRequestResponse } from 'fastify';
+import { splitIntoChunks } from '../../dev/splitIntoChunks';
 import { createTestFactory, type TestFactory } from '../server/createTestFactory';
 import type { TestServer } from '../server/createTestServer';
 import { buildInspection } from '../server/recordBuilders';
@@ -52,8 +53,8 @@ export async function createDashboardFixture(
       const records = pieces.map((piece) =>
         buildInspection(factory, { piece, createdAt: currentTime, ...overrides }),
       );
-      for (let index = 0; index < count; index += MAX_BATCH_SIZE) {
-        await inspector.storeRecords(...records.slice(index, index + MAX_BATCH_SIZE));
+      for (const batch of splitIntoChunks(records, MAX_BATCH_SIZE)) {
+        await inspector.storeRecords(...batch);
       }
       return records;
     },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { loginResponseSchema, MAX_BATCH_SIZE } from '@topstitch/domain';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../../dev/demo/demoLogins';
+import { splitIntoChunks } from '../../dev/splitIntoChunks';
 
 interface UploadOptions {
   apiPort: number;
@@ -50,11 +51,7 @@ export async function uploadDemoInspections({
     defects: index < defectCount ? [{ id: randomUUID(), defectTypeId, count: 1 }] : [],
   }));
 
-  for (let index = 0; index < records.length; index += MAX_BATCH_SIZE) {
-    await postJson(
-      '/inspections/batch',
-      { records: records.slice(index, index + MAX_BATCH_SIZE) },
-      token,
-    );
+  for (const batch of splitIntoChunks(records, MAX_BATCH_SIZE)) {
+    await postJson('/inspections/batch', { records: batch }, token);
   }
 }

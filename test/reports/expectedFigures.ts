@@ -3,7 +3,7 @@ import { groupBy } from '@topstitch/server/collections';
 import type { TestStyle } from '@test/server/createTestCatalog';
 import type { ReplayedInspection } from './replayRecords';
 
-// The plain calculation that the report is compared with. It shares no arithmetic with the server.
+// The reference implementation of the report's figures. It shares no arithmetic with the server.
 
 type Inspections = readonly ReplayedInspection[];
 export type InspectedDefect = Defect & { inspection: ReplayedInspection };

@@ -22,7 +22,7 @@ const defectArbitrary = fc.record({
   photoCount: fc.nat(2),
 });
 
-/** One thing that happens to a piece. Each `kind` reads the fields that it needs. */
+/** One action on a piece. Each `kind` reads the fields that it needs. */
 export const actionArbitrary = fc.record({
   kind: fc.constantFrom(
     'passed',

@@ -6,9 +6,9 @@ import {
   type ShiftOccurrence,
 } from '@topstitch/domain';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { splitIntoChunks } from '../../splitIntoChunks';
 import { SeededRandom } from '../SeededRandom';
 import type { LineProfile, LocatedDefect, ShiftName } from './lineProfiles';
-import { splitIntoChunks } from './splitIntoChunks';
 
 /** Day 0 of the bundle codes, and the date from which the targets apply. */
 export const FIRST_PRODUCTION_DATE = '2025-01-01';

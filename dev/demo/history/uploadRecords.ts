@@ -3,10 +3,10 @@ import type { Database } from '@topstitch/server/database/createDatabase';
 import { ingestRecords } from '@topstitch/server/inspections/ingestRecords';
 import { storePhoto } from '@topstitch/server/photos/storePhoto';
 import { loadFactoryCatalog } from '@topstitch/server/reference-data/loadFactoryCatalog';
+import { splitIntoChunks } from '../../splitIntoChunks';
 import { DEMO_LOGINS } from '../demoLogins';
 import { renderDefectPicture } from '../pictures/renderDefectPicture';
 import { getRow, type HistoryContext } from './historyContext';
-import { splitIntoChunks } from './splitIntoChunks';
 
 const BATCH_SIZE = 400;
 

@@ -21,7 +21,7 @@ export function calculateExpectedCount(plans: readonly ShiftPlan[], range: TimeR
   return Math.round(expectedCount);
 }
 
-/** A line or shift without a target is left out of the pace, so it cannot hide another's deficit. */
+/** The pace excludes a line or shift without a target, whose count would offset a deficit. */
 export function calculateTargetProgress(
   plans: readonly ShiftPlan[],
   rows: readonly LineShiftCounts[],

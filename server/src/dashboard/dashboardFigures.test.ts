@@ -33,14 +33,23 @@ describe('dashboard figures', () => {
     });
   });
 
-  it('ranks the lines by DHU and calculates the factory DHU from summed counts', async () => {
+  it("calculates the factory DHU from summed counts, not from the lines' rates", async () => {
     const { factory, storeInspections, getDashboard } = await createDashboardFixture(testServer);
     await storeInspections(9, { lineId: factory.lines[1].id });
     await storeInspections(1, { lineId: factory.lines[2].id, result: 'altered' });
 
-    const { totals, lineTotals } = await getDashboard();
+    const { totals } = await getDashboard();
 
     expect(totals.dhuPercent).toBe(10);
+  });
+
+  it('ranks the lines by DHU', async () => {
+    const { factory, storeInspections, getDashboard } = await createDashboardFixture(testServer);
+    await storeInspections(1, { lineId: factory.lines[1].id });
+    await storeInspections(1, { lineId: factory.lines[2].id, result: 'altered' });
+
+    const { lineTotals } = await getDashboard();
+
     expect(lineTotals.map((line) => [line.lineName, line.dhuPercent])).toEqual([
       ['Line 3', 100],
       ['Line 2', 0],
@@ -48,7 +57,7 @@ describe('dashboard figures', () => {
     ]);
   });
 
-  it('lists the most frequent defect type first and leaves out voided defects', async () => {
+  it('ranks the defect types by their non-voided defects', async () => {
     const { factory, inspector, storeInspections, getDashboard } =
       await createDashboardFixture(testServer);
     const [brokenStitch, fabricHole] = factory.defectTypes;
@@ -146,7 +155,7 @@ describe('dashboard access', () => {
     expect(response.statusCode).toBe(403);
   });
 
-  it("gives a supervisor no figure or notice of another's line", async () => {
+  it('gives a supervisor no figure or notice of an unassigned line', async () => {
     const { factory, supervisor, storeInspections } = await createDashboardFixture(testServer);
     await storeInspections(3, { lineId: factory.lines[2].id, result: 'altered' });
     testServer.setCurrentTime('2026-07-13T12:30:00+06:00');

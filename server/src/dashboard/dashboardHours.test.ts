@@ -57,7 +57,7 @@ describe('dashboard hours', () => {
     ]);
   });
 
-  it('splits the target over the working hours and gives the break none', async () => {
+  it('distributes the target over the working hours, excluding the break', async () => {
     const { putTarget, getDashboard } = await createDashboardFixture(testServer);
     await putTarget({ pieces: 400 });
 

@@ -31,7 +31,7 @@ describe('pace against the target', () => {
     },
   );
 
-  it('sums the targets of the lines and leaves a line without one out of the pace', async () => {
+  it('calculates the pace over the lines that have a target', async () => {
     const { factory, storeInspections, putTarget, getDashboard } =
       await createDashboardFixture(testServer);
     await putTarget({ pieces: 8 });
@@ -45,7 +45,7 @@ describe('pace against the target', () => {
     expect(dashboard.lineTotals.map((line) => line.paceDifference)).toEqual([1, null, -8]);
   });
 
-  it('leaves out the target of an archived line', async () => {
+  it('excludes the target of an archived line', async () => {
     const { factory, putTarget, getDashboard } = await createDashboardFixture(testServer);
     const { database } = testServer;
     await putTarget({ pieces: 800 });

@@ -4,6 +4,7 @@ import {
   reportDateSchema,
   targetSchema,
 } from '@topstitch/domain';
+import { assertLineAccess } from '../auth/lineAccess';
 import { requireRole } from '../auth/requireRole';
 import { ApiError } from '../http/ApiError';
 import type { RoutePlugin } from '../http/RouteDependencies';
@@ -37,9 +38,7 @@ export const dashboardRoutes: RoutePlugin = async (server, dependencies) => {
     },
     async handler({ session, body: target }) {
       const { lineId, shiftId } = target;
-      if (!session.user.lineIds.includes(lineId)) {
-        throw new ApiError('forbidden', `lineId ${lineId} is not one of the user's lines`);
-      }
+      assertLineAccess(session.user, lineId);
       const { shiftsById } = await catalogCache.getCatalog(session);
       if (!shiftsById.has(shiftId)) {
         throw new ApiError('reference_not_found', `shiftId ${shiftId} does not exist`);

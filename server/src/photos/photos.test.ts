@@ -41,7 +41,7 @@ describe('POST /photos', () => {
     );
   });
 
-  it("keeps another factory's photo of the same id apart", async ({
+  it('stores the same id separately for each factory', async ({
     testServer,
     otherFactory,
     inspectorClient,
@@ -110,7 +110,7 @@ describe('POST /photos', () => {
 });
 
 describe('GET /photos/:id', () => {
-  it('serves an upright thumbnail', async ({ inspectorClient }) => {
+  it('applies the EXIF orientation to a thumbnail', async ({ inspectorClient }) => {
     const id = randomUUID();
     const rotated = await sharp(await createTestImage(1600, 1200))
       .withMetadata({ orientation: 6 })

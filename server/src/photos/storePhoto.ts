@@ -9,7 +9,7 @@ interface PhotoUpload {
   content: Buffer;
 }
 
-/** Validates and durably stores a photo, and returns its key. A repeated id keeps its first content. */
+/** Validates and durably stores a photo. Returns its key. A repeated id keeps its first content. */
 export async function storePhoto(
   { database, photoDirectory }: Pick<RouteDependencies, 'database' | 'photoDirectory'>,
   { content, ...photo }: PhotoUpload,

@@ -6,7 +6,7 @@ import { describe, expect } from 'vitest';
 import { incrementCatalogVersion } from './changeTracking';
 
 describe('catalog', () => {
-  it("describes the user's factory only", async ({ factory, otherFactory, inspectorClient }) => {
+  it("describes the user's factory", async ({ factory, inspectorClient }) => {
     const response = await inspectorClient.get('/reference-data');
 
     expect(catalogSchema.parse(response.json())).toMatchObject({
@@ -22,7 +22,17 @@ describe('catalog', () => {
         { point: 'Sleeve', tolerancePlus: '0.6' },
       ],
     });
+  });
+
+  it("excludes another factory's users", async ({ otherFactory, inspectorClient }) => {
+    const response = await inspectorClient.get('/reference-data');
+
     expect(response.body).not.toContain(otherFactory.inspector.id);
+  });
+
+  it('excludes password hashes', async ({ inspectorClient }) => {
+    const response = await inspectorClient.get('/reference-data');
+
     expect(response.body).not.toContain('argon2');
   });
 
@@ -43,7 +53,7 @@ describe('catalog', () => {
     expect(changedPage.factory.operations).toEqual(['Hem', 'Press']);
   });
 
-  it('holds an old target only while it still applies', async ({
+  it('includes an old target only while it still applies', async ({
     database,
     factory,
     inspectorClient,

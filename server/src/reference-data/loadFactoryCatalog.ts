@@ -7,6 +7,7 @@ import {
   type Marker,
   type MeasurementSpec,
   type Shift,
+  type Style,
   type User,
 } from '@topstitch/domain';
 import type { Database } from '../database/createDatabase';
@@ -19,7 +20,7 @@ import {
   loadTargets,
 } from './catalogQueries';
 
-/** One version of a factory's catalog, with the indexes and settings that ingest needs. */
+/** One version of a factory's catalog, with its indexes and server-only settings. */
 export interface FactoryCatalog {
   /** What devices receive. */
   catalog: Catalog;
@@ -27,6 +28,7 @@ export interface FactoryCatalog {
   usersById: Map<string, Pick<User, 'role' | 'lineIds'>>;
   linesById: Map<string, Line>;
   shiftsById: Map<string, Shift>;
+  stylesById: Map<string, Style>;
   markersById: Map<string, Marker>;
   defectTypesById: Map<string, DefectType>;
   specsById: Map<string, MeasurementSpec>;
@@ -75,6 +77,7 @@ async function readFactoryCatalog(snapshot: Database, factoryId: string): Promis
     usersById: indexById(users),
     linesById: indexById(catalog.lines),
     shiftsById: indexById(catalog.shifts),
+    stylesById: indexById(catalog.styles),
     markersById: indexById(catalog.styles.flatMap((style) => style.markers)),
     defectTypesById: indexById(catalog.defectTypes),
     specsById: indexById(catalog.measurementSpecs),

@@ -23,13 +23,13 @@ function updateBundle(database, bundle, changes) {
 }
 
 describe('full download', () => {
-  it("holds the bundles assigned to or inspected on the user's lines", async ({
+  it("includes the bundles assigned to or inspected on the user's lines", async ({
     factory,
     inspectorClient,
   }) => {
     const otherLine = { lineId: factory.lines[2].id };
     const { pieces } = await factory.createBundle('INSPECTED', otherLine);
-    await factory.createBundle('ELSEWHERE', otherLine);
+    await factory.createBundle('OTHER-LINE', otherLine);
     await inspectorClient.storeRecords(buildInspection(factory, { piece: pieces[0] }));
 
     const page = await getPage(inspectorClient);
@@ -39,7 +39,7 @@ describe('full download', () => {
   });
 
   it.for([{ changedAt: '2020-01-01T00:00:00Z' }, { isArchived: true }])(
-    'holds a bundle with %j only while it has an open ticket',
+    'includes a bundle with %j only while it has an open ticket',
     async (changes, { database, factory, inspectorClient }) => {
       await inspectorClient.storeRecords(buildInspection(factory, { result: 'altered' }));
       await updateBundle(database, factory.bundle, changes);
@@ -93,7 +93,10 @@ describe('full download', () => {
 });
 
 describe('changes since a cursor', () => {
-  it('holds the changed bundle and not the unchanged one', async ({ factory, inspectorClient }) => {
+  it('includes the changed bundle and not the unchanged one', async ({
+    factory,
+    inspectorClient,
+  }) => {
     // A transaction that is open in any database of the cluster repeats the changes since its start.
     await factory.createBundle('UNCHANGED', { changeXid: '3' });
     const { cursor } = await getPage(inspectorClient);
@@ -107,7 +110,7 @@ describe('changes since a cursor', () => {
     });
   });
 
-  it('holds a change that commits after a later transaction was downloaded', async ({
+  it('includes a change that commits after a later transaction was downloaded', async ({
     database,
     factory,
     inspectorClient,
@@ -134,7 +137,7 @@ describe('changes since a cursor', () => {
     expect(page.bundles).toMatchObject([{ code: 'B1', lineId }]);
   });
 
-  it('holds a bundle that was archived during the full download', async ({
+  it('includes a bundle that was archived during the full download', async ({
     database,
     factory,
     inspectorClient,

@@ -1,8 +1,8 @@
 import type { Catalog, ReportFilters, User } from '@topstitch/domain';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { assertLineAccess, hasLineAccess } from '../auth/lineAccess';
 import type { Session } from '../auth/sessions';
 import { anyOf } from '../database/sqlHelpers';
-import { ApiError } from '../http/ApiError';
 import type { CatalogCache } from '../reference-data/CatalogCache';
 import type { FactoryCatalog } from '../reference-data/loadFactoryCatalog';
 
@@ -15,20 +15,17 @@ export interface ReportScope extends Omit<ReportFilters, 'floorId' | 'lineId'> {
 
 function resolveLineIds(catalog: Catalog, user: User, filters: ReportFilters): string[] | null {
   const { floorId, lineId } = filters;
-  const isPermitted = (id: string): boolean => user.role === 'manager' || user.lineIds.includes(id);
-  if (lineId && !isPermitted(lineId)) {
-    throw new ApiError('forbidden', `lineId ${lineId} is not one of the user's lines`);
-  }
+  if (lineId) assertLineAccess(user, lineId);
   const lines = catalog.lines.filter(
     (line) =>
-      isPermitted(line.id) &&
+      hasLineAccess(user, line.id) &&
       (!floorId || line.floorId === floorId) &&
       (!lineId || line.id === lineId),
   );
   return lines.length === catalog.lines.length ? null : lines.map((line) => line.id);
 }
 
-/** A manager's scope is the factory; every other user's scope is their lines. */
+/** Throws 403 when `filters.lineId` is a line to which the user has no access. */
 export async function resolveReportScope(
   catalogCache: CatalogCache,
   session: Session,

@@ -1,6 +1,5 @@
-import { tzOffset } from '@date-fns/tz';
-import { addMinutes } from 'date-fns/addMinutes';
 import type { CellObject } from 'write-excel-file/node';
+import { getWallClockDate } from '../localTime';
 
 /** The text format keeps `=1+1` and `00123` as typed, even after the cell is edited. */
 export function createTextCell(value: string | null | undefined): CellObject {
@@ -26,10 +25,9 @@ export function createDateCell(date: string): CellObject {
 
 /** A spreadsheet has no time zones, so the cell holds the wall-clock time in `timeZone`. */
 export function createTimeCell(timestamp: string, timeZone: string): CellObject {
-  const time = new Date(timestamp);
   return {
     type: Date,
-    value: addMinutes(time, tzOffset(timeZone, time)),
+    value: getWallClockDate(Date.parse(timestamp), timeZone),
     format: 'yyyy-mm-dd hh:mm',
   };
 }

@@ -7,7 +7,7 @@ import { HEADINGS_BY_LANGUAGE } from './headings';
 
 /** States what the workbook covers. Its lines reflect the floor filter and the user's access. */
 export function createFiltersSheet(language: Language, scope: ReportScope): ReportSheet {
-  const { catalog, linesById } = scope.factoryCatalog;
+  const { catalog, linesById, shiftsById, stylesById } = scope.factoryCatalog;
   const headings = HEADINGS_BY_LANGUAGE[language];
   const createFilterCell = (name: string | undefined): CellObject =>
     createTextCell(name ?? headings.all);
@@ -22,9 +22,9 @@ export function createFiltersSheet(language: Language, scope: ReportScope): Repo
       line: ({ lineIds }) =>
         createFilterCell(lineIds?.map((id) => linesById.get(id)?.name).join(', ')),
       shift: ({ shiftId }) =>
-        createFilterCell(catalog.shifts.find(({ id }) => id === shiftId)?.name),
+        createFilterCell(shiftId && (shiftsById.get(shiftId)?.name ?? shiftId)),
       style: ({ styleId }) =>
-        createFilterCell(catalog.styles.find(({ id }) => id === styleId)?.code),
+        createFilterCell(styleId && (stylesById.get(styleId)?.code ?? styleId)),
       operation: ({ operation }) => createFilterCell(operation),
       inspectionType: ({ type }) => createFilterCell(type && headings[type]),
     },

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { LANGUAGES, XLSX_MIME_TYPE } from '@topstitch/domain';
 import readExcelFile from 'read-excel-file/node';
 import { beforeAll, describe, expect, it } from 'vitest';
@@ -72,6 +73,15 @@ describe('Production Summary export', () => {
 
     expect(sheets['Production Summary'].map(([label]) => label)).toEqual(['Line', 'Total']);
     expect(sheets.Filters[1].slice(3)).toEqual(['Line 1, Line 2', 'All', 'All', 'All', 'End-line']);
+  });
+
+  it('states a styleId filter that matches no style', async () => {
+    const { manager } = await createDashboardFixture(testServer);
+    const styleId = randomUUID();
+
+    const sheets = await exportSheets(manager, 'production-summary', { styleId });
+
+    expect(sheets.Filters[1].slice(3)).toEqual(['All', 'All', styleId, 'All', 'All']);
   });
 });
 

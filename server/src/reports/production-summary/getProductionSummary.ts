@@ -3,7 +3,6 @@ import {
   indexById,
   MAX_SUMMARY_ROWS,
   SUMMARY_LABEL_FIELDS,
-  type Catalog,
   type ProductionSummary,
   type ResultCounts,
   type SummaryDimension,
@@ -12,6 +11,7 @@ import {
 import { naturalCollator } from '../../collections';
 import type { Database } from '../../database/createDatabase';
 import { ApiError } from '../../http/ApiError';
+import type { FactoryCatalog } from '../../reference-data/loadFactoryCatalog';
 import { buildScopeCondition, type ReportScope } from '../reportScope';
 import { selectResultCounts } from '../selectResultCounts';
 
@@ -49,9 +49,11 @@ async function loadGroupCounts(
   return groups;
 }
 
-function buildSummaryRows(groups: GroupCounts[], catalog: Catalog): SummaryRow[] {
+function buildSummaryRows(
+  groups: GroupCounts[],
+  { catalog, stylesById }: FactoryCatalog,
+): SummaryRow[] {
   const namedRowsById = indexById([...catalog.floors, ...catalog.lines, ...catalog.shifts]);
-  const stylesById = indexById(catalog.styles);
   const findName = (id?: string): string | undefined => id && namedRowsById.get(id)?.name;
 
   return groups.map(({ productionDate, ...group }) => ({
@@ -77,7 +79,7 @@ export async function getProductionSummary(
   groupBy: SummaryDimension[],
 ): Promise<ProductionSummary> {
   const groups = await loadGroupCounts(database, scope, groupBy);
-  const rows = buildSummaryRows(groups, scope.factoryCatalog.catalog);
+  const rows = buildSummaryRows(groups, scope.factoryCatalog);
   rows.sort((first, second) => compareLabels(first, second, groupBy));
   return { totals: calculateTotals(groups), rows };
 }

@@ -1,6 +1,5 @@
 import {
   calculatePercent,
-  indexById,
   sumDefectCounts,
   type DefectCategoryShare,
   type DefectTypeShare,
@@ -47,8 +46,7 @@ function calculateCategoryShares(defectTypes: DefectTypeShare[]): DefectCategory
 }
 
 function addMarkerLabels(scope: ReportScope, rows: MarkerRow[]): MarkerDefectCount[] {
-  const { catalog, markersById } = scope.factoryCatalog;
-  const stylesById = indexById(catalog.styles);
+  const { stylesById, markersById } = scope.factoryCatalog;
   return rows.map(({ styleId, markerId, count }) => ({
     styleId,
     styleCode: getCatalogRow(stylesById, styleId).code,

@@ -1,8 +1,7 @@
-import {
-  indexById,
-  type UnresolvedGroup,
-  type UnresolvedGroupsPage,
-  type UnresolvedGroupsQuery,
+import type {
+  UnresolvedGroup,
+  UnresolvedGroupsPage,
+  UnresolvedGroupsQuery,
 } from '@topstitch/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { groupBy } from '../../collections';
@@ -104,11 +103,10 @@ export async function listUnresolvedGroups(
   const photoRows = await loadPhotoRows(database, openDefects, rows);
 
   const { factoryCatalog } = scope;
-  const stylesById = indexById(factoryCatalog.catalog.styles);
   const photosByGroupId = groupBy(photoRows, (photo) => photo.groupId);
   const unresolvedGroups = rows.map(({ rank, ...row }) => ({
     ...row,
-    styleCode: getCatalogRow(stylesById, row.styleId).code,
+    styleCode: getCatalogRow(factoryCatalog.stylesById, row.styleId).code,
     defectTypeName: getCatalogRow(factoryCatalog.defectTypesById, row.defectTypeId).name,
     locationName: getLocationName(factoryCatalog, row),
     lineName: getCatalogRow(factoryCatalog.linesById, row.lineId).name,

@@ -13,11 +13,8 @@ import {
   summarizeBy,
 } from '@test/reports/expectedFigures';
 import { loadAllPages } from '@test/reports/loadAllPages';
-import {
-  buildRequestArbitrary,
-  createRandomFactory,
-  selectInspections,
-} from '@test/reports/randomFactory';
+import { createRandomFactory } from '@test/reports/randomFactory';
+import { buildRequestArbitrary, selectInspections } from '@test/reports/randomRequests';
 import { createTestServer } from '@test/server/createTestServer';
 
 const REQUEST_COUNT = 15;
@@ -152,15 +149,15 @@ describe.each([1, 2])('QC Performance over random records with seed %i', (seed) 
       );
     }));
 
-  it('counts the unresolved pieces, and those carried over', () =>
+  it('counts the unresolved pieces, and those reported before the range', () =>
     checkRequests(({ report, unresolved, query }) => {
-      const carriedOver = unresolved.filter(
+      const earlierInspections = unresolved.filter(
         ({ productionDate }) => productionDate < query.startDate,
       );
 
       expect(report.unresolvedTotals).toEqual({
         pieceCount: countPieces(unresolved),
-        previousPieceCount: countPieces(carriedOver),
+        previousPieceCount: countPieces(earlierInspections),
       });
     }));
 
