@@ -31,6 +31,7 @@ export class FakeSyncApi implements SyncApi {
   readonly requestLog: Method[] = [];
   private readonly errorCodes = new Map<Method, ErrorCode>();
   private readonly barriersByMethod = new Map<Method, Promise<void>>();
+  private readonly singleUseBarrierMethods = new Set<Method>();
   private readonly droppedMethods = new Set<Method>();
 
   constructor(
@@ -53,6 +54,12 @@ export class FakeSyncApi implements SyncApi {
     let releaseRequests: () => void;
     this.barriersByMethod.set(method, new Promise((resolve) => (releaseRequests = resolve)));
     return () => releaseRequests();
+  }
+
+  /** Like `delayRequests`, for one request only. */
+  delayNextRequest(method: Method): () => void {
+    this.singleUseBarrierMethods.add(method);
+    return this.delayRequests(method);
   }
 
   /** The server handles the next request of `method`, but its response never arrives. */
@@ -138,7 +145,9 @@ export class FakeSyncApi implements SyncApi {
 
   private async sendRequest<Result>(method: Method, handle: () => Result): Promise<Result> {
     this.requestLog.push(method);
-    await this.barriersByMethod.get(method);
+    const barrier = this.barriersByMethod.get(method);
+    if (this.singleUseBarrierMethods.delete(method)) this.barriersByMethod.delete(method);
+    await barrier;
     if (this.isOffline) throw new UnreachableError(`${method} failed: the device is offline`);
     const errorCode = this.errorCodes.get(method);
     if (errorCode) throw createServerError(errorCode);

@@ -2,7 +2,7 @@ import { createTestDevice } from '@test/sync/createTestDevice';
 import { buildInspection } from '@test/sync/recordBuilders';
 import { getTestCredentials, TEST_USERS } from '@test/sync/testCatalog';
 import { DAY_MS, MINUTE_MS } from '@topstitch/domain';
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { passwordPromptDismissed, selectIsPasswordPromptOpen } from './sessionSlice';
 import { reauthenticate } from './sessionThunks';
 
@@ -119,4 +119,42 @@ it('ends the offline session of a disabled account and keeps its records', async
 
   expect(device.user).toBeNull();
   expect(device.summary.pendingCount).toBe(1);
+});
+
+describe('when the server answers the password prompt after a sign-out', () => {
+  async function createDeviceWithLateAnswer() {
+    const context = await createDeviceAtPasswordPrompt();
+    const { device, syncApi } = context;
+    const releaseRequest = syncApi.delayNextRequest('logIn');
+    const reauthentication = device.dispatch(reauthenticate(credentials));
+    await vi.advanceTimersByTimeAsync(0);
+    await device.signOut();
+
+    async function receiveAnswer() {
+      releaseRequest();
+      await reauthentication;
+    }
+    return { ...context, receiveAnswer };
+  }
+
+  it('stays signed out', async () => {
+    const { device, receiveAnswer } = await createDeviceWithLateAnswer();
+
+    await receiveAnswer();
+
+    expect(device.user).toBeNull();
+  });
+
+  it.each([
+    ['accepts', () => undefined],
+    ['refuses', (server) => server.disabledUserIds.add(TEST_USERS.inspector.id)],
+  ])('keeps the next user signed in when it %s the account', async (_name, changeAccount) => {
+    const { device, server, receiveAnswer } = await createDeviceWithLateAnswer();
+    await device.signIn(getTestCredentials(TEST_USERS.secondInspector));
+    changeAccount(server);
+
+    await receiveAnswer();
+
+    expect(device.user).toEqual(TEST_USERS.secondInspector);
+  });
 });

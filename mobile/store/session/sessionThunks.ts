@@ -5,17 +5,23 @@ import { logUnexpectedError } from '../../services/sync/logUnexpectedError';
 import type { AppThunk } from '../types';
 import { endSession, loadRecentAccounts, startSession } from './sessionLifecycle';
 
-/** Resolves to null once the session has started, or to the reason why it has not. */
+/** Starts a session. Resolves to the reason for a failure, or else to null. */
 export function signIn(
   credentials: Credentials,
   options = { allowsOffline: true },
 ): AppThunk<Promise<SignInFailure | null>> {
-  return async (dispatch, _getState, { device, persistor }) => {
+  return async (dispatch, _getState, runtime) => {
+    const { device, persistor, syncEngine } = runtime;
     try {
       const authentication = await authenticateUser(device, credentials, options);
+      // A session ended or started during the request, so another user may hold the device.
+      if (runtime.syncEngine !== syncEngine) return null;
+
       if (authentication.failure === null) {
         await storeSession(device.secureStorage, authentication.session);
         await dispatch(startSession(authentication.user, authentication.session));
+      } else if (authentication.failure === 'accountDisabled' && syncEngine) {
+        await dispatch(endSession('expired'));
       }
       await dispatch(loadRecentAccounts());
       await persistor.flush();
@@ -29,11 +35,7 @@ export function signIn(
 
 /** Gets a token for a session that was started offline. The screens and the draft stay as they are. */
 export function reauthenticate(credentials: Credentials): AppThunk<Promise<SignInFailure | null>> {
-  return async (dispatch) => {
-    const failure = await dispatch(signIn(credentials, { allowsOffline: false }));
-    if (failure === 'accountDisabled') await dispatch(endSession('expired'));
-    return failure;
-  };
+  return signIn(credentials, { allowsOffline: false });
 }
 
 export function signOut(): AppThunk<Promise<void>> {
