@@ -10,7 +10,7 @@ export class BackgroundTask {
 
   /** Aborting `signal` cancels the retries and ignores further requests. */
   constructor(
-    private readonly operation: () => Promise<void>,
+    private readonly operation: (isRetry: boolean) => Promise<void>,
     private readonly signal: AbortSignal,
     private readonly onError: (error: unknown) => void,
   ) {
@@ -41,7 +41,7 @@ export class BackgroundTask {
       this.isRunRequested = false;
       clearTimeout(this.retryTimer);
       try {
-        await this.operation();
+        await this.operation(this.failureCount > 0);
         this.failureCount = 0;
       } catch (error) {
         if (!this.signal.aborted) this.scheduleRetry(error);

@@ -26,6 +26,7 @@ export class ServerClock {
     const minOffsetMs = serverTimeMs - Date.now();
     const maxOffsetMs = serverTimeMs - sentAtMs;
     this.correction = {
+      // A clock set back during the request inverts the range. `minOffsetMs` is then the valid end.
       offsetMs: Math.max(Math.min(this.correction.offsetMs, maxOffsetMs), minOffsetMs),
       lastContactMs: serverTimeMs,
     };

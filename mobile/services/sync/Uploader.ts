@@ -1,9 +1,13 @@
+import { MAX_BATCH_SIZE } from '@topstitch/domain';
 import { BackgroundTask } from './BackgroundTask';
 import { logUnexpectedError } from './logUnexpectedError';
 import type { SyncContext } from './syncContext';
 import type { SyncReporter } from './SyncReporter';
 import { uploadPendingPhotos } from './uploadPhotos';
 import { uploadQueuedRecords } from './uploadRecords';
+
+/** On a slow link a full batch times out on every attempt, so a retry starts with a smaller one. */
+const RETRY_BATCH_SIZE = 25;
 
 /** Uploads photos and records in separate tasks, so that a slow photo delays only its own piece. */
 export class Uploader {
@@ -15,7 +19,7 @@ export class Uploader {
     private readonly reporter: SyncReporter,
   ) {
     this.recordTask = new BackgroundTask(
-      () => this.uploadRecords(),
+      (isRetry) => this.uploadRecords(isRetry ? RETRY_BATCH_SIZE : MAX_BATCH_SIZE),
       context.signal,
       (error) => {
         reporter.reportRequestError(error);
@@ -58,11 +62,11 @@ export class Uploader {
     this.recordTask.requestRunUnlessBackingOff();
   }
 
-  private async uploadRecords(): Promise<void> {
+  private async uploadRecords(firstBatchSize: number): Promise<void> {
     const { context, reporter } = this;
     if (context.tokenHolder.token === null) return;
 
-    await uploadQueuedRecords(context, async ({ acknowledgedIds }) => {
+    await uploadQueuedRecords(context, firstBatchSize, async ({ acknowledgedIds }) => {
       if (!reporter.isOnline) void this.photoTask.requestRun();
       reporter.reportSummary({ isOnline: true, uploadProblem: null });
       if (acknowledgedIds.length > 0) reporter.reportSyncTime();

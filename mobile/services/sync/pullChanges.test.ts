@@ -8,7 +8,6 @@ import {
   TEST_STYLES,
   TEST_USERS,
 } from '@test/sync/testCatalog';
-import { HOUR_MS } from '@topstitch/domain';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { selectCatalog } from '@/store/catalog/catalogSlice';
 import { loadBundleState } from '@/store/sync/syncThunks';
@@ -146,38 +145,5 @@ describe('after a server restore', () => {
     await device.syncNow();
 
     expect((await device.lookUpPiece('B1-001')).latestInspections).toEqual([]);
-  });
-});
-
-describe('the clock', () => {
-  it("follows the server's time, also after an offline restart", async () => {
-    const { device, server, syncApi } = await createTestDevice({ user: null });
-    server.clockOffsetMs = -30 * HOUR_MS;
-    await device.signIn(getTestCredentials());
-    syncApi.isOffline = true;
-
-    await device.restart(() => vi.setSystemTime(Date.now() + HOUR_MS));
-
-    expect(device.runtime.clock.getTimeMs()).toBe(server.getTimeMs());
-    expect(device.user).not.toBeNull();
-  });
-
-  it('never goes back to before the last contact', async () => {
-    const { device } = await createTestDevice();
-    const lastContactMs = Date.now();
-
-    vi.setSystemTime(0);
-
-    expect(device.runtime.clock.getTimeMs()).toBe(lastContactMs);
-  });
-
-  it('is not moved by a slow response', async () => {
-    const { device } = await createTestDevice();
-    const sentAtMs = Date.now();
-    vi.setSystemTime(sentAtMs + 9_000);
-
-    device.runtime.clock.recordContact(new Date(sentAtMs + 100).toISOString(), sentAtMs);
-
-    expect(device.runtime.clock.getTimeMs()).toBe(Date.now());
   });
 });

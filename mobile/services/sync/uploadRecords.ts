@@ -29,15 +29,16 @@ interface BatchOutcome {
 
 /**
  * Uploads, in batches, every queued record that no photo blocks, and calls `onBatchStored` after
- * each batch. Rejects when a record needs a retry.
+ * each batch. The batch size doubles after each response. Rejects when a record needs a retry.
  */
 export async function uploadQueuedRecords(
   context: SyncContext,
+  firstBatchSize: number,
   onBatchStored: (outcome: BatchOutcome) => Promise<void>,
 ): Promise<void> {
   const { database, factoryId, signal } = context;
   const deferredIds: string[] = [];
-  let limit = MAX_BATCH_SIZE;
+  let limit = firstBatchSize;
 
   while (true) {
     const { records, unavailablePhotoIds } = await database.runRead(async (sql) => {
