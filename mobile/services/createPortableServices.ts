@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { createServerServices, type ServerServices } from './api/createServerServices';
 import type { AppServices } from './AppServices';
 import { createDashboardApi } from './dashboard/dashboardApi';
 import { deviceCameraPermission } from './device/deviceCameraPermission';
 import { deviceEvents } from './device/deviceEvents';
+import { createDatabaseOpener } from './device/deviceDatabase';
 import { createReportsApi } from './reports/reportsApi';
 
 type PortableServices = ServerServices &
@@ -28,7 +28,7 @@ export function createPortableServices(serverUrl: string): PortableServices {
     ...serverServices,
     dashboardApi: createDashboardApi(httpClient),
     reportsApi: createReportsApi(httpClient),
-    openDatabase: () => openDatabaseAsync('topstitch.db'),
+    openDatabase: createDatabaseOpener(),
     stateStorage: AsyncStorage,
     cameraPermission: deviceCameraPermission,
     deviceEvents,
