@@ -4,7 +4,14 @@ import type { DeviceEvents } from './types';
 
 export const deviceEvents: DeviceEvents = {
   subscribeToNetwork(listener) {
-    const subscription = addNetworkStateListener((state) => listener(state.isConnected !== false));
+    let previousKey: string | undefined;
+    const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+      // Android repeats the state on every capability change, such as one of signal strength.
+      const key = [type, isConnected, isInternetReachable].join();
+      if (key === previousKey) return;
+      previousKey = key;
+      listener(isConnected !== false);
+    });
     return () => subscription.remove();
   },
 
