@@ -1,5 +1,6 @@
 import { PrinterError, type PrinterErrorCode } from '@/services/printing/PrinterError';
 import type { DiscoveredDevice, LabelPrinter, PrintJob } from '@/services/printing/types';
+import { waitForDelay } from '@/services/waitForDelay';
 
 const NEARBY_DEVICES: DiscoveredDevice[] = [
   { id: 'AC:3F:A4:10:2B:71', name: 'Zebra ZQ320 (fake)', suggestedLanguage: 'zpl' },
@@ -79,7 +80,7 @@ export class FakeLabelPrinter implements LabelPrinter {
   }
 
   private async simulateLatency(): Promise<void> {
-    if (this.latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, this.latencyMs));
+    if (this.latencyMs > 0) await waitForDelay(this.latencyMs);
   }
 
   private updateState(changes: Partial<FakePrinterState>): void {

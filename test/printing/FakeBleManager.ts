@@ -37,6 +37,7 @@ export class FakeBleManager implements BleClient {
   disconnectAtChunkCount: number | null = null;
 
   isScanning = false;
+  scanMode: number | null = null;
   isConnected = false;
   connectionCount = 0;
   /** Every write except status queries. */
@@ -63,10 +64,11 @@ export class FakeBleManager implements BleClient {
 
   async startDeviceScan(
     _serviceUuids: null,
-    _options: null,
+    { scanMode }: { scanMode: number },
     listener: BleListener<BleAdvertisement>,
   ): Promise<void> {
     this.isScanning = true;
+    this.scanMode = scanMode;
     if (this.scanError) listener(this.scanError, null);
     this.advertisements.forEach((advertisement) => listener(null, advertisement));
   }

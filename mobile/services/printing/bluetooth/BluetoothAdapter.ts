@@ -1,7 +1,7 @@
 import type { Subscription } from 'react-native-ble-plx';
 import { PrinterError } from '../PrinterError';
 import type { BleClient, BleState, BluetoothPermissions } from './bleClient';
-import { rejectOnTimeout } from './timeouts';
+import { rejectOnTimeout } from './rejectOnTimeout';
 
 /** Long, because iOS reports `Unknown` for as long as its permission prompt is open. */
 const STATE_TIMEOUT_MS = 30_000;

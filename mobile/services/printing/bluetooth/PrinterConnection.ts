@@ -1,10 +1,11 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { Subscription } from 'react-native-ble-plx';
+import { waitForDelay } from '../../waitForDelay';
 import type { PrinterProtocol, PrinterStatus } from '../languages/printerProtocol';
 import type { BleClient } from './bleClient';
 import { closePrinterChannel, type PrinterChannel } from './printerChannel';
-import { rejectOnTimeout, waitForDelay } from './timeouts';
+import { rejectOnTimeout } from './rejectOnTimeout';
 
 const WRITE_TIMEOUT_MS = 5_000;
 const STATUS_TIMEOUT_MS = 1_500;

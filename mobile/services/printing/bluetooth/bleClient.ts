@@ -20,7 +20,7 @@ export interface BleClient {
   onStateChange(listener: (state: BleState) => void, emitCurrentState: boolean): Subscription;
   startDeviceScan(
     serviceUuids: null,
-    options: null,
+    options: { scanMode: number },
     listener: BleListener<BleAdvertisement>,
   ): Promise<void>;
   stopDeviceScan(): Promise<void>;

@@ -1,7 +1,7 @@
 import { PrinterError, toPrinterError } from '../PrinterError';
 import type { BleClient } from './bleClient';
 import { findPrinterProfile, type PrinterProfile } from './printerProfiles';
-import { rejectOnTimeout } from './timeouts';
+import { rejectOnTimeout } from './rejectOnTimeout';
 
 const CONNECT_TIMEOUT_MS = 12_000;
 const DISCONNECT_TIMEOUT_MS = 2_000;

@@ -36,6 +36,15 @@ it('reports named devices and printers, with the language of known families', as
   ]);
 });
 
+it("scans in Android's low-latency mode", async () => {
+  const { manager, controller, scanning } = startScan();
+
+  controller.abort();
+  await scanning;
+
+  expect(manager.scanMode).toBe(2);
+});
+
 it('stops scanning when aborted', async () => {
   const { manager, controller, scanning } = startScan();
 

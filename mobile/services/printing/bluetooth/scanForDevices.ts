@@ -4,6 +4,8 @@ import type { BleAdvertisement, BleClient } from './bleClient';
 import { suggestPrinterLanguage } from './printerProfiles';
 
 const SCAN_DURATION_MS = 10_000;
+/** `ScanMode.LowLatency`. Android's default, `LowPower`, listens for a fraction of the time. */
+const LOW_LATENCY_SCAN_MODE = 2;
 /** `BleErrorCode.LocationServicesDisabled`, raised by Android 11 and older. */
 const LOCATION_DISABLED_ERROR_CODE = 601;
 
@@ -33,7 +35,7 @@ export async function scanForDevices(
       timer = setTimeout(resolve, SCAN_DURATION_MS);
       signal.addEventListener('abort', () => resolve());
       client
-        .startDeviceScan(null, null, (error, advertisement) => {
+        .startDeviceScan(null, { scanMode: LOW_LATENCY_SCAN_MODE }, (error, advertisement) => {
           if (error) reject(toScanError(error));
           const device = advertisement && parseAdvertisement(advertisement);
           if (device) onDevice(device);

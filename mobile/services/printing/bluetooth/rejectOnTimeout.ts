@@ -11,7 +11,3 @@ export function rejectOnTimeout<Result>(
     void operation.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
-
-export function waitForDelay(delayMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, delayMs));
-}
