@@ -23,6 +23,8 @@ const HELP_TEXT = `
 npm prints two lines of its own before the CSV. Imports skip them. For other
 programs, use --output or "npm run --silent".
 
+With --output, the images of styles are written to style-images/ beside the file.
+
 Examples:
   npm run admin -- export bundles --factory ACME --output bundles.xlsx
   npm run --silent admin -- export defects --factory ACME --from 2027-01-01 --to 2027-01-31 > defects.csv`;
@@ -35,7 +37,7 @@ function parseDateOption(text: string): string {
 async function loadExportData(
   context: FactoryContext,
   name: ExportName,
-  { from, to }: ExportOptions,
+  { from, to, output }: ExportOptions,
 ): Promise<ExportData> {
   if (name === 'inspections' || name === 'defects') {
     if (from && to) return exportRecords(context, name, { from, to });
@@ -44,7 +46,7 @@ async function loadExportData(
     );
   }
   if (from ?? to) throw new AdminError('--from and --to apply only to inspections and defects.');
-  return exportTable(context, name);
+  return exportTable(context, name, output);
 }
 
 function runExport(name: ExportName, options: ExportOptions): Promise<void> {

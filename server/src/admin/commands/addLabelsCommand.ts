@@ -40,14 +40,14 @@ export function addLabelsCommand(program: Command): void {
   const parseName = createOptionParser(parseText);
   program
     .command('labels')
-    .description('write a PDF of QR tickets for bundles and their pieces')
+    .description('write a PDF of QR labels for bundles and their pieces')
     .argument('[bundles...]', 'bundle codes')
     .addOption(createFactoryOption())
     .option('--group <group>', 'the bundles of a group', parseName)
     .option('--line <line>', 'the bundles of a line', parseName)
     .option('--style <style>', 'the bundles of a style', parseName)
     .option('--all', 'every bundle that is not archived')
-    .addOption(new Option('--only <kind>', 'one kind of ticket').choices(['bundles', 'pieces']))
+    .addOption(new Option('--only <kind>', 'one kind of label').choices(['bundles', 'pieces']))
     .addOption(
       new Option('--paper <paper>', 'A4 sheets of 24 labels of 70 x 37 mm, or a 50 x 30 mm roll')
         .choices(Object.keys(PAPER_LAYOUTS))

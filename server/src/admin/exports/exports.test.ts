@@ -12,11 +12,13 @@ import { exportTable } from './exportTable';
 import { streamCsv, writeExportFile } from './writeExport';
 
 const { createAdmin, createEmptyAdmin, signInInspector } = setUpAdminTests();
+const SKETCH_SVG =
+  '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 4 2"><circle r="1"/></svg>';
 const TABLE_NAMES = Object.keys(TABLES);
 
 async function exportFile(admin, table, extension) {
   const filePath = admin.createFilePath(extension);
-  await writeExportFile(await exportTable(await admin.loadContext(), table), filePath);
+  await writeExportFile(await exportTable(await admin.loadContext(), table, filePath), filePath);
   return filePath;
 }
 
@@ -37,6 +39,8 @@ describe('a factory loaded from the documented templates', () => {
       '001,=1+1,fabric',
       '-2,Đứt chỉ ^XZ,fabric',
     ]);
+    const imagePath = await admin.writeTemporaryFile('svg', SKETCH_SVG);
+    await admin.importCsv('styles', ['style,name,image_path', `D-1,Dress,${imagePath}`]);
   });
 
   it.each(
@@ -65,6 +69,15 @@ describe('a factory loaded from the documented templates', () => {
     for (const table of TABLE_NAMES) {
       expect(await otherAdmin.exportLines(table)).toEqual(await admin.exportLines(table));
     }
+  });
+
+  it("carries a style's own image to another factory", async () => {
+    const otherAdmin = await createEmptyAdmin();
+
+    await otherAdmin.importFile('styles', await exportFile(admin, 'styles', 'csv'));
+
+    const { styles } = await otherAdmin.loadCatalog();
+    expect(styles[0]).toMatchObject({ code: 'D-1', imageAspectRatio: 2, backImageUrl: null });
   });
 
   it('starts CSV with a byte-order mark', async () => {

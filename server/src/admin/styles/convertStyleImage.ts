@@ -26,7 +26,7 @@ async function encodeImage(image: Sharp): Promise<StyleImage> {
 
 /**
  * Converts a sketch or photo to a small PNG, if it has transparency, or JPEG. Every device keeps
- * every style's images, and rasterising also removes the scripts and links that an SVG can hold.
+ * every style's images, and rasterizing also removes the scripts and links that an SVG can hold.
  */
 export async function convertStyleImage(source: Buffer): Promise<StyleImage> {
   const { default: sharp } = await import('sharp');

@@ -1,3 +1,4 @@
+import { clampValue } from '@topstitch/domain';
 import sharp, { type OverlayOptions } from 'sharp';
 import { renderText } from '../text-rendering/renderText';
 
@@ -41,7 +42,7 @@ function createGridSvg({ width, height }: Size, markers: PreviewPanel['markers']
     </svg>`);
 }
 
-/** Returns `text` centred on a pixel of the garment image, moved inside the panel if necessary. */
+/** Returns `text` centered on a pixel of the garment image, moved inside the panel if necessary. */
 async function createTextOverlay(
   text: string,
   fontSize: number,
@@ -52,7 +53,7 @@ async function createTextOverlay(
     .extend({ top: 4, bottom: 4, left: 6, right: 6, background: 'white' })
     .toBuffer({ resolveWithObject: true });
   const getOffset = (position: number, length: number): number =>
-    Math.min(Math.max(Math.round(MARGIN + position - length / 2), 0), PANEL_SIZE - length);
+    clampValue(Math.round(MARGIN + position - length / 2), 0, PANEL_SIZE - length);
   return {
     input: data,
     left: getOffset(center.x, info.width),

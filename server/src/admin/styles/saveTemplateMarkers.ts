@@ -37,9 +37,10 @@ export async function saveTemplateMarkers(
     const template = findStyleTemplate(imported);
     if (!template || template === previousTemplate) continue;
 
-    for (const { id } of previousTemplate
+    const previousMarkers = previousTemplate
       ? await createTemplateMarkers(imported, previousTemplate)
-      : []) {
+      : [];
+    for (const { id } of previousMarkers) {
       const storedMarker = storedMarkers.get(id);
       if (storedMarker) markers.set(id, { ...storedMarker, isArchived: true });
     }

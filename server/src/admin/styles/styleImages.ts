@@ -54,9 +54,30 @@ async function storeImageOnce(
   return id;
 }
 
-/** Returns the image's id, which derives from the file's bytes: the same file is converted once. */
-export async function storeImageFile(context: FactoryContext, filePath: string): Promise<string> {
+async function hasContent(
+  { database }: FactoryContext,
+  imageId: string,
+  content: Buffer,
+): Promise<boolean> {
+  const image = await database
+    .selectFrom('styleImages')
+    .select('content')
+    .where('id', '=', imageId)
+    .executeTakeFirstOrThrow();
+  return content.equals(image.content);
+}
+
+/**
+ * Returns the image's id, which derives from the file's bytes: the same file is converted once. A
+ * file that is an export of `storedImageId` keeps that id.
+ */
+export async function storeImageFile(
+  context: FactoryContext,
+  filePath: string,
+  storedImageId: string | null,
+): Promise<string> {
   const source = await readInputFile(filePath);
+  if (storedImageId && (await hasContent(context, storedImageId, source))) return storedImageId;
   const digest = createHash('sha256').update(source).digest('hex');
   return storeImageOnce(context, createCatalogId(context.factory.id, 'image', digest), () =>
     convertStyleImage(source),

@@ -8,5 +8,9 @@ export interface TableDefinition extends ColumnLayout {
   importOnly?: readonly string[];
   /** Validates every row, calls `report.assertNoProblems`, then writes. */
   importRows: (context: ImportContext) => Promise<void>;
-  exportRows: (context: FactoryContext) => Promise<FileRow[]> | AsyncIterable<FileRow>;
+  /** `outputDirectory` receives the files that the rows name. Without it they name none. */
+  exportRows: (
+    context: FactoryContext,
+    outputDirectory?: string,
+  ) => Promise<FileRow[]> | AsyncIterable<FileRow>;
 }

@@ -1,7 +1,5 @@
-import path from 'node:path';
 import { getCodeKey, indexById } from '@topstitch/domain';
 import type { Row } from '../../database/tables';
-import { AdminError } from '../AdminError';
 import { createCatalogId } from '../catalogKeys';
 import { createChoiceParser, parseBoolean } from '../cells/parseChoice';
 import { parseCode, parseExactText, parseText } from '../cells/parseText';
@@ -13,21 +11,15 @@ import {
   mergeFlag,
   parseRows,
   removeDuplicateRows,
-  reportCellProblem,
   requireValue,
 } from '../imports/parseRows';
 import { reportRevisions, saveCatalogRows, type RowRevision } from '../imports/saveCatalogRows';
-import type { SheetRow } from '../spreadsheet/sheet';
+import { exportStyleImage } from '../styles/exportStyleImage';
+import { describeImageChanges, importStyleImages } from '../styles/importStyleImages';
 import { saveTemplateMarkers } from '../styles/saveTemplateMarkers';
-import { findStyleTemplate, storeImageFile, storeTemplateImage } from '../styles/styleImages';
+import { findStyleTemplate } from '../styles/styleImages';
 import { sortFileRows, type FileRow } from './fileRows';
 import type { TableDefinition } from './TableDefinition';
-
-interface ImageColumns extends SheetRow {
-  template?: GarmentTemplateName | null;
-  image_path?: string | null;
-  back_image_path?: string | null;
-}
 
 const parseTemplate = createChoiceParser<GarmentTemplateName>({
   polo: ['polo shirt'],
@@ -45,34 +37,6 @@ function toFileRow(style: Row<'styles'>): FileRow {
   };
 }
 
-/** Stores the file in `columnName`, or else that side of the template, and returns its id. */
-async function storeRowImage(
-  context: ImportContext,
-  row: ImageColumns,
-  columnName: 'image_path' | 'back_image_path',
-): Promise<string | undefined> {
-  const imagePath = row[columnName]?.replaceAll('\\', '/');
-  if (!imagePath) {
-    const side = columnName === 'image_path' ? 'front' : 'back';
-    return row.template ? storeTemplateImage(context, row.template, side) : undefined;
-  }
-  try {
-    return await storeImageFile(
-      context,
-      path.resolve(path.dirname(context.options.filePath), imagePath),
-    );
-  } catch (error) {
-    if (!(error instanceof AdminError)) throw error;
-    reportCellProblem(
-      context,
-      row,
-      columnName,
-      `cannot be used. ${error.message.replace(/\.$/, '')}`,
-    );
-    return undefined;
-  }
-}
-
 async function importStyles(context: ImportContext): Promise<void> {
   const parsedRows = parseRows(context, {
     style: requireValue((cell) => parseText(parseCode(cell))),
@@ -82,17 +46,11 @@ async function importStyles(context: ImportContext): Promise<void> {
     back_image_path: createOptionalParser(parseExactText),
     archived: createOptionalParser(parseBoolean),
   });
+  const rows = removeDuplicateRows(context, parsedRows, 'style', (row) => getCodeKey(row.style));
   const storedStyles = indexById(await loadCatalogRows(context, 'styles'));
   const revisions: RowRevision<Row<'styles'>>[] = [];
 
-  for (const row of removeDuplicateRows(context, parsedRows, 'style', ({ style }) =>
-    getCodeKey(style),
-  )) {
-    if (row.template && (row.image_path || row.back_image_path)) {
-      const message =
-        "cannot be combined with an image, which the template's markers would not fit";
-      reportCellProblem(context, row, 'template', message);
-    }
+  for (const row of rows) {
     const codeKey = getCodeKey(row.style);
     const id = createCatalogId(context.factory.id, 'style', codeKey);
     const stored = storedStyles.get(id);
@@ -102,14 +60,10 @@ async function importStyles(context: ImportContext): Promise<void> {
       code: row.style,
       codeKey,
       name: row.name,
-      imageId: (await storeRowImage(context, row, 'image_path')) ?? stored?.imageId ?? null,
-      backImageId:
-        (await storeRowImage(context, row, 'back_image_path')) ?? stored?.backImageId ?? null,
+      ...(await importStyleImages(context, row, stored)),
       isArchived: mergeFlag(row.archived, stored?.isArchived),
     };
-    const hasSameImages =
-      imported.imageId === stored?.imageId && imported.backImageId === stored.backImageId;
-    revisions.push({ stored, imported, otherChanges: hasSameImages ? [] : ['new image'] });
+    revisions.push({ stored, imported, otherChanges: describeImageChanges(stored, imported) });
   }
 
   await saveCatalogRows(context, 'styles', revisions);
@@ -117,15 +71,22 @@ async function importStyles(context: ImportContext): Promise<void> {
   reportRevisions(context, revisions, ['style'], toFileRow);
 }
 
-async function exportStyles(context: FactoryContext): Promise<FileRow[]> {
-  const styles = await loadCatalogRows(context, 'styles');
-  return sortFileRows(styles.map(toFileRow), ['style']);
+async function exportStyles(context: FactoryContext, outputDirectory?: string): Promise<FileRow[]> {
+  const rows: FileRow[] = [];
+  for (const style of await loadCatalogRows(context, 'styles')) {
+    const row = toFileRow(style);
+    if (outputDirectory !== undefined && !row.template) {
+      row.image_path = await exportStyleImage(context, style.imageId, outputDirectory);
+      row.back_image_path = await exportStyleImage(context, style.backImageId, outputDirectory);
+    }
+    rows.push(row);
+  }
+  return sortFileRows(rows, ['style']);
 }
 
 export const stylesTable: TableDefinition = {
   required: ['style', 'name'],
-  optional: ['template', 'image_path', 'back_image_path', 'archived'],
-  importOnly: ['image_path', 'back_image_path'],
+  optional: ['template', 'archived', 'image_path', 'back_image_path'],
   spellings: { style: ['code'], name: ['style name', 'style description', 'description'] },
   importRows: importStyles,
   exportRows: exportStyles,
