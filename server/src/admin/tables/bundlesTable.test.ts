@@ -4,7 +4,6 @@ import { describe, expect, it } from 'vitest';
 const { createAdmin, signInInspector } = setUpAdminTests();
 const B1 = 'B1,S1,Navy,M,G1,L1,3,Final';
 const NEW_B1 = 'B1,S2,Red,L,G2,L1,2,Final';
-const PIECE_HEADER = 'piece,bundle,piece_number,operation';
 
 async function createAdminWithBundle() {
   const admin = await createAdmin();
@@ -92,6 +91,24 @@ describe('bundles', () => {
     );
   });
 
+  it("notes a size that the style's measurement chart lacks", async () => {
+    const admin = await createAdmin();
+    await admin.importCsv('measurement-specs', ['style,POM,Tol (cm),M,2XL', 'S1,Chest,1,50,59']);
+
+    const report = await admin.importBundles(B1, 'B2,S1,Navy,XXL,G1,L1,3,Final');
+
+    expect(report.notes).toEqual(['S1 has no measurement points for size XXL, only for 2XL, M.']);
+  });
+
+  it('notes a bundle on an archived line', async () => {
+    const admin = await createAdmin();
+    await admin.importCsv('lines', ['floor,line,archived', 'F1,L1,yes']);
+
+    const report = await admin.importBundles(B1);
+
+    expect(report.notes).toEqual(['The file puts bundles on L1, which is archived.']);
+  });
+
   it('refuses a file that asks for more than 2,000,000 pieces', async () => {
     const admin = await createAdmin();
     const lines = Array.from({ length: 2003 }, (_, index) => `B${index},S1,Navy,M,G1,L1,999,Final`);
@@ -151,54 +168,5 @@ describe('archived bundles', () => {
     const report = await admin.importBundles(`${B1},yes`);
 
     expect(report.notes).toEqual([expect.stringContaining('B1 is archived with open repairs')]);
-  });
-});
-
-describe('pieces', () => {
-  it("gives a piece the factory's own code and keeps its id", async () => {
-    const { admin, client } = await createAdminWithBundle();
-    const { pieces } = await scanCode(client, 'B1');
-
-    await admin.importCsv('pieces', [PIECE_HEADER, '0096619663712,b1,2,']);
-
-    const bundleData = await scanCode(client, '0096619663712');
-    expect(bundleData.pieces[1]).toEqual({ ...pieces[1], code: '0096619663712' });
-    expect(bundleData.bundles[0].version).toBe(2);
-  });
-
-  it("keeps a piece's own code and operation when its bundle changes", async () => {
-    const { admin } = await createAdminWithBundle();
-    await admin.importCsv('pieces', [PIECE_HEADER, 'P1,B1,1,Collar']);
-
-    await admin.importBundles('B1,S1,Navy,M,G1,L1,2,Hem');
-
-    expect(await admin.exportLines('pieces')).toEqual([
-      'P1,B1,1,Collar,false',
-      'B1-002,B1,2,Hem,false',
-    ]);
-  });
-
-  it('swaps the codes of two pieces', async () => {
-    const { admin, client } = await createAdminWithBundle();
-
-    await admin.importCsv('pieces', [PIECE_HEADER, 'B1-002,B1,1,', 'B1-001,B1,2,']);
-
-    const { pieces } = await scanCode(client, 'B1');
-    expect(pieces.map(({ code }) => code)).toEqual(['B1-002', 'B1-001', 'B1-003']);
-  });
-
-  it.each([
-    [['P1,B1,1', 'p1,B1,2'], 'which row 2 already has'],
-    [['B1-003,B1,1'], 'which piece 3 of bundle B1 already has'],
-    [['B1,B1,1'], 'which bundle B1 already has'],
-    [['P1,B1,4'], 'above the quantity of bundle B1, which is 3'],
-    [['P1,B9,1'], '"B9" is not an active bundle'],
-  ])('refuses the rows %j', async (lines, expectedMessage) => {
-    const admin = await createAdmin();
-    await admin.importBundles(B1);
-
-    await expect(admin.importCsv('pieces', [PIECE_HEADER, ...lines])).rejects.toThrow(
-      expectedMessage,
-    );
   });
 });

@@ -9,6 +9,7 @@ import {
 import { OperationList } from '../bundles/OperationList';
 import { planBundlePieces } from '../bundles/planBundlePieces';
 import { planBundles, type BundleRevision } from '../bundles/planBundles';
+import { reportCatalogGaps } from '../bundles/reportCatalogGaps';
 import { reportCodeConflicts } from '../bundles/reportCodeConflicts';
 import { savePieces } from '../bundles/savePieces';
 import { validateBundleChanges } from '../bundles/validateBundleChanges';
@@ -67,6 +68,8 @@ async function importBundles(context: ImportContext): Promise<void> {
   await markBundlesChanged(context.database, updatedIds);
   await operations.saveNewOperations();
   reportRevisions(context, revisions, ['bundle'], toFileRow);
+  const changedBundles = changes.map(({ imported }) => imported);
+  await reportCatalogGaps(context, changedBundles);
 }
 
 async function* exportBundles(context: FactoryContext): AsyncIterable<FileRow> {
