@@ -11,18 +11,22 @@ const FORMATS_BY_ORDER: Record<DateOrder, string[]> = {
   'month-first': ['M d yyyy', 'M d yy'],
 };
 const UNAMBIGUOUS_FORMATS = ['yyyy M d', 'd MMMM yyyy', 'd MMMM yy', 'MMMM d yyyy'];
+const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2099;
 /** date-fns reads a two-digit year as the one nearest to this date. */
 const REFERENCE_DATE = new Date(2050, 0, 1);
 
-/** Returns the date's parts separated by spaces, without any local time of day. */
+/** Returns the date's parts separated by spaces, without a weekday or a local time of day. */
 function getDateText(cell: Cell): string {
   const text = normalizeNumerals(cell);
   // A date cell that lost its format is a count of days since 30 December 1899.
   if (/^\d{5}$/.test(text)) return getDateText(new Date(Date.UTC(1899, 11, 30 + Number(text))));
   return text
     .replace(/[ T](\d{1,2}:\d\d(:\d\d(\.\d+)?)?( ?[AP]M)?|00:00:00(\.0+)?Z)$/i, '')
+    .replace(WEEKDAY_PATTERN, '')
+    .replace(/(?<=\d)(st|nd|rd|th)\b/i, '')
+    .replace(/\bsept\b/i, 'Sep')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
     .replace(/[-/.,年月日 ]+/g, ' ')
     .trim();

@@ -1,5 +1,5 @@
 import { MAX_CODE_LENGTH } from '@topstitch/domain';
-import { formatCell, type Cell } from '../spreadsheet/sheet';
+import { formatCell, MIN_ROUNDED_NUMBER, type Cell } from '../spreadsheet/sheet';
 import { CellError } from './CellError';
 
 const SPREADSHEET_ERROR_PATTERN =
@@ -9,8 +9,6 @@ const LETTER_SIZE_PATTERN = /^\d?x*[sml]$/i;
 const MONTH_NAMES = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
 const SHORT_DATE_PATTERN = new RegExp(`^(\\d{1,2}-${MONTH_NAMES}|${MONTH_NAMES}-\\d{1,2})$`);
 const FULL_DATE_PATTERN = /^(\d\d?[-/.]\d\d?[-/.]20\d\d|20\d\d[-/]\d\d?[-/]\d\d?)\b/;
-/** A spreadsheet keeps 15 significant digits of a number. */
-const MIN_ROUNDED_NUMBER = 1e15;
 
 const RETYPE_MESSAGE = 'Format the column as Text and enter the value again';
 const DATE_CONVERSION_MESSAGE = `was turned into a date by the spreadsheet. ${RETYPE_MESSAGE}`;

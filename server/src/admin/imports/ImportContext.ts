@@ -13,7 +13,7 @@ export interface ImportOptions extends SheetSource {
   styleCode?: string;
   /** The unit of measurement specs whose file names none. */
   unit?: MeasurementUnit;
-  /** The headers of a measurement chart's size columns. By default they are recognised. */
+  /** The headers of a measurement chart's size columns. By default they are recognized. */
   sizes?: string[];
   onProgress?: ProgressListener;
 }

@@ -2,22 +2,13 @@ import type { Database } from '../../database/createDatabase';
 import { loadFactoryContext } from '../factories/loadFactoryContext';
 import { lockFactory } from '../factories/lockFactory';
 import { readSheet } from '../spreadsheet/readSheet';
-import { formatCell } from '../spreadsheet/sheet';
 import { TABLES, type TableName } from '../tables';
 import type { ImportOptions } from './ImportContext';
 import { ImportReport } from './ImportReport';
-import type { SheetContext } from './parseRows';
+import { reportIgnoredColumns } from './reportIgnoredColumns';
 
 /** Thrown to roll back the transaction of a dry run. */
 class DryRunRollback extends Error {}
-
-function reportIgnoredColumns({ sheet, report }: SheetContext): void {
-  const readIndexes = new Set(sheet.columnIndexByName.values());
-  const headers = sheet.header.cells.filter(
-    (cell, index) => cell !== '' && !readIndexes.has(index),
-  );
-  if (headers.length > 0) report.addNote(`Ignored columns: ${headers.map(formatCell).join(', ')}.`);
-}
 
 /**
  * Imports one file in one transaction. Throws an `AdminError` that lists every problem, in which

@@ -1,5 +1,13 @@
 import { CellError } from '../cells/CellError';
-import { formatCell, getCell, type Cell, type Sheet, type SheetRow } from '../spreadsheet/sheet';
+import {
+  formatCell,
+  getCell,
+  isFilled,
+  isNotApplicable,
+  type Cell,
+  type Sheet,
+  type SheetRow,
+} from '../spreadsheet/sheet';
 import type { ImportReport } from './ImportReport';
 
 export interface SheetContext {
@@ -21,13 +29,13 @@ export function requireValue<Value>(parseCell: (cell: Cell) => Value): FieldPars
   };
 }
 
-/** An empty cell gives null, which clears a value. A missing column gives undefined. */
+/** An empty cell or a dash gives null, which clears a value. A missing column gives undefined. */
 export function createOptionalParser<Value>(
   parseCell: (cell: Cell) => Value,
 ): FieldParser<Value | null | undefined> {
   return (cell) => {
     if (cell === undefined) return undefined;
-    return cell === '' ? null : parseCell(cell);
+    return isNotApplicable(cell) ? null : parseCell(cell);
   };
 }
 
@@ -59,13 +67,26 @@ export function reportCellProblem(
   });
 }
 
+/** A form's unused rows often hold a serial number, in a column that is not read. */
+function removeUnusedRows({ sheet, report }: SheetContext): SheetRow[] {
+  const columnIndexes = [...sheet.columnIndexByName.values()];
+  const rows = sheet.rows.filter(({ cells }) =>
+    columnIndexes.some((index) => isFilled(cells[index] ?? '')),
+  );
+  const skippedRowCount = sheet.rows.length - rows.length;
+  if (skippedRowCount > 0) {
+    report.addNote(`Rows skipped with values only in ignored columns: ${skippedRowCount}.`);
+  }
+  return rows;
+}
+
 /** Returns the rows whose cells all parse, and reports every cell that does not. */
 export function parseRows<Parsers extends Record<string, FieldParser<unknown>>>(
   context: SheetContext,
   parsersByColumn: Parsers,
 ): ParsedRow<Parsers>[] {
   const parsers = Object.entries(parsersByColumn);
-  return context.sheet.rows.flatMap((row) => {
+  return removeUnusedRows(context).flatMap((row) => {
     const parsedRow: Record<string, unknown> = { rowNumber: row.rowNumber, cells: row.cells };
     let isValid = true;
     for (const [columnName, parseField] of parsers) {

@@ -90,7 +90,12 @@ export function parseSpecRows(context: ImportContext, chartSize?: string): SpecR
     if (toleranceMinus === undefined || tolerancePlus === undefined) {
       const limitColumnName = toleranceMinus === undefined ? 'tolerance_minus' : 'tolerance_plus';
       const columnName = row.tolerance === null ? 'tolerance' : limitColumnName;
-      reportCellProblem(context, row, columnName, 'is empty. Write 0 to allow no deviation');
+      reportCellProblem(
+        context,
+        row,
+        columnName,
+        'gives no tolerance. Write 0 to allow no deviation',
+      );
       return [];
     }
     return unit ? [{ ...row, styleId: row.style, toleranceMinus, tolerancePlus, unit }] : [];

@@ -1,14 +1,19 @@
 import { AdminError } from '../AdminError';
 import type { ImportContext } from '../imports/ImportContext';
 import { getHeaderKey } from '../spreadsheet/headerSpellings';
-import { formatCell, getColumnCells, type Sheet, type SheetRow } from '../spreadsheet/sheet';
+import {
+  formatCell,
+  getColumnCells,
+  isNotApplicable,
+  type Sheet,
+  type SheetRow,
+} from '../spreadsheet/sheet';
 import { findSizeColumns, type SizeColumn } from './findSizeColumns';
 import { parseSpecRows, type SpecRow } from './parseSpecRows';
 
 export const DESCRIPTION_HEADERS = ['pom description', 'measurement description', 'description'];
 /** Matches a point's reference in a tech pack, such as A, 12, B2 or T-105, or an empty cell. */
 const POINT_CODE_PATTERN = /^([A-Z]{0,2}|[A-Z]{0,3}[ .-]?\d[\d.]*[A-Za-z]?)$/;
-const NOT_APPLICABLE_PATTERN = /^([-–—]*|n\/?a)$/i;
 
 function assertStyleIsKnown({ sheet, options, styles }: ImportContext): void {
   if (options.styleCode !== undefined) {
@@ -34,7 +39,7 @@ function preferDescriptionToCode({ sheet, report }: ImportContext): void {
 }
 
 function hasValue(row: SheetRow, { columnIndex, sizeRow }: SizeColumn): boolean {
-  return row !== sizeRow && !NOT_APPLICABLE_PATTERN.test(formatCell(row.cells[columnIndex] ?? ''));
+  return row !== sizeRow && !isNotApplicable(row.cells[columnIndex] ?? '');
 }
 
 /** Returns a view of a chart in which one size's column is the `target` column. */

@@ -42,7 +42,15 @@ const SPELLINGS_BY_COLUMN: Record<string, readonly string[]> = {
   tolerance_minus: ['tol minus', 'minus tol', 'minus tolerance', 'lower tolerance', 'minus'],
   tolerance_plus: ['tol plus', 'plus tol', 'plus tolerance', 'upper tolerance', 'plus'],
   unit: ['units', 'uom', 'unit of measure'],
-  user_id: ['login', 'user', ...addIdentifierSuffixes('employee'), 'emp id', 'card no', 'id'],
+  user_id: [
+    'login',
+    'user',
+    ...addIdentifierSuffixes('employee'),
+    'emp id',
+    'card no',
+    'id',
+    'id no',
+  ],
   x: ['x position', 'position x'],
   y: ['y position', 'position y'],
 };

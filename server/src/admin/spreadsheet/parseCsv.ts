@@ -35,7 +35,7 @@ function chooseDelimiter(text: string, layout: ColumnLayout): string {
   return candidates[0]?.delimiter ?? ',';
 }
 
-/** Papa Parse recognises an opening quote only as the first character of a field. */
+/** Papa Parse recognizes an opening quote only as the first character of a field. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   if (!text.includes(' "')) return text;
   return text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm'), '$1$2');

@@ -66,6 +66,25 @@ describe('formula cells', () => {
   });
 });
 
+describe('number formats', () => {
+  it.each([
+    [123, '00000', '00123'],
+    [123456, '00000', '123456'],
+    [123, '"B-"0000', 'B-0123'],
+    [1234567, '000\\-000', '1234-567'],
+    [0.03, '0.0%', '3%'],
+    [8901234567890, '#,##0.00', 8901234567890],
+    [21.375, '# ?/?', 21.375],
+    [1.5, '00', 1.5],
+  ])('reads %s in the format %s as %j', async (value, format, expectedCell) => {
+    const workbook = await writeExcelFile([HEADER, [{ value, format }]]).toBuffer();
+
+    const rows = await parseWorkbook(workbook, LAYOUT);
+
+    expect(rows[1][0]).toBe(expectedCell);
+  });
+});
+
 describe('merged cells', () => {
   it('gives a merged value to each of its rows', async () => {
     const workbook = await writeExcelFile([

@@ -54,6 +54,7 @@ describe('CSV files', () => {
       'a signature row',
       'bundle;color;size\n00123;Navy, dark;3-4\nPrepared by: Rina;Approved by: Karim;9 Jan',
     ],
+    ['blank signature fields', 'bundle;color;size\n00123;Navy, dark;3-4\nPrepared by;;Approved by'],
   ])('reads a file with %s', async (_, content) => {
     expect(await readRows({ content })).toEqual(EXPECTED_ROWS);
   });
@@ -133,14 +134,6 @@ describe('workbooks', () => {
     const filePath = await writeWorkbook({ Old: [LAYOUT.required], New: data });
 
     expect(await readRows({ filePath, sheetName: 'new' })).toEqual(EXPECTED_ROWS);
-  });
-
-  it('keeps the leading zeros that a number format displays', async () => {
-    const filePath = await writeWorkbook({
-      Bundles: [LAYOUT.required, [{ value: 123, format: '00000' }, 'Navy', 32]],
-    });
-
-    expect(await readRows({ filePath })).toEqual([['00123', 'Navy', 32]]);
   });
 
   it('says how to save a workbook of another format', async () => {

@@ -1,8 +1,8 @@
 import { AdminError } from '../AdminError';
 import type { ImportReport } from '../imports/ImportReport';
 import { readInputFile } from '../readInputFile';
-import { findHeader, type HeaderMatch } from './findHeader';
 import { parseCsv } from './parseCsv';
+import { readHeader } from './readHeader';
 import { removeSummaryRows } from './removeSummaryRows';
 import {
   formatCell,
@@ -36,26 +36,6 @@ async function readAllRows(
   if (!isWorkbook(filePath)) return parseCsv(bytes, layout);
   const { parseWorkbook } = await import('./parseWorkbook');
   return parseWorkbook(bytes, layout, sheetName);
-}
-
-function assertUsableHeader(match: HeaderMatch, header: SheetRow, layout: ColumnLayout): void {
-  const requirement = `This table needs the columns ${layout.required.join(', ')}.`;
-  if (match.columnIndexByName.size === 0) {
-    throw new AdminError(`The file has no header row with this table's columns. ${requirement}`);
-  }
-  if (match.missingColumnNames.length > 0) {
-    const missingNames = match.missingColumnNames.map((name) => `"${name}"`).join(', ');
-    const headers = header.cells.filter(isFilled).map(formatCell).join(', ');
-    throw new AdminError(
-      `Missing column ${missingNames}: the header in row ${header.rowNumber} has ${headers}. ${requirement}`,
-    );
-  }
-  const [repeatedName] = match.repeatedColumnNames;
-  if (repeatedName !== undefined) {
-    throw new AdminError(
-      `The header in row ${header.rowNumber} has the column "${repeatedName}" more than once. Remove or rename one.`,
-    );
-  }
 }
 
 /** Returns the rows below the header, without empty rows and repeated headers. */
@@ -97,10 +77,7 @@ export async function readSheet(
   const allRows = await readAllRows(source, layout);
   if (!allRows.some((cells) => cells.some(isFilled))) throw new AdminError('The file is empty.');
 
-  const match = findHeader(allRows, layout);
-  const header = { rowNumber: match.rowIndex + 1, cells: allRows[match.rowIndex] ?? [] };
-  assertUsableHeader(match, header, layout);
-
+  const { header, columnIndexByName } = readHeader(allRows, layout);
   const rows = getDataRows(allRows, header);
   if (rows.length > MAX_ROW_COUNT) {
     throw new AdminError(
@@ -109,7 +86,6 @@ export async function readSheet(
   }
   if (rows.length === 0) report.addNote('The file has a header but no data rows.');
 
-  const { columnIndexByName } = match;
   const sheet = removeSummaryRows({ header, columnIndexByName, rows }, layout, report);
   return isWorkbook(source.filePath) ? sheet : removeShiftedRows(sheet, report);
 }

@@ -1,11 +1,13 @@
-import { strFromU8, unzipSync } from 'fflate';
+import { unzipSync } from 'fflate';
 import readExcelFile, { type CellValue } from 'read-excel-file/node';
 import { AdminError } from '../AdminError';
+import { applyNumberFormat, isSignificantFormat } from './numberFormats';
 import { trimPadding, type Cell } from './sheet';
 import {
   findErrorCells,
+  findFormattedCells,
   findMergedRanges,
-  readWorksheetXmls,
+  readWorkbookXml,
   type MergedRange,
 } from './worksheetXml';
 
@@ -34,11 +36,14 @@ function restoreErrorCells(rows: Cell[][], worksheetXml: string): void {
   }
 }
 
-/** Returns the number formats that only pad with zeros, such as 00000. */
-function readZeroPaddedFormats(bytes: Buffer): Set<string> {
-  const files = unzipSync(bytes, { filter: ({ name }) => name === STYLES_PATH });
-  const stylesXml = strFromU8(files[STYLES_PATH] ?? new Uint8Array());
-  return new Set(stylesXml.match(/(?<=formatCode=")0{2,}(?=")/g));
+/** The library reports no number formats, so it reads the code 00123 as 123 and 3% as 0.03. */
+function applyNumberFormats(rows: Cell[][], worksheetXml: string, stylesXml: string): void {
+  const formattedCells = findFormattedCells(worksheetXml, stylesXml, isSignificantFormat);
+  for (const { rowIndex, columnIndex, formatCode } of formattedCells) {
+    const cells = rows[rowIndex] ?? [];
+    const value = cells[columnIndex];
+    if (typeof value === 'number') cells[columnIndex] = applyNumberFormat(value, formatCode);
+  }
 }
 
 function assertUncompressedSize(bytes: Buffer): void {
@@ -56,44 +61,17 @@ function assertUncompressedSize(bytes: Buffer): void {
   }
 }
 
-/**
- * Replaces the number 123 by the text 00123 wherever the sheet displays it that way. The library
- * reports no cell formats, but its `dateFormat` option identifies the cells of one given format.
- */
-async function applyZeroPadding(
-  worksheets: Worksheet[],
-  bytes: Buffer,
-  format: string,
-): Promise<void> {
-  const markedSheets = await readExcelFile(bytes, { dateFormat: format });
-  for (const [sheetIndex, worksheet] of worksheets.entries()) {
-    const markedRows = markedSheets[sheetIndex]?.data ?? [];
-    worksheet.rows = worksheet.rows.map((values, rowIndex) =>
-      values.map((value, columnIndex) =>
-        Number.isInteger(value) &&
-        markedRows[rowIndex]?.[columnIndex] instanceof Date &&
-        String(value).length < format.length
-          ? String(value).padStart(format.length, '0')
-          : value,
-      ),
-    );
-  }
-}
-
 export async function readWorksheets(bytes: Buffer): Promise<Worksheet[]> {
   try {
     assertUncompressedSize(bytes);
-    const worksheetXmls = readWorksheetXmls(bytes);
-    const worksheets = (await readExcelFile(bytes)).map(({ sheet: name, data }) => {
-      const worksheetXml = worksheetXmls.get(name) ?? '';
+    const { worksheetXmlsByName, stylesXml } = readWorkbookXml(bytes);
+    return (await readExcelFile(bytes)).map(({ sheet: name, data }) => {
+      const worksheetXml = worksheetXmlsByName.get(name) ?? '';
       const rows = data.map((values) => values.map(convertCell));
       restoreErrorCells(rows, worksheetXml);
+      applyNumberFormats(rows, worksheetXml, stylesXml);
       return { name, rows, mergedRanges: findMergedRanges(worksheetXml) };
     });
-    for (const format of readZeroPaddedFormats(bytes)) {
-      await applyZeroPadding(worksheets, bytes, format);
-    }
-    return worksheets;
   } catch (error) {
     if (error instanceof AdminError) throw error;
     throw new AdminError(

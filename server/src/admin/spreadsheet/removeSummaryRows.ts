@@ -8,11 +8,12 @@ import {
   type SheetRow,
 } from './sheet';
 
-const TOTAL_LABEL_PATTERN = /^(grand |sub[ -]?)?totals?:?$/i;
+const TOTAL_LABEL_PATTERN = /^(grand |g\. ?|sub[ -]?)?totals?:?$/i;
 /** Matches any label that ends in the word, such as "CUT-14 Total". */
 const SUBTOTAL_LABEL_PATTERN = /\b(sub)?totals?:?$/i;
 const NUMBER_PATTERN = /^[\p{Nd}., ]+$/u;
-const SIGNATURE_PATTERN = /^(prepared|checked|approved|printed|generated) (by|on) ?:/i;
+const SIGNATURE_PATTERN =
+  /^(prepared|checked|approved|printed|generated) (by|on) ?:|^(prepared|checked|approved) by$/i;
 const FOOTER_PATTERN = /^(prepared|checked|approved|printed|generated|page)\b/i;
 
 function isSummaryRow(sheet: Sheet, row: SheetRow, layout: ColumnLayout): boolean {

@@ -1,3 +1,10 @@
+/** A spreadsheet keeps 15 significant digits of a number. */
+export const MIN_ROUNDED_NUMBER = 1e15;
+/** A time cell is a date at the workbook's epoch, which is 1900 or 1904. */
+const MAX_EPOCH_YEAR = 1904;
+const NOT_APPLICABLE_PATTERN = /^([-–—]*|n\/?a)$/i;
+const PADDING_PATTERN = /[\s\0\u200b\u200e\u200f\u202a-\u202e]/;
+
 /** An empty cell is the empty string. Only .xlsx files have number and date cells. */
 export type Cell = string | number | Date;
 
@@ -30,6 +37,11 @@ export function isFilled(cell: Cell): boolean {
   return cell !== '';
 }
 
+/** Returns whether the cell is empty, or says so with a dash or N/A. */
+export function isNotApplicable(cell: Cell): boolean {
+  return typeof cell === 'string' && NOT_APPLICABLE_PATTERN.test(cell);
+}
+
 /** Returns the cell of `row` in `columnName`, or undefined when the file has no such column. */
 export function getCell(sheet: Sheet, row: SheetRow, columnName: string): Cell | undefined {
   const columnIndex = sheet.columnIndexByName.get(columnName);
@@ -44,10 +56,10 @@ export function getColumnCells(sheet: Sheet, columnName: string): Cell[] {
 export function formatCell(cell: Cell): string {
   if (typeof cell === 'string') return cell;
   if (typeof cell === 'number') return String(Number(cell.toPrecision(15)));
-  return Number.isNaN(cell.getTime()) ? '#NUM!' : cell.toISOString().slice(0, 10);
+  if (Number.isNaN(cell.getTime())) return '#NUM!';
+  const isoText = cell.toISOString();
+  return cell.getUTCFullYear() > MAX_EPOCH_YEAR ? isoText.slice(0, 10) : isoText.slice(11, 16);
 }
-
-const PADDING_PATTERN = /[\s\0\u200b\u200e\u200f\u202a-\u202e]/;
 
 /** Removes spaces, NUL padding, zero-width spaces and direction marks from both ends. */
 export function trimPadding(text: string): string {

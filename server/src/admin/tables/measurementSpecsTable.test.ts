@@ -32,7 +32,7 @@ describe('charts', () => {
     ]);
   });
 
-  it('recognises letter, number, age and paired sizes', async () => {
+  it('recognizes letter, number, age and paired sizes', async () => {
     const admin = await createAdmin();
     const sizes = [
       'XXS',
@@ -59,6 +59,8 @@ describe('charts', () => {
     ['codes under POM', ['POM,Description,Tol (-),Tol (+),M', 'A1,Chest,0,-1/2,21']],
     ['instructions under Description', ['POM,Description,Tol,M', 'Chest,Below armhole,-0/+0.5,21']],
     ['sizes in a second header row', ['POM,- Tol,+ Tol,Size', ',,,M', 'Chest,0,1/2,21']],
+    ['tolerance signs in a second header row', ['POM,Tolerance,,M', ',-,+,', 'Chest,0,1/2,21']],
+    ['signs and sizes in a second header row', ['POM,Tol,,Size', ',(+),(-),M', 'Chest,1/2,0,21']],
     ['a lower-case header', ['pom,tol -,tol +,m', 'Chest,0,1/2,21']],
     ['a marked base size', ['POM,Tol-,Tol+,M (base)', 'Chest,0,1/2,"21"""']],
     ['section rows and unused sizes', ['POM,Tol,M,L', 'BODY,,,', 'Chest,+1/2 -0,21,-']],

@@ -35,11 +35,19 @@ function toFileRow(shift: Row<'shifts'>): FileRow {
 
 /** "8:00 to 5:00" is an afternoon without its PM far more often than a 21-hour shift. */
 function validateEnd(context: ImportContext, row: SheetRow, shift: Row<'shifts'>): void {
-  const endText = normalizeNumerals(getCell(context.sheet, row, 'end') ?? '');
-  const hasOneDigitHour = /^[1-9]([:.]\d\d)*$/.test(endText);
-  if (hasOneDigitHour && shift.endTime <= shift.startTime && shift.startTime < '13:00') {
-    const message = `is ambiguous after a start at ${shift.startTime}. Add AM or PM, or use the 24-hour form HH:mm`;
-    reportCellProblem(context, row, 'end', message);
+  const { startTime, endTime } = shift;
+  const canBeAfternoon = /^0[1-9]/.test(endTime) && endTime <= startTime && startTime < '13:00';
+  if (!canBeAfternoon) return;
+
+  const endCell = getCell(context.sheet, row, 'end') ?? '';
+  const problem = `is ambiguous after a start at ${startTime}`;
+  // A time cell does not record whether it was typed with AM or a leading zero.
+  if (endCell instanceof Date) {
+    const advice = `Add PM, or for the next morning format the cell as Text and enter ${endTime}`;
+    reportCellProblem(context, row, 'end', `${problem}. ${advice}`);
+  } else if (/^[1-9]([:.]\d\d)*$/.test(normalizeNumerals(endCell))) {
+    const advice = 'Add AM or PM, or use the 24-hour form HH:mm';
+    reportCellProblem(context, row, 'end', `${problem}. ${advice}`);
   }
 }
 
@@ -48,12 +56,13 @@ function validateBreak(context: ImportContext, row: SheetRow, shift: Row<'shifts
   if (breakStartTime === null && breakEndTime === null) return;
   if (breakStartTime === null || breakEndTime === null) {
     const columnName = breakStartTime === null ? 'break_start' : 'break_end';
-    return reportCellProblem(
+    reportCellProblem(
       context,
       row,
       columnName,
-      'is empty, and a break needs a start and an end',
+      'gives no time, and a break needs a start and an end',
     );
+    return;
   }
 
   const getElapsedMs = (time: string): number =>

@@ -25,15 +25,17 @@ import type { TableDefinition } from './TableDefinition';
 
 const parseRole = createChoiceParser<Role>({
   inspector: ['QC inspector', 'quality inspector', 'inline inspector', 'end-line inspector'],
-  supervisor: ['line supervisor', 'floor supervisor'],
-  manager: ['QA manager', 'quality manager', 'production head'],
+  supervisor: ['line supervisor', 'floor supervisor', 'QC supervisor', 'quality supervisor'],
+  manager: ['QA manager', 'QC manager', 'quality manager', 'production head'],
 });
 
-/** Commas and semicolons also separate lines, unless they are part of a line's name. */
+/** Commas, semicolons and line breaks also separate lines, unless they are part of a line's name. */
 function parseLineIds(cell: Cell, lines: ReferenceIndex): string[] {
   const lineIds = formatCell(cell)
     .split(LINE_SEPARATOR)
-    .flatMap((text) => (lines.findId(text.trim()) ? text : text.split(/[,;]/)))
+    .flatMap((text) =>
+      lines.findId(text.replace(/\s+/g, ' ').trim()) ? text : text.split(/[,;\n]/),
+    )
     .map((text) => parseText(text).trim())
     .filter((name) => name !== '')
     .map((name) => {
@@ -132,7 +134,7 @@ export const usersTable: TableDefinition = {
   required: ['user_id', 'name', 'role'],
   optional: ['lines', 'shift', 'locale', 'password', 'disabled', 'archived'],
   importOnly: ['password'],
-  spellings: { user_id: ['username'], name: ['full name', 'employee name'] },
+  spellings: { user_id: ['username'], name: ['full name', 'employee name', 'name of employee'] },
   importRows: importUsers,
   exportRows: exportUsers,
 };

@@ -43,6 +43,14 @@ describe('importing users', () => {
     ]);
   });
 
+  it('reads lines that are stacked in one cell', async () => {
+    const admin = await createAdmin();
+
+    await admin.importCsv('users', ['user_id,name,role,lines', 'QC1,Rina,inspector,"L1\nL2"']);
+
+    expect(await admin.exportLines('users')).toEqual(['QC1,Rina,inspector,L1|L2,,,false,false']);
+  });
+
   it.each(['', INSPECTOR_PASSWORD])(
     'keeps the session and password for the cell %j',
     async (cell) => {
