@@ -14,6 +14,7 @@ import { AccessLogController } from './http/AccessLogController';
 import { ApiError } from './http/ApiError';
 import { handleError } from './http/handleError';
 import { healthRoutes } from './http/healthRoutes';
+import { ignoreEmptyQueryValues } from './http/ignoreEmptyQueryValues';
 import { registerOpenApi } from './http/registerOpenApi';
 import type { RouteDependencies, RoutePlugin } from './http/RouteDependencies';
 import { inspectionRoutes } from './inspections/routes';
@@ -85,6 +86,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     reply.header('cache-control', 'no-store');
   });
   acceptEmptyJsonBodies(server);
+  ignoreEmptyQueryValues(server);
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);

@@ -9,6 +9,11 @@ export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
   return sql`any(${values})`;
 }
 
+/** Sends valid uuids as one parameter. They need no escaping, which is slow in pg's array encoder. */
+export function toUuidArray(ids: readonly string[]): RawBuilder<string[]> {
+  return sql`${`{${ids.join()}}`}::uuid[]`;
+}
+
 const snakeCaseNames = new Map<string, string>();
 
 function toSnakeCase(key: string): string {

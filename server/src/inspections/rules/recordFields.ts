@@ -2,6 +2,8 @@ import type { QualityRecord } from '@topstitch/domain';
 
 /** A device whose clock was reset reports a time before this. */
 const EARLIEST_PLAUSIBLE_TIME_MS = Date.UTC(2020, 0, 1);
+/** Matches the output of `Date.toISOString`, which the app sends and which is slow to repeat. */
+const UTC_MILLISECONDS_PATTERN = /\.\d{3}Z$/;
 
 /** Returns the id of the record that a reinspection or a void refers to. */
 export function getParentRecordId(record: QualityRecord): string | null {
@@ -10,8 +12,10 @@ export function getParentRecordId(record: QualityRecord): string | null {
 }
 
 /** Returns `createdAt` in UTC, or `receivedAt` when `createdAt` is impossible. */
-export function getEffectiveTime(record: QualityRecord, receivedAt: Date): string {
-  const createdAt = new Date(record.createdAt);
-  const isPlausible = createdAt <= receivedAt && createdAt.getTime() >= EARLIEST_PLAUSIBLE_TIME_MS;
-  return (isPlausible ? createdAt : receivedAt).toISOString();
+export function getEffectiveTime({ createdAt }: QualityRecord, receivedAt: Date): string {
+  const timeMs = Date.parse(createdAt);
+  if (timeMs > receivedAt.getTime() || timeMs < EARLIEST_PLAUSIBLE_TIME_MS) {
+    return receivedAt.toISOString();
+  }
+  return UTC_MILLISECONDS_PATTERN.test(createdAt) ? createdAt : new Date(timeMs).toISOString();
 }

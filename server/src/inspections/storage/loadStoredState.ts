@@ -3,32 +3,34 @@ import { sql, type RawBuilder } from 'kysely';
 import { selectCodeMatches } from '../../bundles/findBundleIdByCode';
 import { selectBundleHistories } from '../../bundles/loadBundleHistories';
 import type { Database } from '../../database/createDatabase';
+import { toUuidArray } from '../../database/sqlHelpers';
 import type { StoredState } from '../ingestTypes';
 import { getParentRecordId } from '../rules/recordFields';
+
+type UuidArray = RawBuilder<string[]>;
 
 /** The keys by which a batch refers to stored rows. */
 interface BatchKeys {
   factoryId: string;
-  recordIds: string[];
-  parentIds: string[];
-  pieceIds: string[];
   codeKeys: string[];
-  ticketIds: string[];
-  photoIds: string[];
+  recordIds: UuidArray;
+  parentIds: UuidArray;
+  pieceIds: UuidArray;
+  ticketIds: UuidArray;
+  photoIds: UuidArray;
 }
 
 function getBatchKeys(factoryId: string, records: QualityRecord[]): BatchKeys {
   const inspections = records.filter((record) => record.recordType === 'inspection');
+  const alters = inspections.filter(({ result }) => result === 'altered');
   return {
     factoryId,
-    recordIds: records.map(({ id }) => id),
-    parentIds: records.flatMap((record) => getParentRecordId(record) ?? []),
-    pieceIds: records.flatMap(({ pieceId }) => pieceId ?? []),
     codeKeys: inspections.flatMap(({ pieceCode }) => getLookupKeys(pieceCode)),
-    ticketIds: inspections
-      .filter(({ result }) => result === 'altered')
-      .map(({ id, repairTicketId }) => repairTicketId ?? id),
-    photoIds: records.flatMap(getRecordPhotoIds),
+    recordIds: toUuidArray(records.map(({ id }) => id)),
+    parentIds: toUuidArray(records.flatMap((record) => getParentRecordId(record) ?? [])),
+    pieceIds: toUuidArray(records.flatMap(({ pieceId }) => pieceId ?? [])),
+    ticketIds: toUuidArray(alters.map(({ id, repairTicketId }) => repairTicketId ?? id)),
+    photoIds: toUuidArray(records.flatMap(getRecordPhotoIds)),
   };
 }
 
@@ -44,7 +46,7 @@ async function lockBundles(transaction: Database, keys: BatchKeys): Promise<stri
       select bundle_id from (${selectCodeMatches(keys.factoryId, keys.codeKeys)}) as matches
       union all
       select bundle_id from pieces where id = any(${keys.pieceIds}::uuid[] || array(
-        select piece_id from inspections where id = any(${[...keys.recordIds, ...keys.parentIds]})
+        select piece_id from inspections where id = any(${keys.recordIds} || ${keys.parentIds})
         union all
         select piece_id from reinspections where id = any(${keys.parentIds})
       ))
@@ -80,7 +82,7 @@ function readStoredState(
       error_code as "errorCode", error_message as "errorMessage"
     from failed_records
     where factory_id = ${factoryId}
-      and (id = any(${[...recordIds, ...parentIds]}) or parent_record_id = any(${parentIds}))
+      and (id = any(${recordIds} || ${parentIds}) or parent_record_id = any(${parentIds}))
     order by id
     for update
   `);
