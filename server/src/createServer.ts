@@ -1,7 +1,7 @@
 import zlib from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
-import { serializerCompiler, validatorCompiler } from '@fastify/type-provider-zod';
+import { validatorCompiler } from '@fastify/type-provider-zod';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { authenticateRequest } from './auth/authenticateRequest';
 import { loginRoutes, logoutRoutes } from './auth/routes';
@@ -12,6 +12,7 @@ import { failedRecordRoutes } from './failed-records/routes';
 import { acceptEmptyJsonBodies } from './http/acceptEmptyJsonBodies';
 import { AccessLogController } from './http/AccessLogController';
 import { ApiError } from './http/ApiError';
+import { compileSerializer } from './http/compileSerializer';
 import { handleError } from './http/handleError';
 import { healthRoutes } from './http/healthRoutes';
 import { ignoreEmptyQueryValues } from './http/ignoreEmptyQueryValues';
@@ -88,7 +89,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   acceptEmptyJsonBodies(server);
   ignoreEmptyQueryValues(server);
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `route ${request.method} ${request.url} does not exist`);

@@ -1,4 +1,5 @@
 import { it } from '@test/server/factoryFixtures';
+import { buildInspection } from '@test/server/recordBuilders';
 import { expect } from 'vitest';
 
 it.for(['/reference-data', '/dashboard', '/unknown'])(
@@ -28,4 +29,23 @@ it('accepts a JSON content type with no body', async ({ inspectorClient }) => {
   });
 
   expect(response.statusCode).toBe(204);
+});
+
+it.for([
+  ['/dashboard', ['date', 'shiftId', 'lineId', 'type']],
+  ['/reports/production-summary', ['groupBy', 'floorId', 'styleId', 'operation']],
+  ['/reports/qc-performance', ['defectTypeId', 'sort', 'cursor', 'limit']],
+])('ignores on %s the empty parameters %j', async ([url, names], { testServer, factory }) => {
+  const createdAt = '2026-07-13T04:00:00Z';
+  testServer.setCurrentTime(createdAt);
+  const client = await testServer.signIn(factory.supervisor);
+  await client.storeRecords(
+    buildInspection(factory, { inspectorId: factory.supervisor.id, createdAt }),
+  );
+  const range = { startDate: '2026-07-13', endDate: '2026-07-13' };
+  const emptyValues = Object.fromEntries(names.map((name) => [name, '']));
+
+  const response = await client.get(url, { ...range, ...emptyValues });
+
+  expect(response.json()).toMatchObject({ totals: { inspectedCount: 1 } });
 });
