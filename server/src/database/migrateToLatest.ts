@@ -1,6 +1,7 @@
 import { Migrator, type Migration } from 'kysely';
 import type { Database } from './createDatabase';
 import { createAccountTables } from './migrations/createAccountTables';
+import { createCoveringIndexes } from './migrations/createCoveringIndexes';
 import { createFactoryTables } from './migrations/createFactoryTables';
 import { createGarmentTables } from './migrations/createGarmentTables';
 import { createRecordTables } from './migrations/createRecordTables';
@@ -13,15 +14,19 @@ const MIGRATIONS: Record<string, Migration> = {
   '0003_garment_tables': { up: createGarmentTables },
   '0004_record_tables': { up: createRecordTables },
   '0005_report_indexes': { up: createReportIndexes },
+  '0006_covering_indexes': { up: createCoveringIndexes },
 };
 
-/** Applies the pending migrations in one transaction. Concurrent callers wait for each other. */
-export async function migrateToLatest(database: Database): Promise<void> {
-  const migrator = new Migrator({
+export function createMigrator(database: Database): Migrator {
+  return new Migrator({
     db: database,
     provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
   });
-  const { error } = await migrator.migrateToLatest();
+}
+
+/** Applies the pending migrations in one transaction. Concurrent callers wait for each other. */
+export async function migrateToLatest(database: Database): Promise<void> {
+  const { error } = await createMigrator(database).migrateToLatest();
   if (error) {
     const reason = error instanceof Error ? error.message : 'unknown error';
     throw new Error(`Database migration failed: ${reason}`, { cause: error });

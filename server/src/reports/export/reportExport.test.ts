@@ -5,6 +5,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { createDashboardFixture, TEST_DATE } from '@test/dashboard/createDashboardFixture';
 import { createTestServer } from '@test/server/createTestServer';
 import { buildMeasurement } from '@test/server/recordBuilders';
+import { updateRow } from '@test/server/updateRow';
 import { incrementCatalogVersion } from '../../reference-data/changeTracking';
 import { HEADINGS_BY_LANGUAGE } from './headings';
 
@@ -30,11 +31,7 @@ async function exportSheets(client, report, query) {
 
 async function updateDefectType(factory, changes) {
   const { database } = testServer;
-  await database
-    .updateTable('defectTypes')
-    .set(changes)
-    .where('id', '=', factory.defectTypes[0].id)
-    .execute();
+  await updateRow(database, 'defectTypes', factory.defectTypes[0].id, changes);
   await incrementCatalogVersion(database, factory.id);
 }
 

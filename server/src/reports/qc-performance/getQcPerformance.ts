@@ -1,11 +1,12 @@
 import type { QcPerformance } from '@topstitch/domain';
 import type { Database } from '../../database/createDatabase';
 import type { ReportScope } from '../reportScope';
-import { getDefectFigures } from './defectQueries';
+import { getDefectFigures } from './getDefectFigures';
 import { getMeasurementPoints } from './getMeasurementPoints';
+import { getMedianRepairSeconds } from './getMedianRepairSeconds';
+import { getRejectReasons } from './getRejectReasons';
 import { getUnresolvedTotals } from './getUnresolvedTotals';
 import { listUnresolvedGroups, type GroupListOptions } from './listUnresolvedGroups';
-import { getMedianRepairSeconds, getRejectReasons } from './repairQueries';
 import { getPreviousTotals, getResultFigures } from './resultQueries';
 
 type ResultField = 'totals' | 'lines' | 'dhuTrend' | 'previousTotals';

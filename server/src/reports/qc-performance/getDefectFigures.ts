@@ -12,7 +12,7 @@ import { buildScopeCondition, type ReportScope } from '../reportScope';
 import { getCatalogRow } from './catalogNames';
 
 type DefectTypeRow = Pick<DefectTypeShare, 'defectTypeId' | 'count'>;
-type MarkerRow = Pick<MarkerDefectCount, 'styleId' | 'markerId' | 'count'>;
+type MarkerRow = Pick<MarkerDefectCount, 'markerId' | 'count'>;
 type DefectCountRow = (DefectTypeRow & { markerId: null }) | (MarkerRow & { defectTypeId: null });
 
 function rankDefectTypes(scope: ReportScope, rows: DefectTypeRow[]): DefectTypeShare[] {
@@ -45,15 +45,20 @@ function calculateCategoryShares(defectTypes: DefectTypeShare[]): DefectCategory
     .sort((first, second) => second.count - first.count);
 }
 
-function addMarkerLabels(scope: ReportScope, rows: MarkerRow[]): MarkerDefectCount[] {
-  const { stylesById, markersById } = scope.factoryCatalog;
-  return rows.map(({ styleId, markerId, count }) => ({
-    styleId,
-    styleCode: getCatalogRow(stylesById, styleId).code,
-    markerId,
-    markerLabel: getCatalogRow(markersById, markerId).label,
-    count,
-  }));
+function rankMarkers(scope: ReportScope, rows: MarkerRow[]): MarkerDefectCount[] {
+  const countsByMarkerId = new Map(rows.map((row) => [row.markerId, row.count]));
+  return scope.factoryCatalog.catalog.styles
+    .flatMap((style) =>
+      style.markers.map((marker) => ({
+        styleId: style.id,
+        styleCode: style.code,
+        markerId: marker.id,
+        markerLabel: marker.label,
+        count: countsByMarkerId.get(marker.id) ?? 0,
+      })),
+    )
+    .filter((marker) => marker.count > 0)
+    .sort((first, second) => second.count - first.count);
 }
 
 /** Counts by defect type and by marker in one scan. `defectTypeId` filters the markers only. */
@@ -67,12 +72,11 @@ export async function getDefectFigures(
         else sum(count) filter (where defect_type_id = ${defectTypeId}) end`
     : sql`sum(count)`;
   const { rows } = await sql<DefectCountRow>`
-    select defect_type_id, style_id, marker_id, ${countSum} as count
+    select defect_type_id, marker_id, ${countSum} as count
     from defects
     where ${buildScopeCondition('defects', scope)} and status != 'voided'
-    group by grouping sets ((defect_type_id), (style_id, marker_id))
+    group by grouping sets ((defect_type_id), (marker_id))
     having coalesce(defect_type_id, marker_id) is not null and ${countSum} > 0
-    order by count desc, marker_id
   `.execute(database);
   const defectTypeRows = rows.filter((row) => row.defectTypeId !== null);
   const markerRows = rows.filter((row) => row.markerId !== null);
@@ -81,6 +85,6 @@ export async function getDefectFigures(
   return {
     topDefectTypes,
     defectCategories: calculateCategoryShares(topDefectTypes),
-    markerDefectCounts: addMarkerLabels(scope, markerRows),
+    markerDefectCounts: rankMarkers(scope, markerRows),
   };
 }

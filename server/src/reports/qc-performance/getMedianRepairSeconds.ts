@@ -1,29 +1,6 @@
-import type { RejectReason } from '@topstitch/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../database/createDatabase';
 import { buildScopeCondition, type ReportScope } from '../reportScope';
-import { getCatalogRow } from './catalogNames';
-import { defectRejectId } from './listRejects';
-
-/** Covers rejected inspections and tickets that were rejected after repair. */
-export async function getRejectReasons(
-  database: Database,
-  scope: ReportScope,
-): Promise<RejectReason[]> {
-  const rows = await database
-    .selectFrom('defects')
-    .select(['defectTypeId', sql<number>`count(distinct ${defectRejectId})`.as('pieceCount')])
-    .where(buildScopeCondition('defects', scope))
-    .where('status', '=', 'rejected')
-    .groupBy('defectTypeId')
-    .orderBy('pieceCount', 'desc')
-    .orderBy('defectTypeId')
-    .execute();
-  return rows.map((row) => ({
-    ...row,
-    name: getCatalogRow(scope.factoryCatalog.defectTypesById, row.defectTypeId).name,
-  }));
-}
 
 /** Device clocks can put a Close before its Alter; that repair counts as 0 seconds. */
 export async function getMedianRepairSeconds(
