@@ -12,14 +12,16 @@ export function calculatePercent(count: number, totalCount: number): number | nu
   return Math.floor((count * 2000 + totalCount) / (totalCount * 2)) / 10;
 }
 
+function sumField(rows: readonly ResultCounts[], field: keyof ResultCounts): number {
+  return rows.reduce((sum, row) => sum + row[field], 0);
+}
+
 /** Sums `rows` and derives the percentages from the summed counts. */
 export function calculateTotals(rows: readonly ResultCounts[]): Totals {
-  const sumField = (field: keyof ResultCounts): number =>
-    rows.reduce((sum, row) => sum + row[field], 0);
-  const passedCount = sumField('passedCount');
-  const defectiveCount = sumField('defectiveCount');
-  const rejectedCount = sumField('rejectedCount');
-  const defectCount = sumField('defectCount');
+  const passedCount = sumField(rows, 'passedCount');
+  const defectiveCount = sumField(rows, 'defectiveCount');
+  const rejectedCount = sumField(rows, 'rejectedCount');
+  const defectCount = sumField(rows, 'defectCount');
   const inspectedCount = passedCount + defectiveCount + rejectedCount;
 
   return {
@@ -30,7 +32,7 @@ export function calculateTotals(rows: readonly ResultCounts[]): Totals {
     defectCount,
     dhuPercent: calculatePercent(defectCount, inspectedCount),
     rightFirstTimePercent: calculatePercent(passedCount, inspectedCount),
-    repairedCount: sumField('repairedCount'),
-    rejectedAfterRepairCount: sumField('rejectedAfterRepairCount'),
+    repairedCount: sumField(rows, 'repairedCount'),
+    rejectedAfterRepairCount: sumField(rows, 'rejectedAfterRepairCount'),
   };
 }

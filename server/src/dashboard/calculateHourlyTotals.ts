@@ -25,10 +25,9 @@ export function calculateHourlyTotals(
     .sort((firstMs, secondMs) => firstMs - secondMs)
     .map((startMs) => {
       const endMs = startMs + millisecondsInHour;
-      const hourStart = new Date(startMs).toISOString();
       return {
-        ...calculateTotals(rows.filter((row) => row.hourStart === hourStart)),
-        hourStart,
+        ...calculateTotals(rows.filter((row) => Date.parse(row.hourStart) === startMs)),
+        hourStart: new Date(startMs).toISOString(),
         label: formatLocalTime(startMs, timeZone),
         targetCount: hasTarget ? calculateExpectedCount(plans, { startMs, endMs }) : null,
         isOvertime: !scheduledStartsMs.includes(startMs),

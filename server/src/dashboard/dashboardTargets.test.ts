@@ -2,6 +2,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { createDashboardFixture } from '@test/dashboard/createDashboardFixture';
 import { createTestServer } from '@test/server/createTestServer';
 import { connectSocket, waitUntil } from '@test/server/testSockets';
+import { updateRow } from '@test/server/updateRow';
 import { incrementCatalogVersion } from '../reference-data/changeTracking';
 
 let testServer;
@@ -50,11 +51,7 @@ describe('pace against the target', () => {
     const { database } = testServer;
     await putTarget({ pieces: 800 });
 
-    await database
-      .updateTable('lines')
-      .set({ isArchived: true })
-      .where('id', '=', factory.lines[0].id)
-      .execute();
+    await updateRow(database, 'lines', factory.lines[0].id, { isArchived: true });
     await incrementCatalogVersion(database, factory.id);
 
     expect((await getDashboard()).targetCount).toBeNull();

@@ -10,14 +10,8 @@ import { calculateHourlyTargetCount, calculateHourlyTotals } from './calculateHo
 import { calculateLineTotals } from './calculateLineTotals';
 import { calculateTargetProgress, type ShiftPlan } from './calculateTargetProgress';
 import type { DashboardScope } from './dashboardScope';
-import {
-  countOpenRepairs,
-  loadResultCounts,
-  loadTopDefectTypes,
-  type LineShiftCounts,
-} from './figureQueries';
-import { loadRepeatingDefects, loadSilentDevices } from './noticeQueries';
-import { loadEffectiveTargets } from './targetQueries';
+import type { LineShiftCounts } from './figureQueries';
+import { loadDashboardRows } from './loadDashboardRows';
 
 /** An archived line or shift counts, with its target, only on a date on which it has inspections. */
 function selectWorkingLinesAndShifts(
@@ -46,21 +40,7 @@ function getShiftStatus(plan: ShiftPlan | undefined, nowMs: number): Dashboard['
 
 export async function getDashboard(database: Database, scope: DashboardScope): Promise<Dashboard> {
   const { nowMs, factoryCatalog } = scope;
-  const [
-    { lineRows, hourRows },
-    targets,
-    openRepairCount,
-    topDefectTypes,
-    repeatingDefects,
-    silentDevices,
-  ] = await Promise.all([
-    loadResultCounts(database, scope),
-    loadEffectiveTargets(database, scope),
-    countOpenRepairs(database, scope),
-    loadTopDefectTypes(database, scope),
-    loadRepeatingDefects(database, scope),
-    loadSilentDevices(database, scope),
-  ]);
+  const { lineRows, hourRows, targets, ...sections } = await loadDashboardRows(database, scope);
   const { lines, plans } = selectWorkingLinesAndShifts(scope, lineRows, targets);
   const [nearestPlan] = plans;
 
@@ -71,11 +51,8 @@ export async function getDashboard(database: Database, scope: DashboardScope): P
     totals: calculateTotals(lineRows),
     ...calculateTargetProgress(plans, lineRows, nowMs),
     hourlyTargetCount: nearestPlan ? calculateHourlyTargetCount(nearestPlan) : null,
-    openRepairCount,
     hourlyTotals: calculateHourlyTotals(plans, hourRows, factoryCatalog.catalog.factory.timeZone),
     lineTotals: calculateLineTotals(lines, plans, lineRows, nowMs),
-    topDefectTypes,
-    repeatingDefects,
-    silentDevices,
+    ...sections,
   };
 }

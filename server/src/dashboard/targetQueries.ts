@@ -1,18 +1,15 @@
 import type { Target } from '@topstitch/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/createDatabase';
 import { incrementCatalogVersion } from '../reference-data/changeTracking';
 import type { DashboardScope } from './dashboardScope';
 
-/** Returns the latest target of each line and shift on or before the shift's production date. */
-export async function loadEffectiveTargets(
-  database: Database,
-  scope: DashboardScope,
-): Promise<Target[]> {
+/** Selects the latest target of each line and shift on or before the shift's production date. */
+export function buildEffectiveTargetsQuery(scope: DashboardScope): RawBuilder<Target> {
   const lineIds = scope.lineIds ?? [...scope.factoryCatalog.linesById.keys()];
   const shiftIds = scope.schedules.map((schedule) => schedule.shiftId);
   const dates = scope.schedules.map((schedule) => schedule.productionDate);
-  const { rows } = await sql<Target>`
+  return sql`(
     select target.*
     from unnest(${lineIds}::uuid[]) as line (id),
       unnest(${shiftIds}::uuid[], ${dates}::date[]) as shift (id, production_date),
@@ -23,8 +20,7 @@ export async function loadEffectiveTargets(
         limit 1
       ) as target
     where target.pieces > 0
-  `.execute(database);
-  return rows;
+  )`;
 }
 
 export async function saveTarget(
