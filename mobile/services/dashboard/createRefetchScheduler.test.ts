@@ -1,11 +1,12 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { waitForDelay } from '../waitForDelay';
 import { createRefetchScheduler } from './createRefetchScheduler';
 
 function createTestScheduler({ durationMs = 0, shouldFail = false } = {}) {
   const startTimesMs = [];
   const scheduler = createRefetchScheduler(async () => {
     startTimesMs.push(Date.now());
-    await new Promise((resolve) => setTimeout(resolve, durationMs));
+    await waitForDelay(durationMs);
     if (shouldFail) throw new Error('request failed');
   }, 1000);
   return { scheduler, startTimesMs };

@@ -1,3 +1,5 @@
+import { waitForDelay } from '../waitForDelay';
+
 export const DASHBOARD_REFETCH_INTERVAL_MS = 1_000;
 
 export interface RefetchScheduler {
@@ -22,8 +24,7 @@ export function createRefetchScheduler(
     isRunning = true;
     while (isRequested) {
       isRequested = false;
-      const interval = new Promise<void>((resolve) => setTimeout(resolve, minIntervalMs));
-      await Promise.allSettled([refetch(), interval]);
+      await Promise.allSettled([refetch(), waitForDelay(minIntervalMs)]);
     }
     isRunning = false;
   }

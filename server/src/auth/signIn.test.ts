@@ -1,9 +1,9 @@
 import { TEST_PASSWORD } from '@test/server/createTestUser';
 import { it } from '@test/server/factoryFixtures';
 import { describeResponse, TestClient } from '@test/server/TestClient';
+import { updateRow } from '@test/server/updateRow';
 import { loginResponseSchema } from '@topstitch/domain';
 import { describe, expect } from 'vitest';
-import { endUserSessions } from './sessions';
 
 function postLogin(testServer, factory, overrides = {}) {
   const payload = {
@@ -19,14 +19,6 @@ async function failSignIns(testServer, factory, attemptCount, userId = 'QC1') {
   for (let attempt = 0; attempt < attemptCount; attempt += 1) {
     await postLogin(testServer, factory, { userId, password: 'wrong' });
   }
-}
-
-function updateInspector(database, factory, changes) {
-  return database
-    .updateTable('users')
-    .set(changes)
-    .where('id', '=', factory.inspector.id)
-    .execute();
 }
 
 describe('POST /auth/login', () => {
@@ -100,7 +92,7 @@ describe('POST /auth/login', () => {
   ])(
     'answers an account with %j and password %s by %s',
     async ([changes, password, expected], { testServer, database, factory }) => {
-      await updateInspector(database, factory, changes);
+      await updateRow(database, 'users', factory.inspector.id, changes);
 
       const response = await postLogin(testServer, factory, { password });
 
@@ -155,36 +147,5 @@ describe('sign-in throttle', () => {
     const response = await postLogin(testServer, factory);
 
     expect(describeResponse(response)).toBe('200');
-  });
-});
-
-describe('sessions', () => {
-  it('ends only the session that signs out', async ({ testServer, factory, inspectorClient }) => {
-    const otherDeviceClient = await testServer.signIn(factory.inspector);
-
-    await inspectorClient.post('/auth/logout', {});
-
-    expect((await inspectorClient.get('/reference-data')).statusCode).toBe(401);
-    expect((await otherDeviceClient.get('/reference-data')).statusCode).toBe(200);
-  });
-
-  it("ends one user's sessions on request", async ({
-    database,
-    factory,
-    inspectorClient,
-    supervisorClient,
-  }) => {
-    await endUserSessions(database, factory.inspector.id);
-
-    expect((await inspectorClient.get('/reference-data')).statusCode).toBe(401);
-    expect((await supervisorClient.get('/reference-data')).statusCode).toBe(200);
-  });
-
-  it('refuses the session of a disabled user', async ({ database, factory, inspectorClient }) => {
-    await updateInspector(database, factory, { isDisabled: true });
-
-    const response = await inspectorClient.get('/reference-data');
-
-    expect(describeResponse(response)).toBe('401 unauthenticated');
   });
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { it } from '@test/server/factoryFixtures';
 import { buildInspection, buildReinspection, buildVoid } from '@test/server/recordBuilders';
 import { describeResponse } from '@test/server/TestClient';
+import { updateRow } from '@test/server/updateRow';
 import { describe, expect } from 'vitest';
 
 function buildUnregisteredAlter(factory, overrides = {}) {
@@ -107,11 +108,7 @@ describe('voiding a failed record', () => {
     const stored = buildInspection(factory);
     const failed = buildUnregisteredAlter(factory);
     await inspectorClient.uploadBatch([stored, failed]);
-    await database
-      .updateTable('failedRecords')
-      .set({ id: stored.id })
-      .where('id', '=', failed.id)
-      .execute();
+    await updateRow(database, 'failedRecords', failed.id, { id: stored.id });
 
     await inspectorClient.storeRecords(buildVoid(stored));
 

@@ -1,6 +1,7 @@
 import { it } from '@test/server/factoryFixtures';
 import { buildInspection } from '@test/server/recordBuilders';
 import { connectSocket, waitUntil } from '@test/server/testSockets';
+import { updateRow } from '@test/server/updateRow';
 import { io } from 'socket.io-client';
 import { describe, expect, onTestFinished } from 'vitest';
 import { endUserSessions } from '../auth/sessions';
@@ -96,11 +97,7 @@ describe('dashboard:update', () => {
     const { updatedLineIds } = await connectUser(testServer, factory.supervisor);
     const [, oldLine, newLine] = factory.lines;
     const lineIds = [newLine.id];
-    await database
-      .updateTable('users')
-      .set({ lineIds })
-      .where('id', '=', factory.supervisor.id)
-      .execute();
+    await updateRow(database, 'users', factory.supervisor.id, { lineIds });
     const waitForNewLineEvent = () => {
       updatedLineIds.length = 0;
       return waitUntil(async () => {

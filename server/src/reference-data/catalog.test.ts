@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { it } from '@test/server/factoryFixtures';
 import { createTestImage } from '@test/server/testImages';
+import { updateRow } from '@test/server/updateRow';
 import { catalogSchema } from '@topstitch/domain';
 import { describe, expect } from 'vitest';
 import { incrementCatalogVersion } from './changeTracking';
@@ -44,7 +45,7 @@ describe('catalog', () => {
     const { cursor } = (await inspectorClient.get('/reference-data')).json();
     const unchangedPage = (await inspectorClient.get('/reference-data', { cursor })).json();
     const operations = { operations: ['Hem'], importedOperations: ['Press', 'Hem'] };
-    await database.updateTable('factories').set(operations).where('id', '=', factory.id).execute();
+    await updateRow(database, 'factories', factory.id, operations);
     await incrementCatalogVersion(database, factory.id);
 
     const changedPage = (await inspectorClient.get('/reference-data', { cursor })).json();
@@ -82,11 +83,7 @@ describe('catalog', () => {
       .insertInto('styleImages')
       .values({ ...image, factoryId: factory.id })
       .execute();
-    await database
-      .updateTable('styles')
-      .set({ imageId: image.id })
-      .where('id', '=', factory.style.id)
-      .execute();
+    await updateRow(database, 'styles', factory.style.id, { imageId: image.id });
     await incrementCatalogVersion(database, factory.id);
     const [style] = (await inspectorClient.get('/reference-data')).json().styles;
 

@@ -1,6 +1,7 @@
 import { it } from '@test/server/factoryFixtures';
 import { buildInspection } from '@test/server/recordBuilders';
 import { describeResponse } from '@test/server/TestClient';
+import { updateRow } from '@test/server/updateRow';
 import { describe, expect } from 'vitest';
 import { markBundlesChanged, rotateSyncEpoch } from './changeTracking';
 
@@ -16,10 +17,6 @@ async function getRemainingPages(client, firstPage) {
 
 function getBundleCodes(...pages) {
   return pages.flatMap((page) => page.bundles.map(({ code }) => code)).sort();
-}
-
-function updateBundle(database, bundle, changes) {
-  return database.updateTable('bundles').set(changes).where('id', '=', bundle.id).execute();
 }
 
 describe('full download', () => {
@@ -42,7 +39,7 @@ describe('full download', () => {
     'includes a bundle with %j only while it has an open ticket',
     async (changes, { database, factory, inspectorClient }) => {
       await inspectorClient.storeRecords(buildInspection(factory, { result: 'altered' }));
-      await updateBundle(database, factory.bundle, changes);
+      await updateRow(database, 'bundles', factory.bundle.id, changes);
       await factory.createBundle('B2', changes);
 
       const page = await getPage(inspectorClient);
@@ -71,11 +68,7 @@ describe('full download', () => {
   it("restarts when the user's lines change", async ({ database, factory, inspectorClient }) => {
     const { cursor } = await getPage(inspectorClient);
     const lineIds = [factory.lines[1].id];
-    await database
-      .updateTable('users')
-      .set({ lineIds })
-      .where('id', '=', factory.inspector.id)
-      .execute();
+    await updateRow(database, 'users', factory.inspector.id, { lineIds });
 
     const page = await getPage(inspectorClient, cursor);
 
@@ -129,7 +122,7 @@ describe('changes since a cursor', () => {
   it('sends a moved bundle to its old line', async ({ database, factory, inspectorClient }) => {
     const { cursor } = await getPage(inspectorClient);
     const lineId = factory.lines[2].id;
-    await updateBundle(database, factory.bundle, { lineId });
+    await updateRow(database, 'bundles', factory.bundle.id, { lineId });
     await markBundlesChanged(database, [factory.bundle.id]);
 
     const page = await getPage(inspectorClient, cursor);
@@ -144,7 +137,7 @@ describe('changes since a cursor', () => {
   }) => {
     for (const code of ['B2', 'B3']) await factory.createBundle(code, { quantity: 999 });
     const firstPage = await getPage(inspectorClient);
-    await updateBundle(database, factory.bundle, { isArchived: true });
+    await updateRow(database, 'bundles', factory.bundle.id, { isArchived: true });
     await markBundlesChanged(database, [factory.bundle.id]);
     const laterPages = await getRemainingPages(inspectorClient, firstPage);
 

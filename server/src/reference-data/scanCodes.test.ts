@@ -1,10 +1,7 @@
 import { it } from '@test/server/factoryFixtures';
 import { describeResponse } from '@test/server/TestClient';
+import { updateRow } from '@test/server/updateRow';
 import { describe, expect } from 'vitest';
-
-function updatePiece(database, piece, changes) {
-  return database.updateTable('pieces').set(changes).where('id', '=', piece.id).execute();
-}
 
 describe('GET /scan-codes', () => {
   it.for(['B1', 'B1-001', 'b1-001', ']Q1B1-001', 'B1-001\r\n'])(
@@ -24,7 +21,7 @@ describe('GET /scan-codes', () => {
     factory,
     inspectorClient,
   }) => {
-    await updatePiece(database, factory.bundle.pieces[0], {
+    await updateRow(database, 'pieces', factory.bundle.pieces[0].id, {
       code: '0096619663712',
       codeKey: '0096619663712',
     });
@@ -58,7 +55,7 @@ describe('GET /scan-codes', () => {
     factory,
     inspectorClient,
   }) => {
-    await updatePiece(database, factory.bundle.pieces[19], { isArchived: true });
+    await updateRow(database, 'pieces', factory.bundle.pieces[19].id, { isArchived: true });
 
     const pieceResponse = await inspectorClient.get('/scan-codes', { code: 'B1-020' });
     const bundleResponse = await inspectorClient.get('/scan-codes', { code: 'B1' });
