@@ -21,6 +21,13 @@ export default {
     testMatch: ['**/*.test.tsx'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
     setupFilesAfterEnv: ['<rootDir>/test/app/setUpJest.ts'],
+    // The preset's own transform, with React Compiler as in the app's builds.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   })),
 };

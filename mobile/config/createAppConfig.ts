@@ -34,6 +34,7 @@ export function createAppConfig({
     icon: `${imageDirectory}/icon.png`,
     locales: permissionPrompts,
     extra,
+    experiments: { reactCompiler: true },
     android: {
       package: applicationId,
       versionCode: BUILD_NUMBER,

@@ -9,7 +9,7 @@ function createYangonFormatters(language = 'en', direction = 'ltr') {
     language,
     direction,
     utcOffsetMinutes: 390,
-    getTimeMs: () => Date.parse('2026-07-13T18:00Z'),
+    currentDate: '2026-07-14',
   });
 }
 

@@ -40,7 +40,8 @@ interface FormatterOptions {
   language: Language;
   direction: 'ltr' | 'rtl';
   utcOffsetMinutes: number;
-  getTimeMs: () => number;
+  /** The factory's calendar date, `YYYY-MM-DD`. */
+  currentDate: string;
 }
 
 function getUntranslatedName(row: NamedRow): string {
@@ -53,12 +54,21 @@ function normalizeNumerals(text: string): string {
   return normalizeDigits(text).replaceAll('٫', '.').replaceAll('٬', ',');
 }
 
+/** Adds the offset itself, because Hermes does not support time zones on every iOS version. */
+export function getFactoryTime(
+  time: Time,
+  utcOffsetMinutes: number,
+): { date: string; timeOfDay: string } {
+  const isoTime = new Date(new Date(time).getTime() + utcOffsetMinutes * MINUTE_MS).toISOString();
+  return { date: isoTime.slice(0, 10), timeOfDay: isoTime.slice(11, 16) };
+}
+
 export function createFormatters({
   t,
   language,
   direction,
   utcOffsetMinutes,
-  getTimeMs,
+  currentDate,
 }: FormatterOptions): Formatters {
   // Every language uses ASCII digits, as tapes, labels and the keypad do.
   const locale = `${language}-u-nu-latn`;
@@ -68,19 +78,13 @@ export function createFormatters({
     maximumFractionDigits: 1,
   });
 
-  // Hermes does not support time zones on every iOS version, so the offset is added here.
-  function getFactoryTime(time: Time): { date: string; timeOfDay: string } {
-    const isoTime = new Date(new Date(time).getTime() + utcOffsetMinutes * MINUTE_MS).toISOString();
-    return { date: isoTime.slice(0, 10), timeOfDay: isoTime.slice(11, 16) };
-  }
-
   const formatDate: Formatters['formatDate'] = (
     date,
     options = { day: 'numeric', month: 'short' },
   ) => normalizeNumerals(parseISO(date).toLocaleDateString(locale, options));
 
   function formatDateTime(time: Time): string {
-    const { date, timeOfDay } = getFactoryTime(time);
+    const { date, timeOfDay } = getFactoryTime(time, utcOffsetMinutes);
     return `${formatDate(date)} ${timeOfDay}`;
   }
 
@@ -88,7 +92,7 @@ export function createFormatters({
     formatDate,
     formatDateTime,
     formatCount: (count) => normalizeNumerals(countFormat.format(count)),
-    formatDecimal: (value) => decimalFormat.format(value),
+    formatDecimal: (value) => normalizeNumerals(decimalFormat.format(value)),
     formatPercent: (percent) =>
       percent === null
         ? '–'
@@ -96,8 +100,8 @@ export function createFormatters({
     formatName: (row) => (row ? (row.translations[language] ?? getUntranslatedName(row)) : ''),
 
     formatTime(time) {
-      const isToday = getFactoryTime(time).date === getFactoryTime(getTimeMs()).date;
-      return isToday ? getFactoryTime(time).timeOfDay : formatDateTime(time);
+      const { date, timeOfDay } = getFactoryTime(time, utcOffsetMinutes);
+      return date === currentDate ? timeOfDay : formatDateTime(time);
     },
 
     formatDuration(durationMs) {

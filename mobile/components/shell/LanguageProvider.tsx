@@ -6,25 +6,27 @@ import { FormattersContext } from '@/contexts/FormattersContext';
 import { LanguageContext } from '@/contexts/LanguageContext';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useRuntime } from '@/hooks/useRuntime';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
+import { useServices } from '@/hooks/useServices';
 import { selectUtcOffsetMinutes } from '@/store/catalog/catalogSlice';
 import { selectUser } from '@/store/session/sessionSlice';
 import { selectLanguage } from '@/store/settings/settingsSelectors';
 import { changeLanguage } from '@/store/settings/settingsThunks';
-import { createFormatters } from '@/utils/createFormatters';
+import { createFormatters, getFactoryTime } from '@/utils/createFormatters';
 import { findSupportedLanguage } from '@/utils/findSupportedLanguage';
 import { createI18n } from '@/locales/i18n';
 
 /** Applies the current language to text, formats and the layout direction, with no restart. */
 export function LanguageProvider({ children }: PropsWithChildren): ReactElement {
   const dispatch = useAppDispatch();
-  const { clock, services } = useRuntime();
+  const { RootView } = useServices();
   const deviceLanguage = findSupportedLanguage(useLocales().map((locale) => locale.languageCode));
   const language = useAppSelector(selectLanguage) ?? deviceLanguage;
   const utcOffsetMinutes = useAppSelector(selectUtcOffsetMinutes);
   const wasChosenAtSignIn = useAppSelector(
     (state) => state.settings.isSignInLanguagePending && selectUser(state) !== null,
   );
+  const currentDate = getFactoryTime(useCurrentTimeMs(), utcOffsetMinutes).date;
   const { direction } = LANGUAGE_PROFILES[language];
 
   const i18n = useMemo(() => createI18n(language), [language]);
@@ -35,9 +37,9 @@ export function LanguageProvider({ children }: PropsWithChildren): ReactElement 
         language,
         direction,
         utcOffsetMinutes,
-        getTimeMs: () => clock.getTimeMs(),
+        currentDate,
       }),
-    [clock, direction, i18n, language, utcOffsetMinutes],
+    [currentDate, direction, i18n, language, utcOffsetMinutes],
   );
 
   useEffect(() => {
@@ -48,7 +50,7 @@ export function LanguageProvider({ children }: PropsWithChildren): ReactElement 
     <I18nextProvider i18n={i18n}>
       <LanguageContext value={language}>
         <FormattersContext value={formatters}>
-          <services.RootView direction={direction}>{children}</services.RootView>
+          <RootView direction={direction}>{children}</RootView>
         </FormattersContext>
       </LanguageContext>
     </I18nextProvider>
