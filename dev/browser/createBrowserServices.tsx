@@ -35,10 +35,18 @@ function BrowserRootView({ direction, children }: RootViewProps): ReactElement {
 export function createBrowserServices(
   serverUrl: string,
 ): AppServices & { labelPrinter: FakeLabelPrinter } {
+  const portableServices = createPortableServices(serverUrl);
+
   return {
-    ...createPortableServices(serverUrl),
+    ...portableServices,
     ...createBrowserPrintingServices(),
     deviceEvents: { ...deviceEvents, subscribeToBackButton: () => () => undefined },
+    async openDatabase() {
+      const connection = await portableServices.openDatabase();
+      // A browser has no shared memory, so SQLite needs this lock to use WAL as it does on a phone.
+      await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+      return connection;
+    },
     secureStorage,
     fileSharer,
     photoStorage: browserPhotoStorage,

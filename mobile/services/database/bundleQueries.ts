@@ -1,7 +1,6 @@
 import type { Bundle, BundleState, PieceWithState } from '@topstitch/domain';
 import type { SqlConnection } from '../device/types';
-import { getDownloadNumber } from './downloadStates';
-import { JSON_LIST, selectBodies, selectFirstBody } from './selectRows';
+import { JSON_LIST, selectFirstBody } from './selectRows';
 
 export interface CachedPiece {
   bundle: Bundle;
@@ -15,17 +14,18 @@ interface BundleMatch {
 }
 
 /** Returns the bundle as the server last sent it, without local records. */
-export async function findCachedBundle(
+export function findCachedBundle(
   sql: SqlConnection,
   factoryId: string,
   bundleId: string,
 ): Promise<BundleState | null> {
-  const bundleQuery = 'SELECT body FROM bundles WHERE id = ? AND factory_id = ?';
-  const bundle = await selectFirstBody<Bundle>(sql, bundleQuery, [bundleId, factoryId]);
-  if (!bundle) return null;
-
-  const pieceQuery = 'SELECT body FROM pieces WHERE bundle_id = ? ORDER BY piece_number';
-  return { bundle, pieces: await selectBodies(sql, pieceQuery, [bundleId]) };
+  return selectFirstBody(
+    sql,
+    `SELECT json_object('bundle', json(body), 'pieces', json((
+       SELECT json_group_array(json(body) ORDER BY piece_number) FROM pieces WHERE bundle_id = bundles.id
+     ))) AS bundleState FROM bundles WHERE id = ? AND factory_id = ?`,
+    [bundleId, factoryId],
+  );
 }
 
 /**
@@ -37,14 +37,15 @@ export async function findBundleByCode(
   factoryId: string,
   codeKeys: string[],
 ): Promise<BundleMatch | null> {
-  const downloadNumber = await getDownloadNumber(sql, factoryId);
   for (const codeKey of codeKeys) {
     const [row] = await sql.getAllAsync<{ bundleId: string; isInScope: number }>(
-      `SELECT id AS bundleId, is_in_scope AND download_number = ? AS isInScope FROM bundles
+      `SELECT id AS bundleId, is_in_scope AND download_number = (
+         SELECT body ->> 'downloadNumber' FROM download_states WHERE factory_id = bundles.factory_id
+       ) AS isInScope FROM bundles
        WHERE (code_key = ? OR id IN (SELECT bundle_id FROM pieces WHERE code_key = ?))
          AND factory_id = ?
        ORDER BY rowid DESC LIMIT 1`,
-      [downloadNumber, codeKey, codeKey, factoryId],
+      [codeKey, codeKey, factoryId],
     );
     if (row) return { bundleId: row.bundleId, isInScope: row.isInScope === 1 };
   }

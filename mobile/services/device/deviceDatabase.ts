@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { cachePreparedStatements } from '../database/cachePreparedStatements';
 import type { SqlConnection } from './types';
 
 /**
@@ -10,10 +11,12 @@ export function createDatabaseOpener(): () => Promise<SqlConnection> {
   let connection: Promise<SqlConnection> | undefined;
 
   return () => {
-    connection ??= openDatabaseAsync('topstitch.db').catch((error: unknown) => {
-      connection = undefined;
-      throw error;
-    });
+    connection ??= openDatabaseAsync('topstitch.db')
+      .then(cachePreparedStatements)
+      .catch((error: unknown) => {
+        connection = undefined;
+        throw error;
+      });
     return connection;
   };
 }
