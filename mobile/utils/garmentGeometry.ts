@@ -1,3 +1,5 @@
+import { clampValue } from '@topstitch/domain';
+
 const MAX_ZOOM_SCALE = 4;
 /** Leaves room for the pin of a marker on the image's edge. */
 const IMAGE_MARGIN = 10;
@@ -53,10 +55,6 @@ export function findNearestMarker<Marker extends Point>(
     return Math.hypot(point.x - tap.x, point.y - tap.y);
   });
   return markers[distances.indexOf(Math.min(...distances))];
-}
-
-function clampValue(value: number, minValue: number, maxValue: number): number {
-  return Math.min(Math.max(value, minValue), maxValue);
 }
 
 /** Moves the zoomed image by `offset`, keeping the viewport covered. */

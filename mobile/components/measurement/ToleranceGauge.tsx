@@ -1,4 +1,9 @@
-import { formatDeviation, type MeasurementUnit, type ToleranceBand } from '@topstitch/domain';
+import {
+  clampValue,
+  formatDeviation,
+  type MeasurementUnit,
+  type ToleranceBand,
+} from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
@@ -26,7 +31,7 @@ interface ToleranceGaugeProps {
 }
 
 function getX(bandPosition: number): string {
-  const clampedPosition = Math.min(Math.max(bandPosition, -MAX_BAND_POSITION), MAX_BAND_POSITION);
+  const clampedPosition = clampValue(bandPosition, -MAX_BAND_POSITION, MAX_BAND_POSITION);
   return `${50 + (clampedPosition * BAND_WIDTH_PERCENT) / 2}%`;
 }
 

@@ -1,3 +1,4 @@
+import { clampValue } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADIUS } from '@/constants/theme';
@@ -15,7 +16,7 @@ export function ProgressBar({
   color = COLORS.accent,
   trackColor = COLORS.background,
 }: ProgressBarProps): ReactElement {
-  const percent = Math.min(Math.max(fraction, 0), 1) * 100;
+  const percent = clampValue(fraction, 0, 1) * 100;
 
   return (
     <View aria-hidden style={[styles.track, { backgroundColor: trackColor }]}>
