@@ -1,10 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from './useServices';
 
-/** Calls `onBackPress` for Android's back button. Returning false passes the press on. */
-export function useBackButton(onBackPress: () => boolean): void {
+/**
+ * Calls `onBackPress` for Android's back button, ahead of the listeners that were enabled earlier.
+ * Returning false passes the press on.
+ */
+export function useBackButton(onBackPress: () => boolean, isEnabled = true): void {
   const { deviceEvents } = useServices();
   const handleBackPress = useEffectEvent(onBackPress);
 
-  useEffect(() => deviceEvents.subscribeToBackButton(() => handleBackPress()), [deviceEvents]);
+  useEffect(
+    () => (isEnabled ? deviceEvents.subscribeToBackButton(() => handleBackPress()) : undefined),
+    [deviceEvents, isEnabled],
+  );
 }

@@ -5,9 +5,11 @@ import { IsOverlayOpenContext } from '@/contexts/OverlayContext';
 import { useTouchGuard } from '@/contexts/TouchGuardContext';
 import { useDiscardConfirmation } from '@/hooks/inspection/useDiscardConfirmation';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useKeepAwakeWhileFocused } from '@/hooks/useKeepAwakeWhileFocused';
 import { useLayout } from '@/hooks/useLayout';
+import { useRuntime } from '@/hooks/useRuntime';
 import {
   getCurrentStep,
   hasDefectsOrPhotos,
@@ -17,12 +19,14 @@ import {
   type DraftStep,
 } from '@/store/draft/draft';
 import { popStep } from '@/store/draft/draftEdits';
+import { selectDraft } from '@/store/draft/draftSlice';
 import { closeDraft, editDraft } from '@/store/draft/draftThunks';
 import { DefectEntryScreen } from './DefectEntryScreen';
 import { InspectionScreen } from './InspectionScreen';
 import { MeasurementScreen } from './MeasurementScreen';
 import { ReinspectionScreen } from './ReinspectionScreen';
 import { RejectEvidenceScreen } from './RejectEvidenceScreen';
+import { RetainedStep } from './RetainedStep';
 import type { StepScreenProps } from './stepScreenProps';
 
 interface StepDefinition {
@@ -38,21 +42,31 @@ const STEP_DEFINITIONS: Record<DraftStep, StepDefinition> = {
   reinspection: { StepScreen: ReinspectionScreen, losesEntriesOnBack: hasEntries },
 };
 
-/** Shows the current step of `draft`, and steps back on the header's and Android's back button. */
-export function InspectionFlow({ draft }: { draft: Draft }): ReactElement {
+/** The steps of a pass, which nearly every piece goes through. */
+const RETAINED_STEPS: DraftStep[] = ['inspection', 'measurement'];
+
+/** Shows the current step of the user's draft, and steps back on the header's and Android's back button. */
+export function InspectionFlow(): ReactElement {
   const dispatch = useAppDispatch();
+  const { store } = useRuntime();
   const navigation = useNavigation();
   const { isTablet } = useLayout();
   const isOverlayOpen = useContext(IsOverlayOpenContext);
   const guardTouches = useTouchGuard();
   const { confirmDiscard, discardDialog } = useDiscardConfirmation();
-  const step = getCurrentStep(draft);
-  const { StepScreen } = STEP_DEFINITIONS[isTablet && step === 'defects' ? 'inspection' : step];
-  useKeepAwakeWhileFocused();
+  const draft = useAppSelector(selectDraft);
+  const hasDraft = draft !== undefined;
+  const step = draft ? getCurrentStep(draft) : 'inspection';
+  const shownStep = isTablet && step === 'defects' ? 'inspection' : step;
+  const { StepScreen } = STEP_DEFINITIONS[shownStep];
+  useKeepAwakeWhileFocused(hasDraft);
 
   function goBack(): void {
-    confirmDiscard(STEP_DEFINITIONS[step].losesEntriesOnBack(draft), () =>
-      dispatch(draft.steps.length > 1 ? editDraft(popStep) : closeDraft()),
+    const openDraft = selectDraft(store.getState());
+    if (!openDraft) return;
+    const { losesEntriesOnBack } = STEP_DEFINITIONS[getCurrentStep(openDraft)];
+    confirmDiscard(losesEntriesOnBack(openDraft), () =>
+      dispatch(openDraft.steps.length > 1 ? editDraft(popStep) : closeDraft()),
     );
   }
 
@@ -60,17 +74,30 @@ export function InspectionFlow({ draft }: { draft: Draft }): ReactElement {
     if (isOverlayOpen || !navigation.isFocused()) return false;
     goBack();
     return true;
-  });
+  }, hasDraft);
 
   useLayoutEffect(() => {
+    if (!hasDraft) return undefined;
     guardTouches();
     return guardTouches;
-  }, [guardTouches, step, draft.recordId, draft.pendingVoid]);
+  }, [guardTouches, hasDraft, step, draft?.recordId, draft?.pendingVoid]);
 
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <StepScreen key={draft.recordId} draft={draft} onBack={goBack} />
+    <>
+      {RETAINED_STEPS.map((retainedStep) => (
+        <RetainedStep
+          key={retainedStep}
+          StepScreen={STEP_DEFINITIONS[retainedStep].StepScreen}
+          draft={retainedStep === shownStep ? draft : undefined}
+          onBack={goBack}
+        />
+      ))}
+      {draft && !RETAINED_STEPS.includes(shownStep) && (
+        <View style={StyleSheet.absoluteFill}>
+          <StepScreen key={draft.recordId} draft={draft} onBack={goBack} />
+        </View>
+      )}
       {discardDialog}
-    </View>
+    </>
   );
 }

@@ -16,6 +16,7 @@ import { ReportedGarmentCard } from '@/components/repairs/ReportedGarmentCard';
 import { Screen, ScrollContent } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useDiscardConfirmation } from '@/hooks/inspection/useDiscardConfirmation';
+import { useScrollReset } from '@/hooks/inspection/useScrollReset';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -44,9 +45,12 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
     workContext,
   );
 
+  const wouldPassLoseEntries = hasDefectsOrPhotos(draft);
+  const scrollRef = useScrollReset(draft.recordId);
+
   function chooseResult(result: InspectionResult): void {
     if (result === 'passed') {
-      confirmDiscard(hasDefectsOrPhotos(draft), () => dispatch(editDraft(startMeasurement)));
+      confirmDiscard(wouldPassLoseEntries, () => dispatch(editDraft(startMeasurement)));
     } else dispatch(editDraft(startDefectEntry(result)));
   }
 
@@ -71,7 +75,7 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
       subtitle={joinDetails(line?.name, t(`common:inspectionTypes.${workContext.type}`))}
     >
       <View style={styles.panes}>
-        <ActionPane actions={actions} style={isTablet && styles.piecePane}>
+        <ActionPane scrollRef={scrollRef} actions={actions} style={isTablet && styles.piecePane}>
           <PieceCard subject={draft} />
           {!previousInspection && <PieceNotices draft={draft} />}
           {draft.bundle && <BundleSection draft={draft} bundle={draft.bundle} />}
@@ -79,7 +83,7 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
           <LabelOfferBanner />
         </ActionPane>
         {isTablet && previousInspection && garmentStyle?.imageUrl && (
-          <ScrollContent style={styles.garmentPane}>
+          <ScrollContent key={draft.recordId} style={styles.garmentPane}>
             <ReportedGarmentCard
               garmentStyle={garmentStyle}
               defects={previousInspection.endedRepairTicket?.defects ?? []}
@@ -87,7 +91,7 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
           </ScrollContent>
         )}
         {isTablet && !previousInspection && (
-          <ActionPane actions={<DefectSaveButton draft={draft} />}>
+          <ActionPane key={draft.recordId} actions={<DefectSaveButton draft={draft} />}>
             <DefectEditor draft={draft} />
           </ActionPane>
         )}

@@ -1,5 +1,5 @@
 import type { InspectionResult } from '@topstitch/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivePointDisplay } from '@/components/measurement/ActivePointDisplay';
@@ -10,12 +10,14 @@ import { MeasurementList } from '@/components/measurement/MeasurementList';
 import { EmptyState, Screen, ScrollContent } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useInspectionFlow } from '@/contexts/InspectionFlowContext';
+import { useDraftState } from '@/hooks/inspection/useDraftState';
 import { useMeasurementForm } from '@/hooks/inspection/useMeasurementForm';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
 import { startDefectEntry } from '@/store/draft/draftEdits';
 import { editDraft } from '@/store/draft/draftThunks';
+import { selectPoint } from '@/store/draft/measurementEdits';
 import type { StepScreenProps } from './stepScreenProps';
 
 export function MeasurementScreen({ draft, onBack }: StepScreenProps): ReactElement {
@@ -24,9 +26,8 @@ export function MeasurementScreen({ draft, onBack }: StepScreenProps): ReactElem
   const { joinDetails } = useFormatters();
   const { isWide, isShort } = useLayout();
   const { saveResult } = useInspectionFlow();
-  const form = useMeasurementForm(draft.measurementEntries);
-  const [resultToConfirm, setResultToConfirm] = useState<InspectionResult | null>(null);
-  const { points, activeIndex, implausiblePoints } = form;
+  const { points, activeIndex, implausiblePoints, submitPoints } = useMeasurementForm(draft);
+  const [resultToConfirm, setResultToConfirm] = useDraftState<InspectionResult>();
   const activePoint = points[activeIndex];
 
   function applyResult(result: InspectionResult): void {
@@ -36,7 +37,7 @@ export function MeasurementScreen({ draft, onBack }: StepScreenProps): ReactElem
   }
 
   function submitResult(result: InspectionResult): void {
-    form.submitPoints(() =>
+    submitPoints(() =>
       implausiblePoints.length > 0 ? setResultToConfirm(result) : applyResult(result),
     );
   }
@@ -68,12 +69,7 @@ export function MeasurementScreen({ draft, onBack }: StepScreenProps): ReactElem
   return (
     <Screen title={t('title')} onBack={onBack} subtitle={subtitle}>
       <View style={[styles.panes, isWide && styles.widePanes]}>
-        <MeasurementList
-          points={points}
-          activeIndex={activeIndex}
-          onSelect={form.selectPoint}
-          onFlagChange={form.setFlag}
-        />
+        <MeasurementList recordId={draft.recordId} points={points} activeIndex={activeIndex} />
         <View
           style={[
             styles.keypadPane,
@@ -82,12 +78,7 @@ export function MeasurementScreen({ draft, onBack }: StepScreenProps): ReactElem
           ]}
         >
           {isWide && !isShort && <ActivePointDisplay point={activePoint} />}
-          <MeasurementKeypad
-            unit={activePoint.spec.unit}
-            onKeyPress={form.pressKey}
-            onEnterTarget={form.enterTarget}
-            onNext={form.selectNextPoint}
-          />
+          <MeasurementKeypad unit={activePoint.spec.unit} />
           {actions}
         </View>
       </View>
@@ -97,7 +88,8 @@ export function MeasurementScreen({ draft, onBack }: StepScreenProps): ReactElem
           onConfirm={() => applyResult(resultToConfirm)}
           onClose={() => {
             setResultToConfirm(null);
-            form.selectPoint(points.findIndex((point) => implausiblePoints.includes(point)));
+            const firstIndex = points.findIndex((point) => implausiblePoints.includes(point));
+            dispatch(editDraft(selectPoint(firstIndex)));
           }}
         />
       )}

@@ -1,7 +1,7 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { selectDraft } from '@/store/draft/draftSlice';
+import { selectHasDraft } from '@/store/draft/draftSlice';
 import { InspectionFlow } from '../inspection/InspectionFlow';
 import { TabNavigator } from './TabNavigator';
 
@@ -10,16 +10,14 @@ import { TabNavigator } from './TabNavigator';
  * it opens with no navigation, and the scanner input of the tab beneath keeps the keyboard focus.
  */
 export function MainScreen(): ReactElement {
-  const draft = useAppSelector(selectDraft);
-  // One element, so that an edit of the draft does not render the tabs again.
-  const tabs = useMemo(() => <TabNavigator />, []);
+  const hasDraft = useAppSelector(selectHasDraft);
 
   return (
     <>
-      <View collapsable={false} aria-hidden={draft !== undefined} style={styles.tabs}>
-        {tabs}
+      <View collapsable={false} aria-hidden={hasDraft} style={styles.tabs}>
+        <TabNavigator />
       </View>
-      {draft && <InspectionFlow draft={draft} />}
+      <InspectionFlow />
     </>
   );
 }

@@ -1,7 +1,8 @@
-import { MAX_DEFECTS_PER_RECORD } from '@topstitch/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListCard, showToast } from '@/components/ui';
+import { EmptyState, ListCard } from '@/components/ui';
+import { useDefectLimit } from '@/hooks/inspection/useDefectLimit';
+import { useDraftState } from '@/hooks/inspection/useDraftState';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useServices } from '@/hooks/useServices';
@@ -26,8 +27,9 @@ export function DefectEditor({ draft }: { draft: Draft }): ReactElement {
   const { t } = useTranslation('defects');
   const dispatch = useAppDispatch();
   const { randomSource } = useServices();
+  const runWithinDefectLimit = useDefectLimit();
   const garmentStyle = useCatalogIndex().styles.get(draft.bundle?.styleId ?? '');
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [sheet, setSheet] = useDraftState<OpenSheet>();
   const markers = garmentStyle?.markers.filter((marker) => !marker.isArchived) ?? [];
   const flaggedEntries = listFlaggedEntries(draft);
   const rowCount = flaggedEntries.length + draft.defects.length;
@@ -38,8 +40,7 @@ export function DefectEditor({ draft }: { draft: Draft }): ReactElement {
 
   function selectMarker(markerId: string | null): void {
     playHaptic('selection');
-    if (rowCount < MAX_DEFECTS_PER_RECORD) setSheet({ kind: 'types', markerId });
-    else showToast({ tone: 'alter', title: t('listFull', { limit: MAX_DEFECTS_PER_RECORD }) });
+    runWithinDefectLimit(() => setSheet({ kind: 'types', markerId }));
   }
 
   function openMarkerList(): void {

@@ -1,11 +1,12 @@
 import type { BundleState } from '@topstitch/domain';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, CardHeader, Icon, ProgressBar, Touchable } from '@/components/ui';
 import { OUTCOME_APPEARANCES } from '@/constants/outcomes';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useWorkContext } from '@/hooks/useWorkContext';
+import type { Outcome } from '@/utils/outcomes';
 import { getPieceOutcome } from '@/utils/pieceProgress';
 
 /** A larger bundle gets one bar, because its segments would be too thin to see. */
@@ -16,6 +17,17 @@ interface BundleProgressCardProps extends PropsWithChildren {
   currentPieceId: string | undefined;
   onPress: () => void;
 }
+
+const PieceSegment = memo(function PieceSegment({
+  outcome,
+  isCurrent,
+}: {
+  outcome: Outcome | null;
+  isCurrent: boolean;
+}): ReactElement {
+  const fillStyle = outcome && { backgroundColor: OUTCOME_APPEARANCES[outcome].fillColor };
+  return <View style={[styles.segment, isCurrent && styles.currentSegment, fillStyle]} />;
+});
 
 export function BundleProgressCard({
   bundleState,
@@ -47,15 +59,8 @@ export function BundleProgressCard({
           <ProgressBar fraction={inspectedCount / segments.length} color={COLORS.pass} />
         ) : (
           <View aria-hidden style={styles.segments}>
-            {segments.map(({ id, outcome }) => (
-              <View
-                key={id}
-                style={[
-                  styles.segment,
-                  id === currentPieceId && styles.currentSegment,
-                  outcome && { backgroundColor: OUTCOME_APPEARANCES[outcome].fillColor },
-                ]}
-              />
+            {segments.map(({ id, outcome }, index) => (
+              <PieceSegment key={index} outcome={outcome} isCurrent={id === currentPieceId} />
             ))}
           </View>
         )}

@@ -1,9 +1,10 @@
 import type { Bundle, PieceWithState } from '@topstitch/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Skeleton } from '@/components/ui';
 import { useInspectionFlow } from '@/contexts/InspectionFlowContext';
 import { useDiscardConfirmation } from '@/hooks/inspection/useDiscardConfirmation';
+import { useDraftState } from '@/hooks/inspection/useDraftState';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useBundleState } from '@/hooks/useBundleState';
 import { useWorkContext } from '@/hooks/useWorkContext';
@@ -28,7 +29,7 @@ export function BundleSection({ draft, bundle }: BundleSectionProps): ReactEleme
   const { passPieces } = useInspectionFlow();
   const { confirmDiscard, discardDialog } = useDiscardConfirmation();
   const { data: bundleState, isPending } = useBundleState(bundle.id);
-  const [isPassDialogOpen, setIsPassDialogOpen] = useState(false);
+  const [isPassDialogOpen, setIsPassDialogOpen] = useDraftState<boolean>();
   if (!bundleState) return isPending ? <Skeleton height={76} /> : null;
 
   const remainingPieces = listRemainingPieces(bundleState.pieces, stage, draft.piece?.pieceNumber);

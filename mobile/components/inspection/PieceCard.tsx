@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StyleThumbnail } from '@/components/defects/StyleThumbnail';
@@ -10,8 +10,34 @@ import { useLayout } from '@/hooks/useLayout';
 import { useWorkContext } from '@/hooks/useWorkContext';
 import type { DraftSubject } from '@/store/draft/draft';
 
+interface PieceFieldProps {
+  field: 'color' | 'size' | 'group' | 'operation' | 'line' | 'bundle';
+  value: string | undefined;
+  isWide: boolean;
+}
+
+const PieceField = memo(function PieceField({
+  field,
+  value,
+  isWide,
+}: PieceFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { isNarrow } = useLayout();
+
+  return (
+    <View accessible style={[styles.field, isWide && styles.wideField]}>
+      <AppText size="caption" color={COLORS.textSecondary}>
+        {t(`fields.${field}`)}
+      </AppText>
+      <AppText size={isNarrow ? 'label' : 'body'} weight="semibold">
+        {value || '–'}
+      </AppText>
+    </View>
+  );
+});
+
 export function PieceCard({ subject }: { subject: DraftSubject }): ReactElement {
-  const { t } = useTranslation(['inspection', 'common']);
+  const { t } = useTranslation('inspection');
   const { joinDetails } = useFormatters();
   const { isShort, isNarrow } = useLayout();
   const { operation } = useWorkContext();
@@ -52,18 +78,7 @@ export function PieceCard({ subject }: { subject: DraftSubject }): ReactElement 
       {fields && (
         <View style={styles.fields}>
           {fields.map(([field, value], index) => (
-            <View
-              key={field}
-              accessible
-              style={[styles.field, index % 3 === 0 && styles.wideField]}
-            >
-              <AppText size="caption" color={COLORS.textSecondary}>
-                {t(`common:fields.${field}`)}
-              </AppText>
-              <AppText size={isNarrow ? 'label' : 'body'} weight="semibold">
-                {value || '–'}
-              </AppText>
-            </View>
+            <PieceField key={field} field={field} value={value} isWide={index % 3 === 0} />
           ))}
         </View>
       )}

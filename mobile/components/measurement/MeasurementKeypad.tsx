@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KEY_GAP, KeypadKey, LeftToRightView } from '@/components/ui';
 import { TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useLayout } from '@/hooks/useLayout';
+import { editDraft } from '@/store/draft/draftThunks';
+import { enterTarget, pressKeypadKey, selectNextPoint } from '@/store/draft/measurementEdits';
 import { BACKSPACE_KEY, FRACTION_KEYS, SIXTEENTH_KEY } from '@/utils/applyKeypadKey';
 
 const DIGIT_ROWS = [
@@ -20,21 +23,10 @@ const INCH_ROWS = DIGIT_ROWS.map((row, index) => [
   ...INCH_KEYS.slice(index * 2, index * 2 + 2),
 ]);
 
-interface MeasurementKeypadProps {
-  unit: MeasurementUnit;
-  onKeyPress: (key: string) => void;
-  onEnterTarget: () => void;
-  onNext: () => void;
-}
-
 /** The app's own keypad, because a paired scanner can hide the system keyboard. */
-export function MeasurementKeypad({
-  unit,
-  onKeyPress,
-  onEnterTarget,
-  onNext,
-}: MeasurementKeypadProps): ReactElement {
+export function MeasurementKeypad({ unit }: { unit: MeasurementUnit }): ReactElement {
   const { t } = useTranslation('measurement');
+  const dispatch = useAppDispatch();
   const { isTablet, isWide, isShort } = useLayout();
   const isInch = unit === 'in';
   const rowCount = DIGIT_ROWS.length + (isInch ? 1 : 0);
@@ -46,7 +38,7 @@ export function MeasurementKeypad({
     : { height: rowCount * rowHeight - KEY_GAP };
 
   function renderKey(key: string): ReactElement {
-    const onPress = (): void => onKeyPress(key);
+    const onPress = (): void => dispatch(editDraft(pressKeypadKey(key)));
     if (key === BACKSPACE_KEY) {
       return (
         <KeypadKey
@@ -79,8 +71,16 @@ export function MeasurementKeypad({
         ))}
       </View>
       <View style={[styles.group, isInch && styles.horizontal]}>
-        <KeypadKey label={t('keypad.onSpec')} variant="action" onPress={onEnterTarget} />
-        <KeypadKey label={t('keypad.next')} variant="next" onPress={onNext} />
+        <KeypadKey
+          label={t('keypad.onSpec')}
+          variant="action"
+          onPress={() => dispatch(editDraft(enterTarget))}
+        />
+        <KeypadKey
+          label={t('keypad.next')}
+          variant="next"
+          onPress={() => dispatch(editDraft(selectNextPoint))}
+        />
       </View>
     </LeftToRightView>
   );

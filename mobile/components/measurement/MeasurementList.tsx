@@ -1,28 +1,27 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Card, Divider, ScrollContent } from '@/components/ui';
 import type { MeasurementPoint } from '@/hooks/inspection/useMeasurementForm';
+import { useScrollReset } from '@/hooks/inspection/useScrollReset';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { MeasurementRow } from './MeasurementRow';
 
 const NEXT_ROW_HEIGHT = 72;
 
 interface MeasurementListProps {
+  recordId: string;
   points: readonly MeasurementPoint[];
   activeIndex: number;
-  onSelect: (index: number) => void;
-  onFlagChange: (index: number, isFlagged: boolean) => void;
 }
 
 /** Lists the points and keeps the active one in view, with the next one when that fits. */
 export function MeasurementList({
+  recordId,
   points,
   activeIndex,
-  onSelect,
-  onFlagChange,
 }: MeasurementListProps): ReactElement {
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useScrollReset(recordId);
   const isMotionReduced = useReducedMotion();
   const { padding } = useContentStyle();
   const [viewportHeight, setViewportHeight] = useState(0);
@@ -36,7 +35,7 @@ export function MeasurementList({
       y: Math.max(padding + activeRow.y - spaceAbove, 0),
       animated: !isMotionReduced,
     });
-  }, [activeRow, isMotionReduced, padding, viewportHeight]);
+  }, [activeRow, isMotionReduced, padding, scrollRef, viewportHeight]);
 
   return (
     <ScrollContent
@@ -53,12 +52,7 @@ export function MeasurementList({
             }}
           >
             {index > 0 && <Divider />}
-            <MeasurementRow
-              point={point}
-              isActive={index === activeIndex}
-              onSelect={() => onSelect(index)}
-              onFlagChange={(isFlagged) => onFlagChange(index, isFlagged)}
-            />
+            <MeasurementRow point={point} isActive={index === activeIndex} index={index} />
           </View>
         ))}
       </Card>

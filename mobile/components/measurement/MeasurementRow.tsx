@@ -1,29 +1,43 @@
 import { formatDeviation } from '@topstitch/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, SwitchRow, Touchable } from '@/components/ui';
+import { shallowEqual } from 'react-redux';
+import { AppText, Icon, Touchable } from '@/components/ui';
 import { COLORS, RADIUS, SPACING, TONES, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import type { MeasurementPoint } from '@/hooks/inspection/useMeasurementForm';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
+import { editDraft } from '@/store/draft/draftThunks';
+import { selectPoint } from '@/store/draft/measurementEdits';
 import { ToleranceGauge } from './ToleranceGauge';
 import { formatEntry, TONE_BY_STATE } from './pointAppearance';
+import { PointFlagSwitch } from './PointFlagSwitch';
 
 interface MeasurementRowProps {
   point: MeasurementPoint;
   isActive: boolean;
-  onSelect: () => void;
-  onFlagChange: (isFlagged: boolean) => void;
+  index: number;
 }
 
-export function MeasurementRow({
+/** Each key press evaluates every point again, and changes only one. */
+function areRowPropsEqual(previous: MeasurementRowProps, next: MeasurementRowProps): boolean {
+  const getValues = ({ point, ...props }: MeasurementRowProps): object => ({
+    ...props,
+    ...point,
+    evaluation: point.evaluation.state,
+  });
+  return shallowEqual(getValues(previous), getValues(next));
+}
+
+export const MeasurementRow = memo(function MeasurementRow({
   point,
   isActive,
-  onSelect,
-  onFlagChange,
+  index,
 }: MeasurementRowProps): ReactElement {
   const { t } = useTranslation('measurement');
+  const dispatch = useAppDispatch();
   const { formatName, formatSpecWithUnit, joinDetails } = useFormatters();
   const { isShort } = useLayout();
   const { spec, evaluation } = point;
@@ -43,7 +57,7 @@ export function MeasurementRow({
         )}
         aria-selected={isActive}
         aria-live={isActive ? 'polite' : 'off'}
-        onPress={onSelect}
+        onPress={() => dispatch(editDraft(selectPoint(index)))}
         style={[styles.summary, isShort && styles.shortSummary]}
       >
         <View style={styles.names}>
@@ -89,17 +103,11 @@ export function MeasurementRow({
         </AppText>
       )}
       {evaluation.state === 'outside' && (
-        <SwitchRow
-          title={t('flag')}
-          titleSize="label"
-          isOn={point.isFlagged}
-          activeColor={COLORS.reject}
-          onChange={onFlagChange}
-        />
+        <PointFlagSwitch pointIndex={index} isFlagged={point.isFlagged} />
       )}
     </View>
   );
-}
+}, areRowPropsEqual);
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.md },

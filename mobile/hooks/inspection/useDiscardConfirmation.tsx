@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/ui';
+import { useDraftState } from './useDraftState';
 
 interface DiscardConfirmation {
   /** Runs `action`, after asking the user when it would lose entries. */
@@ -10,7 +11,7 @@ interface DiscardConfirmation {
 
 export function useDiscardConfirmation(): DiscardConfirmation {
   const { t } = useTranslation('inspection');
-  const [request, setRequest] = useState<{ action: () => void } | null>(null);
+  const [request, setRequest] = useDraftState<{ action: () => void }>();
   const closeDialog = (): void => setRequest(null);
 
   function discardEntries(): void {

@@ -1,4 +1,5 @@
 import {
+  MAX_DEFECTS_PER_RECORD,
   sumDefectCounts,
   type Bundle,
   type Defect,
@@ -18,6 +19,12 @@ export interface MeasurementEntry {
   /** As typed; blank while the point is unmeasured. */
   text: string;
   isFlagged: boolean;
+}
+
+export interface MeasurementCursor {
+  index: number;
+  /** While false, the next digit replaces the point's text. */
+  isEditing: boolean;
 }
 
 export interface PhotoTarget {
@@ -48,11 +55,17 @@ export interface Draft extends DraftSubject {
   defectResult: (typeof DEFECT_RESULTS)[number];
   defects: Defect[];
   measurementEntries: MeasurementEntry[];
+  /** The active point; the first one while absent. */
+  measurementCursor?: MeasurementCursor;
   photoIds: string[];
   /** Set while the camera is open, because Android may kill the app behind it. */
   pendingPhotoTarget: PhotoTarget | null;
   /** Set by "Change result" and saved with the new result, so that backing out keeps the old one. */
   pendingVoid: VoidRecord | null;
+}
+
+export function buildBlankEntry(spec: MeasurementSpec): MeasurementEntry {
+  return { spec, text: '', isFlagged: false };
 }
 
 export function getDraftPhotoIds(draft: Draft): string[] {
@@ -86,6 +99,10 @@ export function listFlaggedEntries(draft: Draft): MeasurementEntry[] {
 
 export function isOutOfTolerance(entry: MeasurementEntry): boolean {
   return evaluateMeasurement(entry.text, entry.spec).state === 'outside';
+}
+
+export function isDefectListFull(draft: Draft): boolean {
+  return draft.defects.length + listFlaggedEntries(draft).length >= MAX_DEFECTS_PER_RECORD;
 }
 
 /** Returns the number of defects that the draft adds to DHU. */

@@ -2,12 +2,12 @@ import { MAX_DEFECT_COUNT, MAX_PHOTO_COUNT, type Defect } from '@topstitch/domai
 import {
   countDraftDefects,
   getCurrentStep,
-  isOutOfTolerance,
   type Draft,
   type DraftStep,
   type PhotoTarget,
 } from './draft';
 import type { DraftEdit } from './draftThunks';
+import { clearMeasurements, flagOutOfTolerancePoints } from './measurementEdits';
 
 export function pushStep(step: DraftStep): DraftEdit {
   return ({ steps }) => ({ steps: steps.includes(step) ? steps : [...steps, step] });
@@ -18,14 +18,7 @@ export function popStep(draft: Draft): Partial<Draft> {
   const steps = draft.steps.slice(0, -1);
   switch (getCurrentStep(draft)) {
     case 'measurement':
-      return {
-        steps,
-        measurementEntries: draft.measurementEntries.map(({ spec }) => ({
-          spec,
-          text: '',
-          isFlagged: false,
-        })),
-      };
+      return { steps, ...clearMeasurements(draft) };
     case 'defects':
       return { steps, defects: [], photoIds: [] };
     default:
@@ -43,12 +36,7 @@ export function startDefectEntry(defectResult: Draft['defectResult']): DraftEdit
     ...pushStep('defects')(draft),
     defectResult,
     measurementEntries:
-      countDraftDefects(draft) > 0
-        ? draft.measurementEntries
-        : draft.measurementEntries.map((entry) => ({
-            ...entry,
-            isFlagged: isOutOfTolerance(entry),
-          })),
+      countDraftDefects(draft) > 0 ? draft.measurementEntries : flagOutOfTolerancePoints(draft),
   });
 }
 
