@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Chip, Icon } from '@/components/ui';
@@ -10,10 +10,18 @@ import { getRecordOutcome } from '@/utils/outcomes';
 
 interface RecentResultRowProps {
   record: ResultRecord;
-  onUndo?: () => void;
+  onUndo?: (record: ResultRecord) => void;
 }
 
-export function RecentResultRow({ record, onUndo }: RecentResultRowProps): ReactElement {
+/** Each save reloads the list as new objects, but a record never changes. */
+function areRowPropsEqual(previous: RecentResultRowProps, next: RecentResultRowProps): boolean {
+  return previous.record.id === next.record.id && previous.onUndo === next.onUndo;
+}
+
+export const RecentResultRow = memo(function RecentResultRow({
+  record,
+  onUndo,
+}: RecentResultRowProps): ReactElement {
   const { t } = useTranslation(['scan', 'common']);
   const { formatTime, joinDetails } = useFormatters();
   const outcome = getRecordOutcome(record);
@@ -35,12 +43,12 @@ export function RecentResultRow({ record, onUndo }: RecentResultRowProps): React
           icon="arrow-undo-outline"
           label={t('undo.action')}
           accessibilityLabel={t('undo.actionFor', { code: record.pieceCode })}
-          onPress={onUndo}
+          onPress={() => onUndo(record)}
         />
       )}
     </View>
   );
-}
+}, areRowPropsEqual);
 
 const styles = StyleSheet.create({
   row: {

@@ -30,6 +30,11 @@ export function RecentResults(): ReactElement {
     undoRecord(record);
   }
 
+  function requestUndo(record: ResultRecord): void {
+    if (hasEnteredDetails(record)) setRecordToConfirm(record);
+    else confirmUndo(record);
+  }
+
   if (isError) return <ErrorState onRetry={refetch} />;
   if (!recentRecords) return <Skeleton height={BUTTON_HEIGHT} />;
   if (recentRecords.length === 0) {
@@ -49,12 +54,7 @@ export function RecentResults(): ReactElement {
           <RecentResultRow
             key={record.id}
             record={record}
-            onUndo={
-              canUndo
-                ? () =>
-                    hasEnteredDetails(record) ? setRecordToConfirm(record) : confirmUndo(record)
-                : undefined
-            }
+            onUndo={canUndo ? requestUndo : undefined}
           />
         ))}
       </ListCard>

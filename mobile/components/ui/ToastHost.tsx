@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { COLORS, MAX_COLUMN_WIDTH, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
@@ -7,6 +8,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 
+const SLIDE_DURATION_MS = 150;
 const APPEARANCES = {
   info: { fill: COLORS.navy, content: COLORS.textOnDark, icon: 'information-circle' },
   pass: { fill: COLORS.pass, content: COLORS.textOnDark, icon: 'checkmark-circle' },
@@ -23,7 +25,7 @@ export interface ToastContent {
   durationMs?: number;
 }
 
-/** Shows a banner over the header and announces it to screen readers. */
+/** Shows a banner over the header, until it expires or is tapped, and announces it to screen readers. */
 export function showToast(content: ToastContent): void {
   const visibilityTime = content.durationMs ?? (content.action ? 8000 : 4000);
   Toast.show({ props: content, visibilityTime });
@@ -35,7 +37,14 @@ function ToastBanner({ props, isVisible }: ToastConfigParams<ToastContent>): Rea
   const { fill, content, icon } = APPEARANCES[props.tone];
 
   return (
-    <View role="status" aria-hidden={!isVisible} style={[styles.banner, { backgroundColor: fill }]}>
+    <Pressable
+      accessible={false}
+      focusable={false}
+      onPress={() => Toast.hide()}
+      role="status"
+      aria-hidden={!isVisible}
+      style={[styles.banner, { backgroundColor: fill }]}
+    >
       <Icon name={props.icon ?? icon} size={32} color={content} />
       <View style={styles.texts}>
         <AppText size={action ? 'body' : 'title'} weight="bold" color={content}>
@@ -58,7 +67,7 @@ function ToastBanner({ props, isVisible }: ToastConfigParams<ToastContent>): Rea
           }}
         />
       )}
-    </View>
+    </Pressable>
   );
 }
 
@@ -69,7 +78,20 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast type="banner" config={TOAST_CONFIG} topOffset={insets.top + SPACING.xs} />;
+  // The default spring occupies Android's JavaScript thread for a second after each save.
+  const animationConfig = {
+    type: 'timing',
+    duration: useReducedMotion() ? 0 : SLIDE_DURATION_MS,
+  } as const;
+
+  return (
+    <Toast
+      type="banner"
+      config={TOAST_CONFIG}
+      animationConfig={animationConfig}
+      topOffset={insets.top + SPACING.xs}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -64,6 +64,7 @@ export function labelQueueReducer(queue: LabelQueue, action: LabelQueueAction): 
     case 'removeByStatus':
       return { ...queue, entries: queue.entries.filter(({ status }) => status !== action.status) };
     case 'removeByCode':
+      if (!queue.entries.some(({ text }) => text.code === action.code)) return queue;
       return { ...queue, entries: queue.entries.filter(({ text }) => text.code !== action.code) };
   }
 }
