@@ -112,6 +112,12 @@ it('keeps the previous file when an export fails midway', async () => {
   expect(await readFile(filePath, 'utf8')).toBe('previous');
 });
 
+it('refuses a workbook format that it cannot write', async () => {
+  const result = exportFile(await createAdmin(), 'lines', 'xls');
+
+  await expect(result).rejects.toThrow('name a .csv or .xlsx file');
+});
+
 describe('records', () => {
   let admin;
 

@@ -1,4 +1,5 @@
 import { AdminError } from '../AdminError';
+import { isWorkbook } from '../spreadsheet/readSheet';
 import { formatCsvRows, type OutputCell } from '../spreadsheet/writeCsv';
 import { EXPORT_BATCH_ROW_COUNT, type FileRow } from '../tables/fileRows';
 import { writeOutputFile } from '../writeOutputFile';
@@ -51,8 +52,13 @@ async function createWorkbook({ columnNames, rows }: ExportData): Promise<Buffer
   return writeExcelFile(cells, { columns, stickyRowsCount: 1 }).toBuffer();
 }
 
-/** Writes a workbook when `filePath` ends in .xlsx, and CSV otherwise. */
+/** Writes a workbook or CSV, by the extension of `filePath`. */
 export async function writeExportFile(data: ExportData, filePath: string): Promise<void> {
-  const isWorkbook = filePath.toLowerCase().endsWith('.xlsx');
-  await writeOutputFile(filePath, isWorkbook ? [await createWorkbook(data)] : streamCsvFile(data));
+  if (!isWorkbook(filePath)) {
+    await writeOutputFile(filePath, streamCsvFile(data));
+  } else if (filePath.toLowerCase().endsWith('.xlsx')) {
+    await writeOutputFile(filePath, [await createWorkbook(data)]);
+  } else {
+    throw new AdminError(`Cannot write ${filePath}: name a .csv or .xlsx file.`);
+  }
 }

@@ -24,7 +24,7 @@ export interface SheetSource {
   sheetName?: string;
 }
 
-function isWorkbook(filePath: string): boolean {
+export function isWorkbook(filePath: string): boolean {
   return WORKBOOK_EXTENSION_PATTERN.test(filePath);
 }
 
