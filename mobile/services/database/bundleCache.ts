@@ -96,22 +96,36 @@ export async function resetBundleVersions(sql: SqlConnection, factoryId: string)
   await sql.runAsync('UPDATE bundles SET version = -1 WHERE factory_id = ?', [factoryId]);
 }
 
+interface StaleBundleFilter {
+  /** The lines that the latest full download covered. */
+  lineIds: string[];
+  /** Other lines keep the bundles of this download and later ones. */
+  minDownloadNumber: number;
+  limit: number;
+}
+
 /**
- * Deletes up to `limit` bundles that were last stored before the latest full download and have no
- * unacknowledged record. Returns the number deleted.
+ * Deletes up to `limit` bundles that the latest full download omitted, that no other line needs and
+ * that have no unacknowledged record. Returns the number deleted.
  */
 export async function deleteStaleBundles(
   sql: SqlConnection,
   factoryId: string,
-  limit: number,
+  { lineIds, minDownloadNumber, limit }: StaleBundleFilter,
 ): Promise<number> {
+  const downloadNumber = await getDownloadNumber(sql, factoryId);
+  const lineIdsJson = JSON.stringify(lineIds);
   const bundleIds = await selectValues(
     sql,
-    `SELECT id FROM bundles WHERE factory_id = ? AND download_number < ? AND NOT EXISTS (
-       SELECT 1 FROM pieces JOIN records ON records.piece_key = pieces.id
-       WHERE pieces.bundle_id = bundles.id AND records.state != 'acknowledged'
-     ) LIMIT ?`,
-    [factoryId, await getDownloadNumber(sql, factoryId), limit],
+    `SELECT id FROM bundles WHERE factory_id = ? AND download_number < ?
+       AND (download_number < ? OR body ->> 'lineId' IN ${JSON_LIST}
+         OR id IN (SELECT bundle_id FROM pieces WHERE repair_line_id IN ${JSON_LIST}))
+       AND NOT EXISTS (
+         SELECT 1 FROM pieces JOIN records ON records.piece_key = pieces.id
+         WHERE pieces.bundle_id = bundles.id AND records.state != 'acknowledged'
+       )
+     LIMIT ?`,
+    [factoryId, downloadNumber, minDownloadNumber, lineIdsJson, lineIdsJson, limit],
   );
   const parameters = [JSON.stringify(bundleIds)];
   await sql.runAsync(`DELETE FROM pieces WHERE bundle_id IN ${JSON_LIST}`, parameters);

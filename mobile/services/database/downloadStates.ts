@@ -6,15 +6,24 @@ export interface DownloadProgress {
   totalBundleCount: number;
 }
 
+/** The last finished pull that covered a line. */
+export interface LinePull {
+  lineId: string;
+  downloadNumber: number;
+  pulledAtMs: number;
+}
+
 export interface DownloadState {
   /** Null until the first page of a full download is stored. */
   cursor: string | null;
   syncEpoch: string;
   utcOffsetMinutes: number;
-  /** Counts full downloads. At the end of one, bundles with a lower number are dropped. */
+  /** Counts full downloads. Pulls do not update a bundle with a lower number. */
   downloadNumber: number;
   /** Null unless a full download is unfinished. */
   progress: DownloadProgress | null;
+  /** Absent until a pull has finished. */
+  linePulls?: LinePull[];
 }
 
 export function findDownloadState(

@@ -12,7 +12,7 @@ import type { Authentication, Credentials } from './authenticationTypes';
 import { deleteVerifier, findVerifier, storeVerifier } from './credentialStore';
 import { createPasswordVerifier, verifyPassword, type PasswordVerifier } from './passwordVerifier';
 
-const OFFLINE_SIGN_IN_WINDOW_MS = 7 * DAY_MS;
+export const OFFLINE_SIGN_IN_WINDOW_MS = 7 * DAY_MS;
 
 interface OfflineAccount {
   account: Account;

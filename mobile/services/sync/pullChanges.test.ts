@@ -96,18 +96,6 @@ describe('downloading', () => {
     expect((await device.lookUpPiece('B1-001')).latestInspections).toHaveLength(1);
   });
 
-  it("drops the previous user's bundles at sign-in, except those with unsynced records", async () => {
-    const { device, syncApi } = await createTestDevice();
-    syncApi.failRequests('uploadRecords', 'internal_error');
-    await device.saveRecords(buildInspection());
-    await device.signOut();
-
-    await device.signIn(getTestCredentials(TEST_USERS.manager));
-
-    expect(await device.dispatch(loadBundleState(TEST_BUNDLES.B1.bundle.id))).not.toBeNull();
-    expect(await device.dispatch(loadBundleState(TEST_BUNDLES.B2.bundle.id))).toBeNull();
-  });
-
   it('has the style images offline after a sign-in', async () => {
     const { device, syncApi } = await createTestDevice();
     await vi.advanceTimersByTimeAsync(0);

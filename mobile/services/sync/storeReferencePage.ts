@@ -18,6 +18,7 @@ import {
 } from '../database/downloadStates';
 import { requeueAllRecords } from '../database/outbox';
 import type { SqlConnection } from '../device/types';
+import { addLinePulls } from './linePulls';
 import type { DeviceContext } from './syncContext';
 
 /** A scan or a save waits for at most one transaction of this size. */
@@ -39,7 +40,7 @@ export async function storeReferencePage(
   page: ReferenceData,
   signal?: AbortSignal,
 ): Promise<StoredPage> {
-  const { factoryId } = page.user;
+  const { factoryId, lineIds } = page.user;
   const catalog = hasCatalog(page) ? catalogSchema.parse(page) : null;
 
   function runStep<Result>(step: (sql: SqlConnection) => Promise<Result>): Promise<Result> {
@@ -53,10 +54,20 @@ export async function storeReferencePage(
     await runStep((sql) => storeBundles(sql, factoryId, chunk, 'pull'));
   }
 
+  const linePulls = page.hasMore
+    ? (state.linePulls ?? [])
+    : addLinePulls(state, lineIds, clock.getTimeMs());
+  const staleBundleFilter = {
+    lineIds,
+    minDownloadNumber: Math.min(
+      ...[state, ...linePulls].map(({ downloadNumber }) => downloadNumber),
+    ),
+    limit: DELETED_BUNDLES_PER_TRANSACTION,
+  };
   let hasStaleBundles = state.progress !== null && !page.hasMore;
   while (hasStaleBundles) {
     const deletedCount = await runStep((sql) =>
-      deleteStaleBundles(sql, factoryId, DELETED_BUNDLES_PER_TRANSACTION),
+      deleteStaleBundles(sql, factoryId, staleBundleFilter),
     );
     hasStaleBundles = deletedCount === DELETED_BUNDLES_PER_TRANSACTION;
   }
@@ -66,7 +77,13 @@ export async function storeReferencePage(
   await runStep(async (sql) => {
     await updateAccountUser(sql, page.user);
     await storeDeviceValue(sql, 'clockCorrection', clock.getCorrection());
-    await storeDownloadState(sql, factoryId, { ...state, cursor, utcOffsetMinutes, progress });
+    await storeDownloadState(sql, factoryId, {
+      ...state,
+      cursor,
+      utcOffsetMinutes,
+      progress,
+      linePulls,
+    });
   });
   return { catalog, progress };
 }
@@ -91,6 +108,7 @@ async function prepareDownloadState(
     utcOffsetMinutes: page.utcOffsetMinutes,
     downloadNumber: (previousState?.downloadNumber ?? 0) + 1,
     progress: { bundleCount: 0, totalBundleCount: page.totalBundleCount ?? 0 },
+    linePulls: previousState?.linePulls,
   };
   await storeDownloadState(sql, factoryId, state);
   return state;

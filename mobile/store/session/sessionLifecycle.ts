@@ -10,10 +10,11 @@ import {
   type StoredSession,
 } from '../../services/session/credentialStore';
 import { SyncEngine } from '../../services/sync/SyncEngine';
+import { findOldestPullTime } from '../../services/sync/linePulls';
 import { logUnexpectedError } from '../../services/sync/logUnexpectedError';
 import { referenceUpdated } from '../catalog/catalogSlice';
 import { handleSyncEvent } from '../sync/handleSyncEvent';
-import { outboxLoaded } from '../sync/syncSlice';
+import { outboxLoaded, syncSummaryChanged } from '../sync/syncSlice';
 import type { AppThunk } from '../types';
 import {
   passwordRequested,
@@ -49,6 +50,9 @@ export function startSession(
     if (selectUser(getState())?.id !== user.id) queryClient.clear();
     dispatch(referenceUpdated({ user, catalog, utcOffsetMinutes: download.utcOffsetMinutes }));
     dispatch(outboxLoaded({ factoryId, ...counts, download: download.progress }));
+    // Offline, the device's last sync may have covered only another user's lines.
+    const lastSyncAt = token === null ? findOldestPullTime(download, user.lineIds) : null;
+    if (lastSyncAt) dispatch(syncSummaryChanged({ lastSyncAt }));
     dispatch(sessionStarted({ user, expiresAtMs, hasToken: token !== null }));
     runtime.syncEngine.start();
   };
