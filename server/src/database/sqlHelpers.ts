@@ -25,15 +25,22 @@ function toSnakeCase(key: string): string {
   return name;
 }
 
-function pickColumns<PartialRow>(row: PartialRow, keys: (keyof PartialRow & string)[]): object {
+/** Returns, by column name, the values of `keys` in which `row` differs from `baseRow`. */
+function getDifferingColumns<PartialRow>(
+  keys: (keyof PartialRow & string)[],
+  row: PartialRow,
+  baseRow?: PartialRow,
+): object {
   const columns: Record<string, unknown> = {};
-  for (const key of keys) columns[toSnakeCase(key)] = row[key];
+  for (const key of keys) {
+    if (row[key] !== baseRow?.[key]) columns[toSnakeCase(key)] = row[key] ?? null;
+  }
   return columns;
 }
 
 /**
- * Returns `rows` as a relation with the column types of `table`, sent as JSON. A value that all rows
- * share, as most of a batch's are, is sent once.
+ * Returns `rows` as a relation with the column types of `table`, sent as JSON. A value that equals
+ * the first row's, as most of a batch's do, is not sent again.
  */
 export function toRecordset<PartialRow extends object>(
   table: keyof Tables,
@@ -41,11 +48,10 @@ export function toRecordset<PartialRow extends object>(
 ): RawBuilder<PartialRow> {
   const firstRow = rows[0] ?? ({} as PartialRow);
   const keys = Object.keys(firstRow) as (keyof PartialRow & string)[];
-  const varyingKeys = keys.filter((key) => rows.some((row) => row[key] !== firstRow[key]));
-  const sharedKeys = keys.filter((key) => !varyingKeys.includes(key));
+  const baseJson = JSON.stringify(getDifferingColumns(keys, firstRow));
+  const rowsJson = JSON.stringify(rows.map((row) => getDifferingColumns(keys, row, firstRow)));
   return sql`json_populate_recordset(
-    json_populate_record(null::${sql.table(toSnakeCase(table))}, ${JSON.stringify(pickColumns(firstRow, sharedKeys))}),
-    ${JSON.stringify(rows.map((row) => pickColumns(row, varyingKeys)))}
+    json_populate_record(null::${sql.table(toSnakeCase(table))}, ${baseJson}), ${rowsJson}
   )`;
 }
 

@@ -64,9 +64,9 @@ export function getChangedInspections({ before, after }: PieceChange): Inspectio
 
 function getTicketRows(piece: PieceHistory): TicketRow[] {
   return deriveTickets(piece).map(({ fields, firstInspection }) => ({
+    bundleId: piece.bundleId,
     ...fields,
     ...firstInspection.dimensions,
-    bundleId: piece.bundleId,
   }));
 }
 

@@ -36,7 +36,7 @@ export function calculateHourlyDeltas(pieceChanges: PieceChange[]): HourlyDelta[
   function getDelta({ dimensions, hourStart }: InspectionEntry): HourlyDelta {
     const { productionDate, lineId, shiftId, styleId, type, operation } = dimensions;
     const key = [hourStart, productionDate, lineId, shiftId, styleId, type, operation].join();
-    const delta = deltasByKey.get(key) ?? { ...dimensions, hourStart, ...ZERO_COUNTS };
+    const delta = deltasByKey.get(key) ?? { hourStart, ...dimensions, ...ZERO_COUNTS };
     deltasByKey.set(key, delta);
     return delta;
   }
