@@ -14,6 +14,15 @@ it('passes a clean bundle of 20 with one scan and 2 taps', async () => {
   expect(new Set(syncApi.storedRecords.map(({ pieceId }) => pieceId)).size).toBe(20);
 });
 
+it('marks the passes of a bundle scan', async () => {
+  const { syncApi } = await renderApp();
+  await scanCode('B1');
+
+  await pressButton('Pass & Measure', 'Save as passed', 'Pass remaining 19', 'Pass 19 pieces');
+
+  expect(syncApi.storedRecords.filter(({ isBundleScan }) => isBundleScan)).toHaveLength(20);
+});
+
 it('stays on the piece that is left when the number to pass is lowered', async () => {
   await renderApp();
   await scanCode('B1');

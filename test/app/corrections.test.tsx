@@ -56,7 +56,7 @@ it('saves a void together with the changed result', async () => {
   expect(syncApi.storedRecords).toMatchObject([
     { result: 'rejected' },
     { voidedRecordId: syncApi.storedRecords[0].id },
-    { result: 'passed' },
+    { result: 'passed', replacedRecordId: syncApi.storedRecords[0].id },
   ]);
 });
 

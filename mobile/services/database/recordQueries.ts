@@ -24,13 +24,15 @@ export interface UnsyncedRecord {
   pendingPhotoCount: number;
 }
 
-/** A void that needs a supervisor cancels nothing, unlike a failure that a resend resolves. */
-const IS_AUTHORIZED = `error_code IS NOT 'supervisor_required'`;
+/** A record that failed with one of these codes has no effect, unlike one that a resend resolves. */
+const IS_REFUSED = `coalesce(error_code, '') IN ('supervisor_required', 'result_conflict')`;
 
-const IS_NOT_VOIDED = `NOT EXISTS (
-  SELECT 1 FROM records AS later WHERE later.target_record_id = records.id AND later.record_type = 'void'
-    AND later.${IS_AUTHORIZED}
-)`;
+/** Reads only `records.id`, so that an index can cover the outer query. */
+const IS_COUNTED = `records.id NOT IN (SELECT id FROM records WHERE state = 'failed' AND ${IS_REFUSED})
+  AND NOT EXISTS (
+    SELECT 1 FROM records AS later
+    WHERE later.target_record_id = records.id AND later.record_type = 'void' AND NOT ${IS_REFUSED}
+  )`;
 
 export async function countRecords(sql: SqlConnection, factoryId: string): Promise<RecordCounts> {
   const rows = await sql.getAllAsync<{ state: string; recordCount: number }>(
@@ -51,7 +53,7 @@ export function listUnacknowledgedRecords(
     sql,
     `SELECT body FROM records INDEXED BY records_by_piece
      WHERE piece_key IN ${JSON_LIST} AND state != 'acknowledged' AND factory_id = ?
-       AND ${IS_AUTHORIZED}
+       AND NOT ${IS_REFUSED}
      ORDER BY sequence`,
     [JSON.stringify(pieceKeys), factoryId],
   );
@@ -77,7 +79,7 @@ export function listRecentResults(
 ): Promise<(InspectionRecord | ReinspectionRecord)[]> {
   return selectBodies(
     sql,
-    `SELECT body FROM records WHERE inspector_id = ? AND record_type != 'void' AND ${IS_NOT_VOIDED}
+    `SELECT body FROM records WHERE inspector_id = ? AND record_type != 'void' AND ${IS_COUNTED}
      ORDER BY sequence DESC LIMIT ?`,
     [inspectorId, limit],
   );
@@ -89,7 +91,7 @@ export async function countShiftResults(
 ): Promise<ShiftTally> {
   const rows = await sql.getAllAsync<{ result: InspectionResult; recordCount: number }>(
     `SELECT result, count(*) AS recordCount FROM records
-     WHERE inspector_id = ? AND shift_id = ? AND created_at_ms >= ? AND ${IS_NOT_VOIDED}
+     WHERE inspector_id = ? AND shift_id = ? AND created_at_ms >= ? AND ${IS_COUNTED}
      GROUP BY result`,
     [filter.inspectorId, filter.shiftId, filter.sinceMs],
   );

@@ -102,8 +102,10 @@ export function buildInspectionRecord(
   return {
     ...buildPassRecord(getRecordKey(draft), draft.piece?.operation, context),
     result,
+    isBundleScan: draft.isBundleScan,
     repairTicketId: result === 'altered' ? context.createUuid() : undefined,
     photoIds: draft.photoIds,
+    replacedRecordId: draft.pendingVoid?.voidedRecordId,
     defects: [...buildMeasurementDefects(draft, context), ...draft.defects],
     measurements: buildMeasurements(draft, context),
   };
@@ -119,6 +121,7 @@ export function buildReinspectionRecord(
     ...fields,
     recordType: 'reinspection',
     photoIds: draft.photoIds,
+    replacedRecordId: draft.pendingVoid?.voidedRecordId,
   };
 }
 

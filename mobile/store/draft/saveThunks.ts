@@ -57,13 +57,10 @@ export function saveDraft(draft: Draft, result: InspectionResult): AppThunk<Prom
 export function savePasses(pieces: readonly Piece[]): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const context = dispatch(getRecordContext());
-    const records = pieces.map((piece) =>
-      buildPassRecord(
-        { id: context.createUuid(), pieceCode: piece.code, pieceId: piece.id },
-        piece.operation,
-        context,
-      ),
-    );
+    const records = pieces.map((piece) => {
+      const key = { id: context.createUuid(), pieceCode: piece.code, pieceId: piece.id };
+      return { ...buildPassRecord(key, piece.operation, context), isBundleScan: true };
+    });
     await dispatch(saveRecords(records));
   };
 }

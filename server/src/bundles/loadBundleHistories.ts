@@ -21,7 +21,7 @@ const inspectionsOfPiece = sql`
   select json_agg(json_build_object(
     'id', id, 'inspectorId', inspector_id, 'createdAt', ${formatTimestamp('created_at')},
     'isVoided', is_voided, 'hourStart', ${formatTimestamp('hour_start')}, 'result', result,
-    'repairTicketId', repair_ticket_id,
+    'repairTicketId', repair_ticket_id, 'isBundleScan', is_bundle_scan,
     'dimensions', json_build_object(
       'productionDate', production_date, 'lineId', line_id, 'shiftId', shift_id,
       'styleId', style_id, 'operation', operation, 'type', type

@@ -1,25 +1,26 @@
 import type { BundleData, LatestInspection, RepairTicket } from '@topstitch/domain';
 import type { BundleHistory, InspectionEntry, PieceHistory } from './bundleHistory';
 import { deriveTickets } from './deriveTickets';
+import { distributeBundlePasses } from './distributeBundlePasses';
 
 function getRepairTickets(piece: PieceHistory): RepairTicket[] {
   return deriveTickets(piece).map(({ fields, inspections }) => ({
-    ...fields,
     defects: inspections.flatMap((inspection) => inspection.defects),
+    ...fields,
   }));
 }
 
 /** Compares inspection times, so a record that syncs late does not hide a newer one. */
 function getLatestInspections(piece: PieceHistory, tickets: RepairTicket[]): LatestInspection[] {
-  const latestByCheck = new Map<string, InspectionEntry>();
+  const latestByStage = new Map<string, InspectionEntry>();
   for (const inspection of piece.inspections) {
     if (inspection.isVoided) continue;
     const key = `${inspection.dimensions.type}:${inspection.dimensions.operation}`;
-    const latest = latestByCheck.get(key);
-    if (!latest || latest.createdAt <= inspection.createdAt) latestByCheck.set(key, inspection);
+    const latest = latestByStage.get(key);
+    if (!latest || latest.createdAt <= inspection.createdAt) latestByStage.set(key, inspection);
   }
 
-  return [...latestByCheck.values()].map((inspection) => ({
+  return [...latestByStage.values()].map((inspection) => ({
     id: inspection.id,
     type: inspection.dimensions.type,
     operation: inspection.dimensions.operation,
@@ -41,7 +42,7 @@ export function toBundleData(histories: BundleHistory[]): BundleData {
   const data: BundleData = { bundles: [], pieces: [], repairTickets: [] };
   for (const { pieces, ...bundle } of histories) {
     data.bundles.push(bundle);
-    for (const piece of pieces) {
+    for (const piece of distributeBundlePasses(pieces)) {
       const tickets = getRepairTickets(piece);
       const openTicket = tickets.find(({ state }) => state === 'open');
       const isRemovedFromBundle = piece.isArchived && !bundle.isArchived;

@@ -1,5 +1,6 @@
 import { Migrator, type Migration } from 'kysely';
 import type { Database } from './createDatabase';
+import { addBundleScanColumn } from './migrations/addBundleScanColumn';
 import { createAccountTables } from './migrations/createAccountTables';
 import { createCoveringIndexes } from './migrations/createCoveringIndexes';
 import { createFactoryTables } from './migrations/createFactoryTables';
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0004_record_tables': { up: createRecordTables },
   '0005_report_indexes': { up: createReportIndexes },
   '0006_covering_indexes': { up: createCoveringIndexes },
+  '0007_bundle_scan_column': { up: addBundleScanColumn },
 };
 
 export function createMigrator(database: Database): Migrator {

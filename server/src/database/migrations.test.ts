@@ -20,3 +20,12 @@ it('reports the same figures after migrating a version 1.0.0 database', async ({
   expect(expectedReport.totals.inspectedCount).toBe(inspectionCount);
   expect(await getReport()).toEqual(expectedReport);
 });
+
+it('marks no inspection of a version 1.0.0 database as a bundle scan', async ({ database }) => {
+  await restoreFirstRelease(database, DATE);
+
+  await migrateToLatest(database);
+
+  const rows = await database.selectFrom('inspections').select('isBundleScan').distinct().execute();
+  expect(rows).toEqual([{ isBundleScan: false }]);
+});

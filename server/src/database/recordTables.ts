@@ -47,6 +47,7 @@ interface InspectionsTable extends VoidableRecordColumns, DimensionColumns {
   /** Sum of the counts of its defects. */
   defectCount: number;
   repairTicketId: string | null;
+  isBundleScan: Generated<boolean>;
 }
 
 interface ReinspectionsTable extends VoidableRecordColumns {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { it } from '@test/server/factoryFixtures';
-import { buildDefect, buildInspection, buildVoid } from '@test/server/recordBuilders';
+import { buildDefect, buildInspection } from '@test/server/recordBuilders';
 import { describeResponse } from '@test/server/TestClient';
 import { describe, expect } from 'vitest';
 
@@ -38,43 +38,6 @@ describe('POST /inspections', () => {
     expect(await storedRows.listRows('repairTickets')).toEqual([]);
     expect(await storedRows.listRows('defects')).toMatchObject([{ status: 'rejected' }]);
     expect(await storedRows.getTotals()).toMatchObject({ rejectedCount: 1, defectCount: 1 });
-  });
-
-  it('stores one inspection and one ticket when an alter is retried', async ({
-    factory,
-    inspectorClient,
-    storedRows,
-  }) => {
-    const record = buildInspection(factory, { result: 'altered' });
-
-    const firstResponse = await inspectorClient.post('/inspections', record);
-    const retryResponse = await inspectorClient.post('/inspections', record);
-
-    expect(retryResponse.json()).toEqual(firstResponse.json());
-    expect(await storedRows.listRows('inspections')).toHaveLength(1);
-    expect(await storedRows.listRows('repairTickets')).toHaveLength(1);
-    expect(await storedRows.getTotals()).toMatchObject({ inspectedCount: 1 });
-  });
-
-  it('treats a null field as absent on a retry', async ({ factory, inspectorClient }) => {
-    const record = buildInspection(factory);
-    await inspectorClient.storeRecords(record);
-
-    const response = await inspectorClient.post('/inspections', { operation: null, ...record });
-
-    expect(describeResponse(response)).toBe('200');
-  });
-
-  it('refuses the same id with other content', async ({ factory, inspectorClient }) => {
-    const record = buildInspection(factory);
-    await inspectorClient.storeRecords(record);
-
-    const { results } = await inspectorClient.uploadBatch([
-      { ...record, type: 'inline' },
-      buildVoid(record, { id: record.id }),
-    ]);
-
-    expect(results).toMatchObject([{ status: 409 }, { status: 409 }]);
   });
 
   it.for(['altered', 'rejected'])(

@@ -28,13 +28,17 @@ const batchesArbitrary = fc.array(fc.array(stepArbitrary, { minLength: 1, maxLen
 });
 
 function buildRecord(factory, earlierRecords, step) {
-  const { action, outcome } = step;
+  const { action } = step;
   const parents = earlierRecords.filter((record) =>
     action === 'void' ? record.recordType !== 'void' : record.result === 'altered',
   );
   const parent = parents[step.parentIndex % parents.length];
   if (action === 'void' && parent) return buildVoid(parent);
-  if (action === 'reinspect' && parent) return buildReinspection(parent, { outcome });
+  if (action === 'reinspect' && parent) {
+    // The server refuses a reject of a withdrawn ticket.
+    const isVoided = earlierRecords.some(({ voidedRecordId }) => voidedRecordId === parent.id);
+    return buildReinspection(parent, { outcome: isVoided ? 'closed' : step.outcome });
+  }
   return buildInspection(factory, {
     piece: factory.bundle.pieces[step.pieceIndex],
     lineId: factory.lines[step.lineIndex].id,

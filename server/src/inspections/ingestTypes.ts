@@ -21,11 +21,16 @@ export type FailedRecordEntry = Pick<
 
 export type MeasurementEntry = Omit<Row<'measurements'>, 'id' | 'flaggedDefect'>;
 
+/** A stored record's rows as one object, which parses as a `QualityRecord`. */
+export type StoredContent = Pick<Row<'inspections'>, 'id' | 'receivedAt'>;
+
 /** What the database holds about a batch, read while the batch's bundles are locked. */
 export interface StoredState {
   bundles: BundleHistory[];
   /** The stored records that have the id of a record of the batch. */
   records: { id: string; contentHash: string; pieceId: string }[];
+  /** Of those `records` that belong to the factory. */
+  contents: StoredContent[];
   failedRecords: FailedRecordEntry[];
   /** The measurements of the inspections that the batch's records refer to. */
   measurements: MeasurementEntry[];

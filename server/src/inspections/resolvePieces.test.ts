@@ -66,15 +66,16 @@ describe('bundle codes', () => {
     expect(pieces[0].latestInspections).toHaveLength(2);
   });
 
-  it('skips a piece that is in repair', async ({ factory, inspectorClient }) => {
-    await inspectorClient.storeRecords(
-      buildInspection(factory, { type: 'inline', result: 'altered' }),
-    );
+  it.for(['altered', 'rejected'])(
+    'skips a piece that another stage %s',
+    async (result, { factory, inspectorClient }) => {
+      await inspectorClient.storeRecords(buildInspection(factory, { type: 'inline', result }));
 
-    const { pieces } = await inspectorClient.storeRecords(buildOfflineInspection(factory, 'B1'));
+      const { pieces } = await inspectorClient.storeRecords(buildOfflineInspection(factory, 'B1'));
 
-    expect(pieces[1].latestInspections).toMatchObject([{ type: 'endline' }]);
-  });
+      expect(pieces[1].latestInspections).toMatchObject([{ type: 'endline' }]);
+    },
+  );
 
   it('reuses a piece whose inspection was voided', async ({ factory, inspectorClient }) => {
     const voidedInspection = buildOfflineInspection(factory, 'B1');

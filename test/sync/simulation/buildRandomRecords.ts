@@ -61,7 +61,8 @@ export function buildRandomRecords(
 
   const reinspectionId = previous.endedRepairTicket?.reinspectionId;
   const undo = buildVoid({ ...base, id: reinspectionId ?? previous.id });
-  return reinspectionId || random.nextBoolean(0.3) ? [undo] : [undo, inspection];
+  if (reinspectionId || random.nextBoolean(0.3)) return [undo];
+  return [undo, { ...inspection, replacedRecordId: previous.id }];
 }
 
 function isOtherUsersReject(

@@ -39,7 +39,7 @@ export async function findServerViolations(
   savedRecords: QualityRecord[],
 ): Promise<string[]> {
   // A record that is voided while failed stays, with its void, in `failed_records`. So does a
-  // refused void that a supervisor deleted.
+  // refused record that a supervisor deleted.
   const { rows } = await sql<{ id: string; inspectorId: string }>`
     select id, inspector_id from inspections
     union all select id, inspector_id from reinspections

@@ -17,7 +17,7 @@ const DEVICE_COUNT = 4;
 const FAULT_PROBABILITY = 0.08;
 /** All devices pick from this many consecutive pieces, so that they often conflict. */
 const ACTIVE_PIECE_COUNT = 60;
-/** The run has this many rounds, each followed by one disruption. */
+/** The run has this many rounds, each followed by one fault. */
 const ROUND_COUNT = 100;
 /** How often the run yields to the event loop. A longer run therefore uploads larger batches. */
 const YIELD_COUNT = 1_000;
@@ -104,7 +104,7 @@ async function runRound(simulation: Simulation, round: number): Promise<void> {
 async function injectFault(simulation: Simulation): Promise<void> {
   const { server, inspectors, random } = simulation;
   const inspector = random.pickItem(inspectors);
-  const disruptions: (() => unknown)[] = [
+  const faults: (() => unknown)[] = [
     () => inspector.setOffline(true),
     () => inspectors.forEach((entry) => entry.setOffline(false)),
     () => inspector.killAppWhileSaving(pickPieceCode(simulation), { wipesState: false }),
@@ -112,7 +112,7 @@ async function injectFault(simulation: Simulation): Promise<void> {
     () => inspector.device.signOut(),
     () => (random.nextBoolean(0.3) ? server.restart() : expireSessions(server)),
   ];
-  await random.pickItem(disruptions)();
+  await random.pickItem(faults)();
 }
 
 async function expireSessions(server: RestartableServer): Promise<void> {
@@ -132,11 +132,11 @@ function pickPieceCode(simulation: Simulation): string {
   return random.pickItem(pieces.slice(firstIndex, firstIndex + ACTIVE_PIECE_COUNT)).code;
 }
 
-/** Deletes, as a supervisor, the voids that failed with `supervisor_required`. */
-async function deleteRefusedVoids({ server, factory }: Simulation): Promise<void> {
+/** Deletes, as a supervisor, the records that conflicted with those of another device. */
+async function deleteConflictingRecords({ server, factory }: Simulation): Promise<void> {
   await server.queryDatabase(async (database) => {
     for (const { id, error } of await listFailedRecords(database, factory.supervisor)) {
-      if (error.code === 'supervisor_required') {
+      if (['supervisor_required', 'result_conflict'].includes(error.code)) {
         await deleteFailedRecord(database, factory.supervisor, id);
       }
     }
@@ -155,11 +155,11 @@ async function syncUntilConverged(simulation: Simulation): Promise<void> {
     }
   }
   for (let syncCount = 0; syncCount < MAX_FINAL_SYNC_COUNT; syncCount += 1) {
-    const isSettled = inspectors.every(
+    const hasConverged = inspectors.every(
       ({ device: { summary } }) => summary.pendingCount + summary.failedCount === 0,
     );
     await Promise.all(inspectors.map(({ device }) => device.syncNow()));
-    if (isSettled) return;
-    await deleteRefusedVoids(simulation);
+    if (hasConverged) return;
+    await deleteConflictingRecords(simulation);
   }
 }

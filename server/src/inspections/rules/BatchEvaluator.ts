@@ -1,14 +1,22 @@
-import { isRejectRecord, type QualityRecord } from '@topstitch/domain';
+import { indexById, isRejectRecord, type QualityRecord } from '@topstitch/domain';
 import type { BundleHistory } from '../../bundles/bundleHistory';
 import { ApiError } from '../../http/ApiError';
-import type { BatchChanges, NewRecord, StoredState, UploadContext } from '../ingestTypes';
+import type {
+  BatchChanges,
+  NewRecord,
+  StoredContent,
+  StoredState,
+  UploadContext,
+} from '../ingestTypes';
 import { applyRecord } from './applyRecord';
 import { FailedRecordRegistry } from './FailedRecordRegistry';
 import { hashRecord } from './hashRecord';
+import { matchesStoredContent } from './matchesStoredContent';
 import { PieceRegistry } from './PieceRegistry';
 import { getEffectiveTime, getParentRecordId } from './recordFields';
 import { resolvePhotos } from './resolvePhotos';
 import { authorizeRejectVoid, validateRecord } from './validateRecord';
+import { validateReplacement } from './validateReplacement';
 
 /** Records refused with this status are kept for supervisors, and devices resend them. */
 const PERSISTED_FAILURE_STATUS = 422;
@@ -28,6 +36,7 @@ export class BatchEvaluator {
   private readonly failures: FailedRecordRegistry;
   private readonly photoIds: Set<string>;
   private readonly contentHashesById: Map<string, string>;
+  private readonly storedContentsById: Map<string, StoredContent>;
   private readonly newRecords: NewRecord[] = [];
 
   constructor(context: UploadContext, state: StoredState) {
@@ -36,6 +45,7 @@ export class BatchEvaluator {
     this.failures = new FailedRecordRegistry(state.failedRecords);
     this.photoIds = new Set(state.photoIds);
     this.contentHashesById = new Map(state.records.map(({ id, contentHash }) => [id, contentHash]));
+    this.storedContentsById = indexById(state.contents);
     // Two overlapping uploads of one record can leave it both stored and failed. Drop the failure.
     for (const { id } of state.failedRecords) {
       if (this.pieces.findPieceOfRecord(id)) this.failures.removeFailure(id);
@@ -81,13 +91,10 @@ export class BatchEvaluator {
     }
 
     const contentHash = hashRecord(record);
-    const storedHash = this.contentHashesById.get(id);
-    if (storedHash === contentHash) return;
-    if (storedHash) {
-      throw new ApiError(
-        'record_conflict',
-        `record ${id} is already stored with different content`,
-      );
+    if (this.isRetry(record, contentHash)) return;
+    if (this.contentHashesById.has(id)) {
+      const message = `record ${id} is already stored with different content`;
+      throw new ApiError('record_conflict', message);
     }
 
     this.applyToFailedParent(record);
@@ -102,11 +109,18 @@ export class BatchEvaluator {
       ...resolvePhotos(record, this.photoIds, this.context.unavailablePhotoIds),
       createdAt: getEffectiveTime(record, this.context.receivedAt),
     };
+    validateReplacement(resolvedRecord, this.pieces, this.failures);
     const pieceId = applyRecord(resolvedRecord, this.pieces, this.context.factoryCatalog).after.id;
     this.pieces.linkRecord(id, pieceId);
     this.contentHashesById.set(id, contentHash);
     this.failures.removeFailure(id);
     this.newRecords.push({ record: resolvedRecord, pieceId, contentHash });
+  }
+
+  private isRetry(record: QualityRecord, contentHash: string): boolean {
+    if (this.contentHashesById.get(record.id) === contentHash) return true;
+    const content = this.storedContentsById.get(record.id);
+    return content !== undefined && matchesStoredContent(record, content);
   }
 
   /** A void cancels a failed parent. A record whose parent is voided or deleted shares that state. */

@@ -1,22 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { getCodeKey, getLookupKeys, type InspectionRecord } from '@topstitch/domain';
 import type { BundleHistory, PieceHistory } from '../../bundles/bundleHistory';
-import { getOpenTicketIds } from '../../bundles/deriveTickets';
+import { isAwaitingInspection } from '../../bundles/pieceResults';
 import { ApiError } from '../../http/ApiError';
 import type { PieceChange, StoredState } from '../ingestTypes';
 
 /** `after` is replaced as each record of the batch is applied. */
 export interface TrackedPiece extends PieceChange {
   bundle: BundleHistory;
-}
-
-function isUninspected(piece: PieceHistory, record: InspectionRecord): boolean {
-  const operation = record.operation ?? piece.operation;
-  const hasResult = piece.inspections.some(
-    ({ isVoided, dimensions }) =>
-      !isVoided && dimensions.type === record.type && dimensions.operation === operation,
-  );
-  return !piece.isArchived && !hasResult && getOpenTicketIds(piece).length === 0;
 }
 
 function indexByCodeKey<Item extends BundleHistory | PieceHistory>(
@@ -58,7 +49,7 @@ export class PieceRegistry {
   }
 
   /**
-   * `pieceId` wins over `pieceCode`. The code decides when the id is absent or unknown, as it is
+   * `pieceId` takes precedence. `pieceCode` applies when the id is absent or unknown, as it is
    * once a bundle that a restore lost is imported again.
    */
   resolvePiece(record: InspectionRecord): TrackedPiece {
@@ -94,12 +85,16 @@ export class PieceRegistry {
   }
 
   /** A bundle's code resolves to its first uninspected piece. */
-  private findPieceByCode(record: InspectionRecord): TrackedPiece | undefined {
+  private findPieceByCode({
+    pieceCode,
+    type,
+    operation,
+  }: InspectionRecord): TrackedPiece | undefined {
     // Most batches have only records with piece ids and never need these indexes.
     this.bundlesByCodeKey ??= indexByCodeKey(this.state.bundles);
     this.piecesByCodeKey ??= indexByCodeKey(this.state.bundles.flatMap(({ pieces }) => pieces));
 
-    for (const codeKey of getLookupKeys(record.pieceCode)) {
+    for (const codeKey of getLookupKeys(pieceCode)) {
       const matchingPiece = this.piecesByCodeKey.get(codeKey);
       if (matchingPiece) return this.piecesById.get(matchingPiece.id);
 
@@ -107,7 +102,9 @@ export class PieceRegistry {
       if (!bundle) continue;
       const nextPiece = bundle.pieces
         .flatMap(({ id }) => this.piecesById.get(id) ?? [])
-        .find(({ after }) => isUninspected(after, record));
+        .find(({ after }) =>
+          isAwaitingInspection(after, { type, operation: operation ?? after.operation }),
+        );
       if (nextPiece) return nextPiece;
       throw new ApiError('bundle_finished', `bundle "${bundle.code}" has no uninspected piece`);
     }

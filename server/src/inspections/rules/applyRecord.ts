@@ -4,8 +4,8 @@ import type {
   ReinspectionRecord,
   VoidRecord,
 } from '@topstitch/domain';
-import type { PieceHistory } from '../../bundles/bundleHistory';
 import { deriveTickets } from '../../bundles/deriveTickets';
+import { findEntry, getCountedRejects } from '../../bundles/pieceResults';
 import { ApiError } from '../../http/ApiError';
 import type { FactoryCatalog } from '../../reference-data/loadFactoryCatalog';
 import { deriveInspection } from './deriveInspection';
@@ -33,21 +33,19 @@ function applyReinspection(record: ReinspectionRecord, pieces: PieceRegistry): T
     const message = `inspectionId ${inspectionId} is not a stored altered inspection`;
     throw new ApiError('record_not_found', message);
   }
+  const { repairTicketId } = inspection;
+  const isWithdrawn = !deriveTickets(piece.after).some(
+    ({ fields }) => fields.id === repairTicketId,
+  );
+  // Such a reject would be in no figure or list. As a failed record, it is shown to supervisors.
+  if (isWithdrawn && outcome === 'rejected') {
+    const message = `inspectionId ${inspectionId} is voided, so it has no repair ticket to reject`;
+    throw new ApiError('result_conflict', message);
+  }
 
   const reinspection = { id, inspectionId, inspectorId, outcome, createdAt, isVoided: false };
-  piece.after = addReinspection(piece.after, reinspection, inspection.repairTicketId);
+  piece.after = addReinspection(piece.after, reinspection, repairTicketId);
   return piece;
-}
-
-/** Returns the rejects that count: at an inspection, or as the outcome of a ticket. */
-function getCountedRejects(piece: PieceHistory): { id: string; inspectorId: string }[] {
-  const outcomeIds = deriveTickets(piece).map(({ fields }) => fields.reinspectionId);
-  return [
-    ...piece.inspections.filter(({ result, isVoided }) => result === 'rejected' && !isVoided),
-    ...piece.reinspections.filter(
-      ({ id, outcome }) => outcome === 'rejected' && outcomeIds.includes(id),
-    ),
-  ];
 }
 
 function applyVoid(
@@ -57,8 +55,7 @@ function applyVoid(
 ): TrackedPiece {
   const { voidedRecordId } = record;
   const piece = pieces.findPieceOfRecord(voidedRecordId);
-  const entries = piece ? [...piece.after.inspections, ...piece.after.reinspections] : [];
-  if (!piece || !entries.some(({ id }) => id === voidedRecordId)) {
+  if (!piece || !findEntry(piece.after, voidedRecordId)) {
     const message = `voidedRecordId ${voidedRecordId} is not a stored inspection or reinspection`;
     throw new ApiError('record_not_found', message);
   }

@@ -68,6 +68,7 @@ export function deriveInspection(
     hourStart,
     result: record.result,
     repairTicketId: null,
+    isBundleScan: record.isBundleScan ?? false,
     dimensions: {
       productionDate: getShiftOccurrence(shift, timeMs, utcOffsetMinutes).productionDate,
       lineId: record.lineId,

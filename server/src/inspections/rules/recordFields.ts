@@ -11,6 +11,12 @@ export function getParentRecordId(record: QualityRecord): string | null {
   return record.recordType === 'void' ? record.voidedRecordId : record.inspectionId;
 }
 
+/** Returns the ids of the record's parent and of the record that it replaces. */
+export function getReferencedRecordIds(record: QualityRecord): string[] {
+  const replacedRecordId = record.recordType === 'void' ? null : record.replacedRecordId;
+  return [getParentRecordId(record), replacedRecordId].filter((id) => id != null);
+}
+
 /** Returns `createdAt` in UTC, or `receivedAt` when `createdAt` is impossible. */
 export function getEffectiveTime({ createdAt }: QualityRecord, receivedAt: Date): string {
   const timeMs = Date.parse(createdAt);

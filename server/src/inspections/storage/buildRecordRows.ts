@@ -37,7 +37,7 @@ function buildInspectionRow(
   { photoIds }: InspectionRecord,
   { inspection }: InspectionState,
 ): NewRow<'inspections'> {
-  const { dimensions, hourStart, result, repairTicketId, isVoided } = inspection;
+  const { dimensions, hourStart, result, repairTicketId, isBundleScan, isVoided } = inspection;
   const defectCount = sumDefectCounts(inspection.defects);
   return {
     hourStart,
@@ -45,6 +45,7 @@ function buildInspectionRow(
     defectCount,
     photoIds,
     repairTicketId,
+    isBundleScan,
     isVoided,
     ...columns,
     ...dimensions,
@@ -97,7 +98,7 @@ export function buildRecordRows(context: UploadContext, changes: BatchChanges): 
     const { record } = newRecord;
     const columns = buildRecordColumns(newRecord, context, receivedAt);
     if (record.recordType === 'void') {
-      rows.voids.push({ ...columns, voidedRecordId: record.voidedRecordId });
+      rows.voids.push({ voidedRecordId: record.voidedRecordId, ...columns });
     } else if (record.recordType === 'reinspection') {
       const reinspection = getEntry(reinspectionsById, record.id);
       rows.reinspections.push({ photoIds: record.photoIds, ...columns, ...reinspection });

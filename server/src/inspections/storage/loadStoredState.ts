@@ -5,7 +5,8 @@ import { selectBundleHistories } from '../../bundles/loadBundleHistories';
 import type { Database } from '../../database/createDatabase';
 import { toUuidArray } from '../../database/sqlHelpers';
 import type { StoredState } from '../ingestTypes';
-import { getParentRecordId } from '../rules/recordFields';
+import { getReferencedRecordIds } from '../rules/recordFields';
+import { loadStoredContents } from './loadStoredContents';
 
 type UuidArray = RawBuilder<string[]>;
 
@@ -14,7 +15,7 @@ interface BatchKeys {
   factoryId: string;
   codeKeys: string[];
   recordIds: UuidArray;
-  parentIds: UuidArray;
+  referencedIds: UuidArray;
   pieceIds: UuidArray;
   ticketIds: UuidArray;
   photoIds: UuidArray;
@@ -27,7 +28,7 @@ function getBatchKeys(factoryId: string, records: QualityRecord[]): BatchKeys {
     factoryId,
     codeKeys: inspections.flatMap(({ pieceCode }) => getLookupKeys(pieceCode)),
     recordIds: toUuidArray(records.map(({ id }) => id)),
-    parentIds: toUuidArray(records.flatMap((record) => getParentRecordId(record) ?? [])),
+    referencedIds: toUuidArray(records.flatMap(getReferencedRecordIds)),
     pieceIds: toUuidArray(records.flatMap(({ pieceId }) => pieceId ?? [])),
     ticketIds: toUuidArray(alters.map(({ id, repairTicketId }) => repairTicketId ?? id)),
     photoIds: toUuidArray(records.flatMap(getRecordPhotoIds)),
@@ -46,9 +47,9 @@ async function lockBundles(transaction: Database, keys: BatchKeys): Promise<stri
       select bundle_id from (${selectCodeMatches(keys.factoryId, keys.codeKeys)}) as matches
       union all
       select bundle_id from pieces where id = any(${keys.pieceIds}::uuid[] || array(
-        select piece_id from inspections where id = any(${keys.recordIds} || ${keys.parentIds})
+        select piece_id from inspections where id = any(${keys.recordIds} || ${keys.referencedIds})
         union all
-        select piece_id from reinspections where id = any(${keys.parentIds})
+        select piece_id from reinspections where id = any(${keys.referencedIds})
       ))
     ))
     order by id
@@ -63,9 +64,9 @@ function toJsonArray<Items>(query: RawBuilder<unknown>): RawBuilder<Items> {
 
 function readStoredState(
   transaction: Database,
-  { factoryId, recordIds, parentIds, pieceIds, ticketIds, photoIds }: BatchKeys,
+  { factoryId, recordIds, referencedIds, pieceIds, ticketIds, photoIds }: BatchKeys,
   bundleIds: string[],
-): Promise<StoredState> {
+): Promise<Omit<StoredState, 'contents'>> {
   // Record, ticket and piece ids are unique across factories, so those lookups are not scoped.
   // Nothing that they find is sent to the client.
   const records = toJsonArray<StoredState['records']>(sql`
@@ -82,7 +83,7 @@ function readStoredState(
       error_code as "errorCode", error_message as "errorMessage"
     from failed_records
     where factory_id = ${factoryId}
-      and (id = any(${recordIds} || ${parentIds}) or parent_record_id = any(${parentIds}))
+      and (id = any(${recordIds} || ${referencedIds}) or parent_record_id = any(${referencedIds}))
     order by id
     for update
   `);
@@ -90,7 +91,7 @@ function readStoredState(
     select inspection_id as "inspectionId", spec_id as "specId", value::text,
       within_tolerance as "withinTolerance"
     from measurements
-    where inspection_id = any(${parentIds})
+    where inspection_id = any(${referencedIds})
   `);
   const storedPhotoIds = sql<string[]>`array(
     select id from photos where factory_id = ${factoryId} and id = any(${photoIds})
@@ -124,5 +125,7 @@ export async function loadStoredState(
 ): Promise<StoredState> {
   const keys = getBatchKeys(factoryId, records);
   const bundleIds = await lockBundles(transaction, keys);
-  return readStoredState(transaction, keys, bundleIds);
+  const state = await readStoredState(transaction, keys, bundleIds);
+  const storedIds = state.records.map(({ id }) => id);
+  return { contents: await loadStoredContents(transaction, factoryId, storedIds), ...state };
 }
