@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
+import { hermesRulesConfig } from './dev/lint/hermesRules.js';
 import { importLayerConfigs } from './dev/lint/importLayers.js';
 import { mobileRulesConfig } from './dev/lint/mobileRules.js';
 
@@ -43,7 +44,11 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  { files: ['**/*.{ts,tsx}'], ignores: TEST_FILES, extends: importLayerConfigs },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [...importLayerConfigs, hermesRulesConfig],
+  },
   {
     files: ['mobile/**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, 'mobile/constants/theme.ts', 'mobile/config/**'],

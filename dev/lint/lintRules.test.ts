@@ -44,6 +44,17 @@ describe('import layers', () => {
   });
 });
 
+describe('built-ins that Hermes lacks', () => {
+  it.each([
+    ['domain/src/example.ts', '[2, 1].toSorted()'],
+    ['mobile/utils/example.ts', 'Object.groupBy([1], String)'],
+  ])('rejects in %s the call %s', async (filePath, call) => {
+    const rules = await getViolatedRules(filePath, `export const value = ${call};`);
+
+    expect(rules).toEqual(['no-restricted-properties']);
+  });
+});
+
 describe('mobile components', () => {
   it.each([
     ['<Ui>Save</Ui>', 'i18next/no-literal-string'],
