@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from './renderApp';
-import { passPiece, pressButton, scanCode, setOffline } from './userActions';
+import {
+  alterPiece,
+  passPiece,
+  pressButton,
+  pressControl,
+  scanCode,
+  setOffline,
+} from './userActions';
 
 const SKIP_BUTTON = /^Skip/;
 
@@ -74,4 +81,26 @@ it('closes the piece picker with its bundle', async () => {
   await pressButton('Cancel');
 
   expect(screen.queryByRole('button', { name: 'Piece 1' })).toBeNull();
+});
+
+it("shows none of the previous piece's defects", async () => {
+  await renderApp();
+  await alterPiece('B1-001');
+  await scanCode('B1-002');
+
+  await pressButton('Alter');
+
+  expect(screen.queryByText('Skipped stitch')).toBeNull();
+});
+
+it('starts each piece on the front of the garment', async () => {
+  await renderApp();
+  await scanCode('B1-001');
+  await pressButton('Alter');
+  await pressControl('tab', 'Back');
+  await scanCode('B1-002');
+
+  await pressButton(SKIP_BUTTON, 'Alter');
+
+  expect(screen.getByRole('img', { name: /Front/ })).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { DefectEditor } from '@/components/defects/DefectEditor';
 import { DefectSaveButton } from '@/components/defects/DefectSaveButton';
 import { Screen, ScrollContent, SegmentedControl } from '@/components/ui';
 import { usePieceSubtitle } from '@/hooks/inspection/usePieceSubtitle';
+import { useScrollReset } from '@/hooks/inspection/useScrollReset';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { DEFECT_RESULTS } from '@/store/draft/draft';
 import { startDefectEntry } from '@/store/draft/draftEdits';
@@ -14,6 +15,7 @@ export function DefectEntryScreen({ draft, onBack }: StepScreenProps): ReactElem
   const { t } = useTranslation('inspection');
   const dispatch = useAppDispatch();
   const subtitle = usePieceSubtitle(draft);
+  const scrollRef = useScrollReset(draft.recordId);
 
   return (
     <Screen
@@ -22,7 +24,7 @@ export function DefectEntryScreen({ draft, onBack }: StepScreenProps): ReactElem
       subtitle={subtitle}
       footer={<DefectSaveButton draft={draft} />}
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         <DefectEditor draft={draft} />
         {draft.defects.length > 0 && (
           <SegmentedControl

@@ -42,8 +42,8 @@ const STEP_DEFINITIONS: Record<DraftStep, StepDefinition> = {
   reinspection: { StepScreen: ReinspectionScreen, losesEntriesOnBack: hasEntries },
 };
 
-/** The steps of a pass, which nearly every piece goes through. */
-const RETAINED_STEPS: DraftStep[] = ['inspection', 'measurement'];
+/** The steps of a pass and of an alter, which nearly every piece goes through. */
+const RETAINED_STEPS: DraftStep[] = ['inspection', 'measurement', 'defects'];
 
 /** Shows the current step of the user's draft, and steps back on the header's and Android's back button. */
 export function InspectionFlow(): ReactElement {

@@ -16,7 +16,6 @@ import { ReportedGarmentCard } from '@/components/repairs/ReportedGarmentCard';
 import { Screen, ScrollContent } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useDiscardConfirmation } from '@/hooks/inspection/useDiscardConfirmation';
-import { useScrollReset } from '@/hooks/inspection/useScrollReset';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -46,7 +45,6 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
   );
 
   const wouldPassLoseEntries = hasDefectsOrPhotos(draft);
-  const scrollRef = useScrollReset(draft.recordId);
 
   function chooseResult(result: InspectionResult): void {
     if (result === 'passed') {
@@ -75,7 +73,11 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
       subtitle={joinDetails(line?.name, t(`common:inspectionTypes.${workContext.type}`))}
     >
       <View style={styles.panes}>
-        <ActionPane scrollRef={scrollRef} actions={actions} style={isTablet && styles.piecePane}>
+        <ActionPane
+          recordId={draft.recordId}
+          actions={actions}
+          style={isTablet && styles.piecePane}
+        >
           <PieceCard subject={draft} />
           {!previousInspection && <PieceNotices draft={draft} />}
           {draft.bundle && <BundleSection draft={draft} bundle={draft.bundle} />}
@@ -91,7 +93,7 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
           </ScrollContent>
         )}
         {isTablet && !previousInspection && (
-          <ActionPane key={draft.recordId} actions={<DefectSaveButton draft={draft} />}>
+          <ActionPane recordId={draft.recordId} actions={<DefectSaveButton draft={draft} />}>
             <DefectEditor draft={draft} />
           </ActionPane>
         )}

@@ -59,7 +59,7 @@ export function ReinspectionScreen({ draft, onBack }: StepScreenProps): ReactEle
         {isWide && garmentCard && (
           <ScrollContent style={styles.garmentPane}>{garmentCard}</ScrollContent>
         )}
-        <ActionPane actions={actions}>
+        <ActionPane recordId={draft.recordId} actions={actions}>
           {!isWide && (hasMarkers || !isShort) && garmentCard}
           <ReportedDefectsCard draft={draft} ticket={ticket} />
           {draft.isBundleScan && draft.bundle && (

@@ -70,7 +70,7 @@ export function DefectEditor({ draft }: { draft: Draft }): ReactElement {
       {garmentStyle?.imageUrl && markers.length > 0 ? (
         <MarkerPickerCard
           garmentStyle={garmentStyle}
-          defects={draft.defects}
+          draft={draft}
           onSelect={selectMarker}
           onOpenList={openMarkerList}
         />

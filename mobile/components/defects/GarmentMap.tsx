@@ -30,6 +30,8 @@ interface GarmentMapProps {
   variant: 'entry' | 'pins' | 'heat';
   /** The map grows beyond this to fill its parent. */
   minHeight: number;
+  /** The zoom resets when this changes. */
+  zoomKey?: string;
   /** Receives the shown marker nearest to a tap. */
   onMarkerPress?: (marker: Marker) => void;
 }
@@ -41,14 +43,16 @@ export function GarmentMap({
   counts,
   variant,
   minHeight,
+  zoomKey,
   onMarkerPress,
 }: GarmentMapProps): ReactElement {
   const { t } = useTranslation();
   const { formatName, joinDetails } = useFormatters();
   const [viewport, setViewport] = useState({ width: minHeight, height: minHeight });
-  const { zoom, zoomGesture } = useZoomGesture(viewport);
+  const { zoom, zoomGesture } = useZoomGesture(viewport, zoomKey);
   const isFront = side === 'front';
-  const imageUri = useStyleImageUri(isFront ? garmentStyle.imageUrl : garmentStyle.backImageUrl);
+  const imageUrl = isFront ? garmentStyle.imageUrl : garmentStyle.backImageUrl;
+  const imageUri = useStyleImageUri(imageUrl);
   const aspectRatio = isFront ? garmentStyle.imageAspectRatio : garmentStyle.backImageAspectRatio;
   const imageFrame = getImageFrame(viewport, aspectRatio, zoom);
 
@@ -92,7 +96,9 @@ export function GarmentMap({
           viewBox={`0 0 ${viewport.width} ${viewport.height}`}
           style={StyleSheet.absoluteFill}
         >
-          {imageUri ? <Image href={imageUri} preserveAspectRatio="none" {...imageFrame} /> : null}
+          {imageUri ? (
+            <Image key={imageUrl} href={imageUri} preserveAspectRatio="none" {...imageFrame} />
+          ) : null}
           {markers.map((marker) => (
             <MarkerPin
               key={marker.id}

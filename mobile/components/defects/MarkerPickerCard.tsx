@@ -1,29 +1,32 @@
-import type { Defect, GarmentSide, Style } from '@topstitch/domain';
-import { useState, type ReactElement } from 'react';
+import type { GarmentSide, Style } from '@topstitch/domain';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, IconButton } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
+import { useDraftState } from '@/hooks/inspection/useDraftState';
 import { useLayout } from '@/hooks/useLayout';
+import type { Draft } from '@/store/draft/draft';
 import { GarmentMap } from './GarmentMap';
 import { GarmentSideControl } from './GarmentSideControl';
 
 interface MarkerPickerCardProps {
   garmentStyle: Style;
-  defects: readonly Defect[];
+  draft: Draft;
   onSelect: (markerId: string) => void;
   onOpenList: () => void;
 }
 
 export function MarkerPickerCard({
   garmentStyle,
-  defects,
+  draft: { defects, recordId },
   onSelect,
   onOpenList,
 }: MarkerPickerCardProps): ReactElement {
   const { t } = useTranslation('defects');
   const { isShort } = useLayout();
-  const [side, setSide] = useState<GarmentSide>('front');
+  const [chosenSide, setSide] = useDraftState<GarmentSide>();
+  const side = chosenSide ?? 'front';
 
   return (
     <Card style={styles.card}>
@@ -44,7 +47,7 @@ export function MarkerPickerCard({
         />
       </View>
       <GarmentMap
-        key={side}
+        zoomKey={`${recordId} ${side}`}
         garmentStyle={garmentStyle}
         side={side}
         counts={defects}
