@@ -72,6 +72,12 @@ describe.each(LANGUAGES)('the %s locale', (language) => {
   });
 });
 
+it.each(['ar', 'he'])('isolates every code in %s, so that 1042-008 keeps its order', (language) => {
+  const messages = Object.values(loadMessages(language));
+
+  expect(messages.filter((message) => /(?<!\u2066){{code}}/.test(message))).toEqual([]);
+});
+
 describe('createI18n without native Intl.PluralRules, Intl.RelativeTimeFormat and Intl.Locale', () => {
   it.each([
     [0, '0 عيب'],

@@ -57,9 +57,9 @@ describe('figures', () => {
     await advanceTime();
     expect(screen.getByText('Overtime · 12 inspected')).toBeOnTheScreen();
 
-    await pressButton(/^09:00 – 10:00 · 168 of 175 inspected · Passed 168/);
+    await pressButton(/^09:00 – 10:00 · 168 inspected · Target 175 · Passed 168/);
 
-    expect(screen.getByText('168 of 175 inspected')).toBeOnTheScreen();
+    expect(screen.getByText('168 inspected · Target 175')).toBeOnTheScreen();
   });
 
   it('names a repeating defect with its location and line', async () => {

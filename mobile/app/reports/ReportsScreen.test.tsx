@@ -199,7 +199,7 @@ describe('failures', () => {
       error: new ServerError(403, { code: 'forbidden', message: 'other line' }),
     });
 
-    expect(screen.getByText('This report is not open to you')).toBeOnTheScreen();
+    expect(screen.getByText('You cannot open this report')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Filters' })).toBeOnTheScreen();
   });
 });

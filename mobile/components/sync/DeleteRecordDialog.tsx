@@ -2,7 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { QualityRecord } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, Notice, showToast } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { AppText, Dialog, Notice, showToast } from '@/components/ui';
+import { COLORS, RADIUS, SPACING } from '@/constants/theme';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { isPermanentError } from '@/services/api/apiErrors';
 import { deleteFailedRecord } from '@/store/sync/syncThunks';
@@ -27,7 +29,7 @@ export function DeleteRecordDialog({ record, onClose }: DeleteRecordDialogProps)
     <Dialog
       icon="trash-outline"
       tone="reject"
-      title={t('delete.title', { code: record.pieceCode })}
+      title={t('delete.title')}
       message={t('delete.message')}
       actions={[
         { label: t('delete.confirm'), variant: 'danger', isLoading: isPending, onPress: mutate },
@@ -35,6 +37,9 @@ export function DeleteRecordDialog({ record, onClose }: DeleteRecordDialogProps)
       ]}
       onClose={onClose}
     >
+      <AppText kind="code" weight="semibold" isCentered style={styles.code}>
+        {record.pieceCode}
+      </AppText>
       {error && (
         <Notice
           tone="reject"
@@ -45,3 +50,7 @@ export function DeleteRecordDialog({ record, onClose }: DeleteRecordDialogProps)
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  code: { padding: SPACING.sm, borderRadius: RADIUS.control, backgroundColor: COLORS.input },
+});

@@ -23,6 +23,7 @@ const ERROR_KEYS: Record<string, ParseKeys<'errors'>> = {
   inspector_not_allowed: 'inspectorNotAllowed',
   forbidden: 'forbidden',
   record_conflict: 'recordConflict',
+  result_conflict: 'resultConflict',
   payload_too_large: 'payloadTooLarge',
 } satisfies Partial<Record<ErrorCode, ParseKeys<'errors'>>>;
 

@@ -14,14 +14,14 @@ export function useHourDescription(hour: HourTotals): HourDescription {
   const { t } = useTranslation(['dashboard', 'common']);
   const { formatCount, formatPercent, joinDetails } = useFormatters();
   const nextHour = String((Number.parseInt(hour.label, 10) + 1) % 24).padStart(2, '0');
-  const inspected = formatCount(hour.inspectedCount);
-  const progress = hour.targetCount
-    ? t('hourly.inspectedOfTarget', { inspected, target: formatCount(hour.targetCount) })
-    : t('hourly.inspected', { inspected });
 
   return {
     timeRange: t('hourly.range', { start: hour.label, end: `${nextHour}:00` }),
-    progress: joinDetails(hour.isOvertime && t('hourly.overtime'), progress),
+    progress: joinDetails(
+      hour.isOvertime && t('hourly.overtime'),
+      t('hourly.inspected', { inspected: formatCount(hour.inspectedCount) }),
+      hour.targetCount ? t('hourly.hourTarget', { value: formatCount(hour.targetCount) }) : null,
+    ),
     figures: [
       {
         name: t('common:figures.passed'),
