@@ -2,13 +2,16 @@ import type { LatestInspection } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ReprintLabelButton } from '@/components/printing/ReprintLabelButton';
 import { Button, Card, IconCircle, ListRow, Notice } from '@/components/ui';
 import { OUTCOME_APPEARANCES } from '@/constants/outcomes';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useUser } from '@/hooks/useUser';
+import { selectDraft } from '@/store/draft/draftSlice';
 import { changeResult, closeDraft } from '@/store/draft/draftThunks';
 import { getInspectionOutcome } from '@/utils/outcomes';
 
@@ -17,6 +20,7 @@ export function PreviousResultCard({ inspection }: { inspection: LatestInspectio
   const { t } = useTranslation(['inspection', 'common']);
   const dispatch = useAppDispatch();
   const user = useUser();
+  const draft = useAppSelector(selectDraft);
   const { inspectors } = useCatalogIndex();
   const { formatTime, joinDetails } = useFormatters();
   const outcome = getInspectionOutcome(inspection);
@@ -35,6 +39,7 @@ export function PreviousResultCard({ inspection }: { inspection: LatestInspectio
           inspectors.get(authorId)?.name,
           formatTime(ticket?.closedAt ?? inspection.createdAt),
         )}
+        trailing={outcome === 'rejected' && draft && <ReprintLabelButton subject={draft} />}
       />
       {needsSupervisor && (
         <Notice icon="lock-closed" message={t('previousResult.needsSupervisor')} />

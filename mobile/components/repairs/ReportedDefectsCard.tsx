@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DefectSummaryRow } from '@/components/defects/DefectSummaryRow';
 import { DraftPhotoStrip } from '@/components/photos/DraftPhotoStrip';
-import { AgeBadge, AppText, IconButton, ListCard, ListRow } from '@/components/ui';
+import { ReprintLabelButton } from '@/components/printing/ReprintLabelButton';
+import { AgeBadge, AppText, ListCard, ListRow } from '@/components/ui';
 import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
-import { useLabelPrinting } from '@/hooks/printing/useLabelPrinting';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Draft } from '@/store/draft/draft';
-import { buildLabelContent } from '@/utils/buildLabelContent';
 
 interface ReportedDefectsCardProps {
   draft: Draft;
@@ -21,7 +20,6 @@ interface ReportedDefectsCardProps {
 export function ReportedDefectsCard({ draft, ticket }: ReportedDefectsCardProps): ReactElement {
   const { t } = useTranslation('repairs');
   const { formatTime, joinDetails } = useFormatters();
-  const { isAvailable, printLabel } = useLabelPrinting();
   const inspector = useCatalogIndex().inspectors.get(ticket.inspectorId);
   const repairPhotos = (
     <View style={styles.photos}>
@@ -40,13 +38,7 @@ export function ReportedDefectsCard({ draft, ticket }: ReportedDefectsCardProps)
           {joinDetails(inspector?.name, formatTime(ticket.createdAt))}
         </AppText>
         <AgeBadge since={ticket.createdAt} />
-        {isAvailable && (
-          <IconButton
-            icon="print-outline"
-            label={t('reinspection.reprint')}
-            onPress={() => printLabel(buildLabelContent('repair', draft, ticket))}
-          />
-        )}
+        <ReprintLabelButton subject={draft} />
       </View>
       {ticket.defects.map((defect) => (
         <DefectSummaryRow key={defect.id} defect={defect} />
