@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { OptionChip } from '@/components/dashboard/OptionChip';
 import { FilterChips } from '@/components/reports/filters/FilterChips';
 import { FilterSheet, type FilterSheetName } from '@/components/reports/filters/FilterSheet';
 import { ProductionSummaryReport } from '@/components/reports/production-summary/ProductionSummaryReport';
@@ -14,37 +15,55 @@ import { useContentStyle } from '@/hooks/useContentStyle';
 import { useLayout } from '@/hooks/useLayout';
 import { resolvePeriod, type ReportSelection } from '@/services/reports/reportSelection';
 
-const REPORT_NAMES = ['qcPerformance', 'productionSummary'] as const;
-type ReportName = (typeof REPORT_NAMES)[number];
+const REPORT_TABS = ['qcPerformance', 'productionSummary'] as const;
+type ReportTab = (typeof REPORT_TABS)[number];
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   const { padding } = useContentStyle();
-  const [reportName, setReportName] = useState<ReportName>('qcPerformance');
+  const [reportTab, setReportTab] = useState<ReportTab>('qcPerformance');
   const [selection, setSelection] = useState<ReportSelection>({ period: 'today' });
   const [sheetName, setSheetName] = useState<FilterSheetName | null>(null);
   const { period, ...optionalFilters } = selection;
   const filters = { ...resolvePeriod(period, useCurrentProductionDate()), ...optionalFilters };
   const subtitle = useFilterSummary(filters);
+  const title = t('common:tabs.Reports');
+  const reportOptions = REPORT_TABS.map((value) => ({ value, label: t(value) }));
+  // A phone in landscape has no height for the segmented control.
+  const hasReportChip = isWide && isShort;
   const reportProps = {
     filters,
-    filterChips: <FilterChips filters={filters} onOpenSheet={setSheetName} />,
+    filterChips: (
+      <>
+        {hasReportChip && (
+          <OptionChip
+            title={title}
+            options={reportOptions}
+            value={reportTab}
+            onSelect={setReportTab}
+          />
+        )}
+        <FilterChips filters={filters} onOpenSheet={setSheetName} />
+      </>
+    ),
     onClearFilters: (): void => setSelection({ period }),
   };
   useLiveReports(filters);
 
   return (
-    <Screen isTab title={t('common:tabs.Reports')} subtitle={subtitle}>
-      <View style={[styles.controlBar, { paddingTop: padding, paddingHorizontal: padding }]}>
-        <SegmentedControl
-          options={REPORT_NAMES.map((value) => ({ value, label: t(value) }))}
-          value={reportName}
-          onChange={setReportName}
-          style={isWide && styles.wideControl}
-        />
-      </View>
-      {reportName === 'qcPerformance' ? (
+    <Screen isTab title={title} subtitle={subtitle}>
+      {!hasReportChip && (
+        <View style={[styles.controlBar, { paddingTop: padding, paddingHorizontal: padding }]}>
+          <SegmentedControl
+            options={reportOptions}
+            value={reportTab}
+            onChange={setReportTab}
+            style={isWide && styles.wideControl}
+          />
+        </View>
+      )}
+      {reportTab === 'qcPerformance' ? (
         <QcPerformanceReport
           {...reportProps}
           onLineSelect={(lineId) => setSelection({ ...selection, lineId })}

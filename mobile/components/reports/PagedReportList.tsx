@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View, type ScrollView } from 'react-native';
 import { ScrollContent, SkeletonList } from '@/components/ui';
+import { SINGLE_COLUMN_STYLE } from '@/constants/singleColumnStyle';
 import { SPACING } from '@/constants/theme';
 import { useReportPullToRefresh } from '@/hooks/reports/useReportPullToRefresh';
 import type { PagedResult } from '@/hooks/reports/useReportQueries';
@@ -20,7 +21,7 @@ interface PagedReportListProps<Page, Item> {
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   /** Scrolls above the list on a phone, and fills the first pane on a tablet. */
-  summary: ReactNode;
+  summary?: ReactNode;
   heading: ReactNode;
   emptyState: ReactElement;
   ref?: Ref<PagedReportListHandle>;
@@ -76,7 +77,7 @@ export function PagedReportList<Page, Item>({
 
   const listHeader = (
     <>
-      {!isTablet && (
+      {!isTablet && summary && (
         <View
           style={[columnStyle, styles.inlineSummary]}
           onLayout={({ nativeEvent }) => {
@@ -92,7 +93,7 @@ export function PagedReportList<Page, Item>({
 
   return (
     <View style={styles.panes}>
-      {isTablet && (
+      {isTablet && summary && (
         <View style={styles.pane}>
           <ScrollContent
             ref={summaryPaneRef}
@@ -110,7 +111,7 @@ export function PagedReportList<Page, Item>({
           data={items}
           keyExtractor={getKey}
           renderItem={({ item }) => renderItem(item)}
-          contentContainerStyle={contentStyle}
+          contentContainerStyle={[contentStyle, !summary && SINGLE_COLUMN_STYLE]}
           ListHeaderComponent={listHeader}
           ListEmptyComponent={
             result.isPending || result.isPlaceholderData ? <SkeletonList /> : emptyState

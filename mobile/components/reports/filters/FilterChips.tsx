@@ -15,11 +15,12 @@ interface FilterChipsProps {
 /** A tablet has a chip for each filter. A phone keeps the unset ones in the Filters sheet. */
 export function FilterChips({ filters, onOpenSheet }: FilterChipsProps): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
-  const { isTablet, isNarrow } = useLayout();
+  const { isTablet, isShort, isNarrow } = useLayout();
+  const showsEveryFilter = isTablet && !isShort;
   const periodLabel = usePeriodFormatters().formatPeriod(filters);
   const definitions = Object.values(useFilterDefinitions(filters)).filter(
     ({ field, value, hasChoice }) =>
-      hasChoice && (isTablet || value !== undefined || (field === 'lineId' && !isNarrow)),
+      hasChoice && (showsEveryFilter || value !== undefined || (field === 'lineId' && !isNarrow)),
   );
 
   return (
@@ -38,7 +39,7 @@ export function FilterChips({ filters, onOpenSheet }: FilterChipsProps): ReactEl
           onPress={() => onOpenSheet(field)}
         />
       ))}
-      {!isTablet && (
+      {!showsEveryFilter && (
         <IconChip
           icon="options-outline"
           label={t('filters.title')}

@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui';
-import { MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
+import { MAX_COLUMN_WIDTH } from '@/constants/theme';
 import { useProductionSummary } from '@/hooks/reports/production-summary/useProductionSummary';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -12,6 +12,7 @@ import { ServerError } from '@/services/api/apiErrors';
 import { ExportButton } from '../export/ExportButton';
 import { NoInspectionsState } from '../qc-performance/NoInspectionsState';
 import { ReportErrorState } from '../ReportErrorState';
+import { ReportToolbar } from '../ReportToolbar';
 import { GroupByChip } from './GroupByChip';
 import { SummarySkeleton } from './SummarySkeleton';
 import { SummaryTable } from './SummaryTable';
@@ -61,23 +62,18 @@ export function ProductionSummaryReport({
     if (!summary) return <SummarySkeleton />;
     return (
       <>
-        <SummaryTable
-          key={groupBy.join()}
-          summary={summary}
-          groupBy={groupBy}
-          action={isShort && exportButton}
-        />
+        <SummaryTable key={groupBy.join()} summary={summary} groupBy={groupBy} />
         {!isShort && <View style={styles.exportButton}>{exportButton}</View>}
       </>
     );
   }
 
   return (
-    <View style={[contentStyle, styles.report, { paddingTop: contentStyle.gap }]}>
-      <View style={styles.chips}>
+    <View style={[contentStyle, styles.report]}>
+      <ReportToolbar action={isShort && exportButton}>
         {filterChips}
         <GroupByChip groupBy={groupBy} onChange={setGroupBy} />
-      </View>
+      </ReportToolbar>
       {renderContent()}
     </View>
   );
@@ -85,7 +81,6 @@ export function ProductionSummaryReport({
 
 const styles = StyleSheet.create({
   report: { flex: 1 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   exportButton: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
   emptyState: { flexGrow: 1 },
 });

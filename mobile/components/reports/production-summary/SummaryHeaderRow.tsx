@@ -28,6 +28,8 @@ export function SummaryHeaderRow({
   function renderSortButton(columnKey: SummaryColumnKey, heading: string): ReactElement {
     const isSorted = columnKey === sort.columnKey;
     const isEndAligned = columnKey !== 'label' && direction === 'ltr';
+    // A figure column may be only as wide as its heading, so its arrow can wrap.
+    const separator = columnKey === 'label' ? '\u00a0' : ' ';
     return (
       <Touchable
         aria-label={t(`sort.${isSorted ? sort.direction : 'none'}`, { name: heading })}
@@ -40,7 +42,7 @@ export function SummaryHeaderRow({
           color={isSorted ? COLORS.text : COLORS.textSecondary}
           style={[styles.heading, isEndAligned && styles.endAlignedHeading]}
         >
-          {isSorted ? `${heading} ` : heading}
+          {isSorted ? heading + separator : heading}
           {isSorted && (
             <Icon
               name={sort.direction === 'ascending' ? 'arrow-up' : 'arrow-down'}
@@ -81,7 +83,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  startAlignedButton: { paddingStart: SPACING.md, paddingEnd: SPACING.xs },
+  startAlignedButton: { paddingStart: SPACING.md },
   endAlignedButton: { justifyContent: 'flex-end', paddingEnd: SPACING.md },
   heading: { flexShrink: 1 },
   endAlignedHeading: { textAlign: 'right' },

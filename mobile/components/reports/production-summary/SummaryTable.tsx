@@ -1,5 +1,5 @@
 import type { ProductionSummary, SummaryDimension, SummaryRow } from '@topstitch/domain';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Card } from '@/components/ui';
@@ -7,6 +7,7 @@ import { COLORS, SPACING } from '@/constants/theme';
 import { useSummaryColumns } from '@/hooks/reports/production-summary/useSummaryColumns';
 import { useReportPullToRefresh } from '@/hooks/reports/useReportPullToRefresh';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
 import {
   getDefaultSort,
   getNextSort,
@@ -19,8 +20,6 @@ import { SummaryTableRow } from './SummaryTableRow';
 interface SummaryTableProps {
   summary: ProductionSummary;
   groupBy: SummaryDimension[];
-  /** A small control at the end of the caption. */
-  action?: ReactNode;
 }
 
 function getRowKey({ date, floorId, lineId, shiftId, styleId, operation }: SummaryRow): string {
@@ -28,9 +27,10 @@ function getRowKey({ date, floorId, lineId, shiftId, styleId, operation }: Summa
 }
 
 /** The header, the totals row and the first column stay in view while the rest scrolls. */
-export function SummaryTable({ summary, groupBy, action }: SummaryTableProps): ReactElement {
+export function SummaryTable({ summary, groupBy }: SummaryTableProps): ReactElement {
   const { t } = useTranslation('summary');
   const { joinDetails } = useFormatters();
+  const { isWide, isShort } = useLayout();
   const refreshProps = useReportPullToRefresh();
   const [width, setWidth] = useState(useWindowDimensions().width);
   const [sort, setSort] = useState(() => getDefaultSort(groupBy));
@@ -77,27 +77,19 @@ export function SummaryTable({ summary, groupBy, action }: SummaryTableProps): R
           />
         </FixedColumnScrollView>
       </Card>
-      <View style={styles.captionRow}>
-        <AppText
-          size="caption"
-          color={COLORS.textSecondary}
-          isCentered={!action}
-          style={styles.caption}
-        >
+      {!(isWide && isShort) && (
+        <AppText size="caption" color={COLORS.textSecondary} isCentered>
           {joinDetails(
             t('rowCount', { count: rows.length }),
             columns.hiddenColumnCount > 0 && t('swipeHint'),
           )}
         </AppText>
-        {action}
-      </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flexShrink: 1, gap: SPACING.xs },
-  captionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  caption: { flex: 1 },
   table: { flexShrink: 1, padding: 0, overflow: 'hidden' },
 });

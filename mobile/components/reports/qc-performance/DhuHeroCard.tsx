@@ -23,9 +23,10 @@ export function DhuHeroCard({
   hasDefectTypeFilter,
 }: DhuHeroCardProps): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
-  const { formatPercent } = useFormatters();
+  const { formatPercent, joinDetails } = useFormatters();
   const { isShort } = useLayout();
   const { totals, previousTotals, dhuTrend } = report;
+  const hasTrend = dhuTrend.points.length > 1;
   const comparisonLabel =
     dayCount === 1
       ? t('headline.versusPreviousDay')
@@ -36,7 +37,7 @@ export function DhuHeroCard({
       <View style={styles.row}>
         <View accessible style={styles.figure}>
           <AppText size="label" weight="semibold" color={COLORS.textOnDarkSecondary}>
-            {t('common:figures.dhu')}
+            {joinDetails(t('common:figures.dhu'), !hasTrend && t('headline.dhuMeaning'))}
           </AppText>
           <AppText size="display" weight="bold" kind="figure" color={COLORS.textOnDark}>
             {formatPercent(totals.dhuPercent)}
@@ -54,7 +55,7 @@ export function DhuHeroCard({
             </AppText>
           )}
         </View>
-        {dhuTrend.points.length > 1 && <DhuTrendChart trend={dhuTrend} />}
+        {hasTrend && <DhuTrendChart trend={dhuTrend} />}
       </View>
       {!isShort && <KeyFindings report={report} hasDefectTypeFilter={hasDefectTypeFilter} />}
     </HeroCard>
@@ -64,6 +65,6 @@ export function DhuHeroCard({
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.lg },
-  figure: { alignItems: 'flex-start' },
+  figure: { maxWidth: '100%', alignItems: 'flex-start' },
   comparison: { paddingTop: SPACING.xs },
 });

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureTile, Grid } from '@/components/ui';
 import { OUTCOME_APPEARANCES } from '@/constants/outcomes';
+import { useRejectDetail } from '@/hooks/reports/useRejectDetail';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
 import { FigureChange } from './FigureChange';
@@ -28,6 +29,7 @@ export function HeadlineTiles({
   const { formatCount, formatPercent } = useFormatters();
   const { isNarrow } = useLayout();
   const { totals, previousTotals, unresolvedTotals } = report;
+  const rejectDetail = useRejectDetail(totals);
   const { pieceCount, previousPieceCount } = unresolvedTotals;
 
   const areCountsComparable = isPeriodFinished && previousTotals.inspectedCount > 0;
@@ -62,17 +64,13 @@ export function HeadlineTiles({
         appearance={OUTCOME_APPEARANCES.rejected}
         value={formatCount(totals.rejectedCount)}
         change={renderCountChange(totals.rejectedCount, previousTotals.rejectedCount)}
-        detail={
-          totals.rejectedAfterRepairCount > 0 &&
-          t('headline.afterRepair', { value: formatCount(totals.rejectedAfterRepairCount) })
-        }
+        detail={rejectDetail}
         onPress={onRejectsPress}
       />
       <FigureTile
         label={t('headline.unresolved')}
         appearance={OUTCOME_APPEARANCES.altered}
         value={formatCount(pieceCount)}
-        change={renderCountChange(pieceCount, previousPieceCount)}
         detail={
           previousPieceCount > 0 &&
           t('headline.carriedOver', { value: formatCount(previousPieceCount) })

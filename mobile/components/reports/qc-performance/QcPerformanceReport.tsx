@@ -1,23 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
-import type { DefectTypeShare, GroupSort, ReportFilters } from '@topstitch/domain';
+import type { DefectTypeShare, ReportFilters } from '@topstitch/domain';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollContent } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { useQcPerformance, useUnresolvedGroups } from '@/hooks/reports/useReportQueries';
+import { useQcPerformance } from '@/hooks/reports/useReportQueries';
 import { useReportNames } from '@/hooks/reports/useReportNames';
 import { useLayout } from '@/hooks/useLayout';
 import { UnreachableError } from '@/services/api/apiErrors';
-import { PagedReportList, type PagedReportListHandle } from '../PagedReportList';
+import { ExportButton } from '../export/ExportButton';
+import type { PagedReportListHandle } from '../PagedReportList';
 import { RemovableFilterChip } from '../RemovableFilterChip';
 import { ReportErrorState } from '../ReportErrorState';
-import { NoGroupsState } from './NoGroupsState';
+import { ReportToolbar } from '../ReportToolbar';
 import { NoInspectionsState } from './NoInspectionsState';
 import { QcSections } from './QcSections';
 import { QcSkeleton } from './QcSkeleton';
-import { QcToolbar } from './QcToolbar';
-import { UnresolvedGroupCard } from './UnresolvedGroupCard';
-import { UnresolvedGroupsHeading } from './UnresolvedGroupsHeading';
+import { UnresolvedGroupList } from './UnresolvedGroupList';
 
 interface QcPerformanceReportProps {
   filters: ReportFilters;
@@ -32,32 +30,32 @@ export function QcPerformanceReport({
   onLineSelect,
   onClearFilters,
 }: QcPerformanceReportProps): ReactElement {
-  const navigation = useNavigation();
   const { getDefectTypeName } = useReportNames();
   const { isTablet } = useLayout();
   const listRef = useRef<PagedReportListHandle>(null);
   const [defectType, setDefectType] = useState<DefectTypeShare>();
-  const [sort, setSort] = useState<GroupSort>('age');
   const defectTypeId = defectType?.defectTypeId;
-  const reportResult = useQcPerformance(filters, defectTypeId);
-  const groupsResult = useUnresolvedGroups({ ...filters, defectTypeId, sort });
-  const error =
-    reportResult.error ?? (groupsResult.isFetchNextPageError ? null : groupsResult.error);
-  const toolbar = <QcToolbar filters={filters} filterChips={filterChips} />;
+  const {
+    data: report,
+    error,
+    isPlaceholderData,
+    refetch,
+  } = useQcPerformance(filters, defectTypeId);
+  const toolbar = (
+    <ReportToolbar action={<ExportButton report="qc-performance" filters={filters} />}>
+      {filterChips}
+    </ReportToolbar>
+  );
 
   if (error) {
     return (
       <ScrollContent>
         {!(error instanceof UnreachableError) && toolbar}
-        <ReportErrorState
-          error={error}
-          onRetry={() => void Promise.all([reportResult.refetch(), groupsResult.refetch()])}
-        />
+        <ReportErrorState error={error} onRetry={() => void refetch()} />
       </ScrollContent>
     );
   }
 
-  const report = reportResult.data;
   const noInspectionsState = report?.totals.inspectedCount === 0 && (
     <NoInspectionsState filters={filters} onClearFilters={onClearFilters} />
   );
@@ -99,36 +97,26 @@ export function QcPerformanceReport({
 
   return (
     <View
-      aria-busy={reportResult.isPlaceholderData}
-      style={[styles.report, reportResult.isPlaceholderData && styles.staleReport]}
+      aria-busy={isPlaceholderData}
+      style={[styles.report, isPlaceholderData && styles.staleReport]}
     >
       {isTablet && <View style={styles.fixedToolbar}>{toolbar}</View>}
-      <PagedReportList
+      <UnresolvedGroupList
         ref={listRef}
-        result={groupsResult}
-        getItems={(page) => page.unresolvedGroups}
-        getKey={(group) => group.id}
-        renderItem={(group) => (
-          <UnresolvedGroupCard
-            group={group}
-            onPress={() => navigation.navigate('UnresolvedGroup', { filters, group })}
-          />
-        )}
+        filters={filters}
+        defectTypeFilter={
+          defectType && {
+            id: defectType.defectTypeId,
+            chip: defectTypeChip,
+            onClear: clearDefectType,
+          }
+        }
         summary={
           <>
             {!isTablet && toolbar}
             {renderSummary()}
           </>
         }
-        heading={
-          <UnresolvedGroupsHeading
-            firstPage={groupsResult.data?.pages[0]}
-            sort={sort}
-            onSortChange={setSort}
-            defectTypeChip={defectTypeChip}
-          />
-        }
-        emptyState={<NoGroupsState onClearDefectType={defectType && clearDefectType} />}
       />
     </View>
   );

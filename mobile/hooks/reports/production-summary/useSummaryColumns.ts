@@ -10,6 +10,7 @@ import { useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE } from '@/constants/fonts';
 import { FONT_SIZES, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { fitSummaryColumns } from '@/services/reports/production-summary/fitSummaryColumns';
 
 /** DHU is second, so that the narrowest screen shows it without scrolling. */
 const FIGURE_KEYS: (keyof Totals)[] = [
@@ -27,12 +28,10 @@ const CELL_CHARACTER_WIDTH = FONT_SIZES.label * 0.6;
 const HEADING_CHARACTER_WIDTH = FONT_SIZES.caption * 0.56;
 /** The length of `100.0%`. */
 const MIN_CHARACTER_COUNT = 6;
-const MAX_LABEL_WIDTH_RATIO = 0.45;
 
 export interface SummaryColumns {
   labelColumn: { heading: string; width: number };
   figureColumns: { key: keyof Totals; heading: string }[];
-  /** A whole number of figure columns fills the table, so its edge never cuts a number. */
   figureWidth: number;
   hiddenColumnCount: number;
   /** Returns the row's name for each dimension. */
@@ -86,24 +85,22 @@ export function useSummaryColumns(
     // The total's label is one word, which cannot wrap, so it gets a spare character.
     Math.max(countLabelCharacters(rows, groupBy), countCharacters(t('total')) + 1),
   );
-  const labelWidth = Math.min(
-    labelTextWidth * fontScale + SPACING.lg,
-    tableWidth * MAX_LABEL_WIDTH_RATIO,
-  );
-
   const figureColumns = FIGURE_KEYS.map((key) => ({ key, heading: t(`columns.${key}`) }));
   const figureTextWidths = figureColumns.map(({ key, heading }) =>
     estimateTextWidth(heading, countCharacters(formatFigure(totals, key))),
   );
-  const minFigureWidth = Math.max(...figureTextWidths) * fontScale + SPACING.lg;
-  const fittingColumnCount = Math.floor((tableWidth - labelWidth) / minFigureWidth);
-  const visibleColumnCount = Math.min(Math.max(fittingColumnCount, 1), FIGURE_KEYS.length);
+  const { labelWidth, figureWidth, hiddenColumnCount } = fitSummaryColumns({
+    tableWidth,
+    preferredLabelWidth: labelTextWidth * fontScale + SPACING.lg,
+    minFigureWidth: Math.max(...figureTextWidths) * fontScale + SPACING.md,
+    figureColumnCount: FIGURE_KEYS.length,
+  });
 
   return {
     labelColumn: { heading: labelHeading, width: labelWidth },
     figureColumns,
-    figureWidth: (tableWidth - labelWidth) / visibleColumnCount,
-    hiddenColumnCount: FIGURE_KEYS.length - visibleColumnCount,
+    figureWidth,
+    hiddenColumnCount,
     formatFigure,
     formatLabels: (row) =>
       groupBy.map((dimension) => {
