@@ -59,6 +59,7 @@ export function DashboardScreen(): ReactElement {
         {dashboard ? (
           <DashboardSections
             dashboard={dashboard}
+            filters={filterControl.filters}
             targetControl={
               role === 'supervisor' && (
                 <TargetControl

@@ -1,7 +1,9 @@
 import type { Dashboard } from '@topstitch/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useLayout } from '@/hooks/useLayout';
+import type { DashboardFilters } from '@/store/dashboard/dashboardSlice';
 import { EmptyShiftState } from './EmptyShiftState';
+import { FailedRecordsNotice } from './FailedRecordsNotice';
 import { FigureTiles } from './FigureTiles';
 import { HourlyCard } from './HourlyCard';
 import { LineRankingCard } from './LineRankingCard';
@@ -13,6 +15,7 @@ import { TopDefectTypesCard } from './TopDefectTypesCard';
 
 interface DashboardSectionsProps {
   dashboard: Dashboard;
+  filters: DashboardFilters;
   /** Absent for a user who cannot set targets. */
   targetControl: ReactNode;
   onLinePress: (lineId: string) => void;
@@ -20,6 +23,7 @@ interface DashboardSectionsProps {
 
 export function DashboardSections({
   dashboard,
+  filters,
   targetControl,
   onLinePress,
 }: DashboardSectionsProps): ReactElement {
@@ -29,6 +33,7 @@ export function DashboardSections({
     <>
       <RepeatingDefectNotices repeatingDefects={dashboard.repeatingDefects} />
       <SilentDeviceNotices silentDevices={dashboard.silentDevices} />
+      <FailedRecordsNotice lineId={filters.lineId} />
     </>
   );
 
@@ -36,7 +41,7 @@ export function DashboardSections({
     <>
       <SectionPair>
         <ProgressCard dashboard={dashboard} targetControl={targetControl} />
-        <FigureTiles dashboard={dashboard} />
+        <FigureTiles dashboard={dashboard} filters={filters} />
       </SectionPair>
       {!areNoticesBesideChart && notices}
       {hasInspections ? (

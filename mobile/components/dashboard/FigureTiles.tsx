@@ -1,18 +1,35 @@
-import type { Dashboard } from '@topstitch/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { Dashboard, ReportFilters } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureTile, Grid } from '@/components/ui';
 import { OUTCOME_APPEARANCES } from '@/constants/outcomes';
+import { useRejectDetail } from '@/hooks/reports/useRejectDetail';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
+import type { DashboardFilters } from '@/store/dashboard/dashboardSlice';
 
 const DHU_APPEARANCE = { icon: 'pulse', tone: 'neutral' } as const;
 
-export function FigureTiles({ dashboard }: { dashboard: Dashboard }): ReactElement {
+interface FigureTilesProps {
+  dashboard: Dashboard;
+  filters: DashboardFilters;
+}
+
+export function FigureTiles({ dashboard, filters }: FigureTilesProps): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
+  const navigation = useNavigation();
   const { formatCount, formatPercent } = useFormatters();
   const { isTablet, isWide } = useLayout();
-  const { totals, openRepairCount } = dashboard;
+  const { date, totals, openRepairCount } = dashboard;
+  const rejectDetail = useRejectDetail(totals);
+  const reportFilters: ReportFilters = {
+    startDate: date,
+    endDate: date,
+    lineId: filters.lineId ?? undefined,
+    shiftId: filters.shiftId ?? undefined,
+    type: filters.type,
+  };
 
   return (
     <Grid columnCount={isTablet && !isWide ? 4 : 2}>
@@ -37,16 +54,14 @@ export function FigureTiles({ dashboard }: { dashboard: Dashboard }): ReactEleme
         label={t('common:figures.defective')}
         value={formatCount(totals.defectiveCount)}
         detail={t('tiles.inRepair', { value: formatCount(openRepairCount) })}
+        onPress={() => navigation.navigate('UnresolvedDefects', { filters: reportFilters })}
       />
       <FigureTile
         appearance={OUTCOME_APPEARANCES.rejected}
         label={t('common:figures.rejected')}
         value={formatCount(totals.rejectedCount)}
-        detail={
-          totals.rejectedAfterRepairCount > 0
-            ? t('tiles.afterRepair', { value: formatCount(totals.rejectedAfterRepairCount) })
-            : t('tiles.noneAfterRepair')
-        }
+        detail={rejectDetail}
+        onPress={() => navigation.navigate('Rejects', { filters: reportFilters })}
       />
     </Grid>
   );

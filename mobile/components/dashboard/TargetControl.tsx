@@ -7,6 +7,7 @@ import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatters } from '@/hooks/useFormatters';
 import { selectUtcOffsetMinutes } from '@/store/catalog/catalogSlice';
+import { selectUserLines } from '@/store/settings/settingsSelectors';
 import { TargetSheet } from './TargetSheet';
 
 interface TargetControlProps {
@@ -26,11 +27,14 @@ export function TargetControl({
   const shift = useCatalogIndex().shifts.get(shiftId ?? '');
   const currentTimeMs = useCurrentTimeMs();
   const utcOffsetMinutes = useAppSelector(selectUtcOffsetMinutes);
+  const userLines = useAppSelector(selectUserLines);
   const [isChoosingLine, setIsChoosingLine] = useState(false);
   const [editedLineId, setEditedLineId] = useState<string>();
   if (!shift) return null;
 
-  const { lineTotals: lines, targetCount } = dashboard;
+  const { lineTotals, targetCount } = dashboard;
+  // `lineTotals` is ranked by DHU, so its order can change under the finger.
+  const lines = userLines.flatMap(({ id }) => lineTotals.filter(({ lineId }) => lineId === id));
   const editedLine = lines.find((line) => line.lineId === editedLineId);
   // Cached figures can be from an earlier day, so their date is not used.
   const { productionDate } = getShiftOccurrence(shift, currentTimeMs, utcOffsetMinutes);

@@ -71,13 +71,13 @@ export function TargetSheet({
         }
         onChangeText={form.setText}
       />
-      <AppText size="label" color={COLORS.textSecondary}>
-        {t('target.carriesForward', { date: formatDate(target.date) })}
-      </AppText>
       <DigitKeypad
         onDigits={form.appendDigits}
         onBackspace={() => form.setText(form.text.slice(0, -1))}
       />
+      <AppText size="label" color={COLORS.textSecondary} isCentered>
+        {t('target.carriesForward', { date: formatDate(target.date) })}
+      </AppText>
     </BottomSheet>
   );
 }

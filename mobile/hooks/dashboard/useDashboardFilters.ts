@@ -11,6 +11,7 @@ import { selectActiveShifts, selectUserLines } from '@/store/settings/settingsSe
 
 export interface DashboardFilterControl {
   filters: DashboardFilters;
+  defaultFilters: DashboardFilters;
   lines: Line[];
   shifts: Shift[];
   changeFilters: (changes: Partial<DashboardFilters>) => void;
@@ -68,6 +69,7 @@ export function useDashboardFilters(): DashboardFilterControl {
 
   return {
     filters,
+    defaultFilters,
     lines,
     shifts,
     changeFilters(changes) {

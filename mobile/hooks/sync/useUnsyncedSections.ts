@@ -1,13 +1,11 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { listUnsyncedRecords, type UnsyncedRecord } from '@/services/database/recordQueries';
-import { FAILED_RECORDS_QUERY_KEY, LOCAL_QUERY_KEYS } from '@/store/queryClient';
+import { LOCAL_QUERY_KEYS } from '@/store/queryClient';
 import { useLocalQuery } from '../useLocalQuery';
-import { useServices } from '../useServices';
-import { useUser } from '../useUser';
+import { useFailedRecords } from './useFailedRecords';
 
 const PAGE_SIZE = 50;
-const SERVER_REFETCH_INTERVAL_MS = 30_000;
 
 export interface UnsyncedSection {
   key: 'failed' | 'otherDevices' | 'pending';
@@ -25,8 +23,6 @@ interface UnsyncedSections {
 
 /** Lists this device's failed and pending records and, for a supervisor, their lines' failed ones. */
 export function useUnsyncedSections(): UnsyncedSections {
-  const { syncApi } = useServices();
-  const isSupervisor = useUser().role === 'supervisor';
   const [limit, setLimit] = useState(PAGE_SIZE);
 
   const localQuery = useLocalQuery(
@@ -37,12 +33,7 @@ export function useUnsyncedSections(): UnsyncedSections {
     }),
     { placeholderData: keepPreviousData },
   );
-  const serverQuery = useQuery({
-    queryKey: FAILED_RECORDS_QUERY_KEY,
-    queryFn: () => syncApi.fetchFailedRecords(),
-    enabled: isSupervisor,
-    refetchInterval: SERVER_REFETCH_INTERVAL_MS,
-  });
+  const serverQuery = useFailedRecords();
 
   const { failed = [], pending = [] } = localQuery.data ?? {};
   const localIds = new Set([...failed, ...pending].map(({ record }) => record.id));
