@@ -3,7 +3,7 @@ import { createTestServices } from '@test/app/createTestServices';
 import { renderApp, restartApp } from '@test/app/renderApp';
 import { pressButton } from '@test/app/userActions';
 import { storeInspections } from '@test/dashboard/openDashboard';
-import { TEST_USERS } from '@test/sync/testCatalog';
+import { TEST_SHIFTS, TEST_USERS } from '@test/sync/testCatalog';
 import { UnreachableError } from '@/services/api/apiErrors';
 
 async function openManagerHome() {
@@ -19,6 +19,17 @@ it("opens a line's Dashboard from a manager's Home", async () => {
   await pressButton(/Line 4/);
 
   expect(screen.getByRole('button', { name: 'Line: Line 4' })).toBeOnTheScreen();
+});
+
+it("counts only the running shift on a manager's Home", async () => {
+  const services = createTestServices();
+  storeInspections(services, 4);
+  storeInspections(services, 3, { shiftId: TEST_SHIFTS.night.id });
+
+  await renderApp({ services, user: TEST_USERS.manager });
+
+  expect(screen.getByText('Whole factory · Day')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Inspected 4')).toBeOnTheScreen();
 });
 
 it('shows a manager the cached factory figures after a restart offline', async () => {

@@ -36,7 +36,7 @@ export function HomeScreen(): ReactElement {
   const refreshProps = usePullToRefresh(() =>
     Promise.all([dispatch(syncNow()), queryClient.invalidateQueries()]),
   );
-  const { data: repairs } = useOpenRepairTickets(useWorkContext().lineId ?? '');
+  const { data: repairs } = useOpenRepairTickets(useWorkContext().lineId);
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const isManager = user.role === 'manager';
 

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { LineRankingCard } from '@/components/dashboard/LineRankingCard';
 import { StaleFiguresNotice } from '@/components/dashboard/StaleFiguresNotice';
-import { AppText, HeroCard, Notice } from '@/components/ui';
-import { COLORS } from '@/constants/theme';
+import { AppText, Button, HeroCard, Notice } from '@/components/ui';
+import { COLORS, SPACING } from '@/constants/theme';
 import { useDashboard } from '@/hooks/dashboard/useDashboard';
 import { useDashboardFilters } from '@/hooks/dashboard/useDashboardFilters';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
-import { useWorkContext } from '@/hooks/useWorkContext';
+import { UnreachableError } from '@/services/api/apiErrors';
 import { HeroFigures } from './HeroFigures';
 
 /** A manager's Home: the whole factory's figures above `children`, and its lines below them. */
@@ -18,12 +19,13 @@ export function FactoryOverview({ children }: PropsWithChildren): ReactElement {
   const navigation = useNavigation();
   const { formatTime, joinDetails } = useFormatters();
   const { isTablet, isWide } = useLayout();
-  const { type } = useWorkContext();
-  const { changeFilters } = useDashboardFilters();
-  const { dashboard, error } = useDashboard({ lineId: null, shiftId: null, type });
+  const { defaultFilters, shifts, changeFilters } = useDashboardFilters();
+  const { dashboard, error, refetch } = useDashboard(defaultFilters);
+  const shift = shifts.find(({ id }) => id === defaultFilters.shiftId);
+  const isOffline = error instanceof UnreachableError;
 
   function openLine(lineId: string): void {
-    changeFilters({ lineId, type });
+    changeFilters({ ...defaultFilters, lineId });
     navigation.navigate('Tabs', { screen: 'Dashboard' });
   }
 
@@ -31,11 +33,11 @@ export function FactoryOverview({ children }: PropsWithChildren): ReactElement {
     <>
       <HeroCard>
         <AppText size="title" weight="bold" color={COLORS.textOnDark}>
-          {t('managerScope')}
+          {joinDetails(t('managerScope'), shift?.name)}
         </AppText>
-        <AppText size="caption" color={COLORS.textOnDarkSecondary}>
+        <AppText size="caption" color={COLORS.textOnDarkSecondary} style={styles.scope}>
           {joinDetails(
-            t(`common:inspectionTypes.${type}`),
+            t(`common:inspectionTypes.${defaultFilters.type}`),
             dashboard && formatTime(dashboard.generatedAt),
           )}
         </AppText>
@@ -46,10 +48,12 @@ export function FactoryOverview({ children }: PropsWithChildren): ReactElement {
       )}
       {error && !dashboard && (
         <Notice
-          icon="cloud-offline"
-          title={t('dashboard:offline.title')}
-          message={t('dashboard:offline.message')}
-        />
+          icon={isOffline ? 'cloud-offline' : 'warning'}
+          title={t(isOffline ? 'dashboard:offline.title' : 'common:loadError.title')}
+          message={t(isOffline ? 'dashboard:offline.message' : 'common:loadError.message')}
+        >
+          <Button isCompact variant="outline" label={t('common:tryAgain')} onPress={refetch} />
+        </Notice>
       )}
       {children}
       {dashboard && dashboard.totals.inspectedCount > 0 && (
@@ -62,3 +66,7 @@ export function FactoryOverview({ children }: PropsWithChildren): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  scope: { paddingBottom: SPACING.lg },
+});

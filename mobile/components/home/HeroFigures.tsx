@@ -19,50 +19,45 @@ export function HeroFigures({ counts }: HeroFiguresProps): ReactElement {
     counts && counts.passedCount + counts.defectiveCount + counts.rejectedCount;
   // Long figures shrink, so that the four stay in one row.
   const phoneSize = (inspectedCount ?? 0) < (isNarrow ? 1000 : 10_000) ? 'heading' : 'title';
-  const figures = [
-    ['inspected', inspectedCount],
-    ['passed', counts?.passedCount],
-    ['defective', counts?.defectiveCount],
-    ['rejected', counts?.rejectedCount],
-  ] as const;
+  const cellStyle = isTablet ? styles.tabletCell : styles.cell;
+
+  function renderFigure(label: string, count: number | undefined): ReactElement {
+    const value = count === undefined ? '–' : formatCount(count);
+    return (
+      <View accessible role="group" aria-label={`${label} ${value}`} style={cellStyle}>
+        <AppText
+          kind="figure"
+          size={isTablet ? 'display' : phoneSize}
+          weight="bold"
+          color={COLORS.textOnDark}
+        >
+          {value}
+        </AppText>
+        <AppText size="caption" color={COLORS.textOnDarkSecondary}>
+          {label}
+        </AppText>
+      </View>
+    );
+  }
 
   return (
     <View style={styles.row}>
-      {figures.map(([figure, count]) => {
-        const value = count === undefined ? '–' : formatCount(count);
-        return (
-          <View
-            key={figure}
-            accessible
-            role="group"
-            aria-label={`${t(`figures.${figure}`)} ${value}`}
-            style={isTablet && styles.tabletFigure}
-          >
-            <AppText
-              kind="figure"
-              size={isTablet ? 'display' : phoneSize}
-              weight="bold"
-              color={COLORS.textOnDark}
-            >
-              {value}
-            </AppText>
-            <AppText size="caption" color={COLORS.textOnDarkSecondary}>
-              {t(`figures.${figure}`)}
-            </AppText>
-          </View>
-        );
-      })}
+      <View style={[styles.pair, cellStyle]}>
+        {renderFigure(t('figures.inspected'), inspectedCount)}
+        {renderFigure(t('figures.passed'), counts?.passedCount)}
+      </View>
+      <View style={[styles.pair, cellStyle]}>
+        {renderFigure(t('figures.defective'), counts?.defectiveCount)}
+        {renderFigure(t('figures.rejected'), counts?.rejectedCount)}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    marginTop: SPACING.lg,
-  },
-  tabletFigure: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  // Large text wraps the figures two by two.
+  pair: { flexDirection: 'row', gap: SPACING.sm },
+  cell: { flexGrow: 1 },
+  tabletCell: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import type { OpenRepair } from '@/services/sync/loadOpenRepairs';
 import { buildRepairSubject } from '@/store/draft/draftSubjects';
 
 const ROW_COUNT = 2;
+const PORTRAIT_TABLET_ROW_COUNT = 5;
 
 /** The head of the Repair Queue. `repairs` is ordered oldest first. */
 export function OldestRepairs({
@@ -17,14 +18,16 @@ export function OldestRepairs({
 }): ReactElement | null {
   const { t } = useTranslation('home');
   const { openSubject } = useInspectionFlow();
-  const columnCount = useLayout().isTablet ? 2 : 1;
+  const { isTablet, isWide } = useLayout();
+  const columnCount = isTablet ? 2 : 1;
+  const rowCount = isTablet && !isWide ? PORTRAIT_TABLET_ROW_COUNT : ROW_COUNT;
   if (repairs.length === 0) return null;
 
   return (
     <>
       <SectionTitle title={t('oldestRepairs')} />
       <Grid columnCount={columnCount}>
-        {repairs.slice(0, ROW_COUNT * columnCount).map((repair) => (
+        {repairs.slice(0, rowCount * columnCount).map((repair) => (
           <RepairTicketCard
             key={repair.ticket.id}
             repair={repair}

@@ -15,6 +15,7 @@ import { HeroFigures } from './HeroFigures';
 import { WorkContextSheet } from './WorkContextSheet';
 
 function ShiftTally({ shift }: { shift: Shift }): ReactElement {
+  const { t } = useTranslation('home');
   const { startMs, endMs } = getShiftOccurrence(
     shift,
     useCurrentTimeMs(),
@@ -25,7 +26,19 @@ function ShiftTally({ shift }: { shift: Shift }): ReactElement {
     shiftId: shift.id,
     sinceMs: (startMs + endMs) / 2 - DAY_MS / 2,
   });
-  return <HeroFigures counts={data && { ...data, defectiveCount: data.alteredCount }} />;
+  return (
+    <>
+      <AppText
+        size="caption"
+        weight="semibold"
+        color={COLORS.accentMuted}
+        style={styles.tallyTitle}
+      >
+        {t('ownTally')}
+      </AppText>
+      <HeroFigures counts={data && { ...data, defectiveCount: data.alteredCount }} />
+    </>
+  );
 }
 
 /** The user's line, shift and inspection type, with their own tally for the shift. */
@@ -73,8 +86,9 @@ export function ShiftCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  titles: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  titles: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   title: { flexShrink: 1 },
+  tallyTitle: { paddingTop: SPACING.md },
 });
