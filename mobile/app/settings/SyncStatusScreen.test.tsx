@@ -3,7 +3,7 @@ import { renderApp } from '@test/app/renderApp';
 import { passPiece, pressButton, setOffline } from '@test/app/userActions';
 import { buildInspection } from '@test/sync/recordBuilders';
 import { TEST_USERS } from '@test/sync/testCatalog';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 function openSyncStatus() {
   return pressButton(/^Sync Status ·/);
@@ -47,6 +47,16 @@ it('shows a message when a retry cannot reach the server', async () => {
   await pressButton('Sync now');
 
   expect(screen.getByText('The factory server cannot be reached')).toBeOnTheScreen();
+});
+
+it('hides a toast that is tapped', async () => {
+  await setOffline(await renderApp(), true);
+  await openSyncStatus();
+  await pressButton('Sync now');
+
+  fireEvent.press(screen.getByText('The factory server cannot be reached'));
+
+  expect(screen.queryByText('The factory server cannot be reached')).toBeNull();
 });
 
 it('distinguishes a server error from being offline', async () => {

@@ -38,11 +38,12 @@ export function RepairQueueScreen(): ReactElement {
   const contentStyle = useContentStyle();
   const refreshProps = useSyncRefresh();
   const { download } = useSyncSummary();
-  const lineId = useWorkContext().lineId ?? '';
+  const { lineId } = useWorkContext();
   const { data: repairs, isError, refetch } = useOpenRepairTickets(lineId);
   const [query, setQuery] = useState('');
   useFocusEffect(useCallback(() => releaseSearchFocus, []));
 
+  const isLoading = !repairs || (download !== null && repairs.length === 0);
   const matchingRepairs = repairs?.filter(({ pieceCode, bundle, ticket }) =>
     matchesSearch(cleanScannedCode(query), [
       pieceCode,
@@ -76,7 +77,7 @@ export function RepairQueueScreen(): ReactElement {
 
   function renderEmptyState(): ReactElement {
     if (isError) return <ErrorState onRetry={refetch} />;
-    if (!repairs || (download && repairs.length === 0)) return <SkeletonList rowHeight={88} />;
+    if (isLoading) return <SkeletonList rowHeight={88} />;
     if (repairs.length > 0) {
       return (
         <EmptyState
@@ -100,8 +101,8 @@ export function RepairQueueScreen(): ReactElement {
       isTab
       title={t('queue.title')}
       subtitle={joinDetails(
-        lines.get(lineId)?.name,
-        repairs && t('queue.openCount', { count: repairs.length }),
+        lineId && lines.get(lineId)?.name,
+        !isLoading && t('queue.openCount', { count: repairs.length }),
       )}
     >
       <FlatList
@@ -113,18 +114,21 @@ export function RepairQueueScreen(): ReactElement {
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="always"
         ListHeaderComponent={
-          repairs?.length ? (
-            <SearchField
-              isOnBackground
-              placeholder={t('queue.search')}
-              value={query}
-              onChangeText={setQuery}
-              onSubmitEditing={submitQuery}
-            />
-          ) : null
+          <>
+            <DownloadProgressCard />
+            {repairs?.length ? (
+              <SearchField
+                isOnBackground
+                placeholder={t('queue.search')}
+                value={query}
+                onChangeText={setQuery}
+                onSubmitEditing={submitQuery}
+              />
+            ) : null}
+          </>
         }
+        ListHeaderComponentStyle={{ gap: contentStyle.gap }}
         ListEmptyComponent={renderEmptyState()}
-        ListFooterComponent={download && DownloadProgressCard}
         renderItem={({ item }) => (
           <View style={isTablet && styles.tabletCell}>
             <RepairTicketCard repair={item} onPress={() => openRepair(item)} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, HeroCard, Icon, Screen, ScrollContent } from '@/components/ui';
+import { SINGLE_COLUMN_STYLE } from '@/constants/singleColumnStyle';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useLabelDispatch, useLabelEntries } from '@/hooks/printing/useLabelQueue';
 import { useTestLabelText } from '@/hooks/printing/useTestLabelText';
@@ -12,11 +13,11 @@ import { PrintOptionsCard } from './PrintOptionsCard';
 
 export function PairedPrinterView({ printerName }: { printerName: string }): ReactElement {
   const { t } = useTranslation('printing');
-  const { isTablet } = useLayout();
+  const { isWide } = useLayout();
   const testLabelText = useTestLabelText();
   const dispatch = useLabelDispatch();
   const isPrinting = useLabelEntries().some(({ status }) => status === 'queued');
-  const paneStyle = [styles.pane, isTablet && styles.tabletPane];
+  const paneStyle = [styles.pane, isWide && styles.widePane];
 
   function printTestLabel(): void {
     dispatch({
@@ -37,7 +38,7 @@ export function PairedPrinterView({ printerName }: { printerName: string }): Rea
         />
       }
     >
-      <ScrollContent contentContainerStyle={isTablet && styles.panes}>
+      <ScrollContent contentContainerStyle={isWide ? styles.panes : SINGLE_COLUMN_STYLE}>
         <View style={paneStyle}>
           <HeroCard style={styles.pane}>
             <View style={styles.heading}>
@@ -69,7 +70,7 @@ export function PairedPrinterView({ printerName }: { printerName: string }): Rea
 const styles = StyleSheet.create({
   panes: { flexDirection: 'row', gap: SPACING.lg },
   pane: { gap: SPACING.md },
-  tabletPane: { flex: 1 },
+  widePane: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   names: { flex: 1 },
   hint: { paddingHorizontal: SPACING.xs },

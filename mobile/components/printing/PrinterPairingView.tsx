@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button, Screen, ScrollContent, showToast, Skeleton } from '@/components/ui';
-import { MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
+import { SINGLE_COLUMN_STYLE } from '@/constants/singleColumnStyle';
 import { usePrinterErrorHandler } from '@/hooks/printing/usePrinterErrorHandler';
 import { usePrinterSearch } from '@/hooks/printing/usePrinterSearch';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
@@ -57,7 +56,7 @@ export function PrinterPairingView(): ReactElement {
         />
       }
     >
-      <ScrollContent contentContainerStyle={styles.column}>
+      <ScrollContent contentContainerStyle={SINGLE_COLUMN_STYLE}>
         <DeviceList
           title={t('search.printers')}
           devices={devices.filter((device) => device.suggestedLanguage)}
@@ -74,7 +73,3 @@ export function PrinterPairingView(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: MAX_COLUMN_WIDTH + 2 * SPACING.lg, alignSelf: 'center' },
-});

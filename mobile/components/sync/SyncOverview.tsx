@@ -15,8 +15,9 @@ export function SyncOverview(): ReactElement {
   const { formatCount, formatTime } = useFormatters();
   const { pendingCount, failedCount, lastSyncAt, isStorageLow } = useSyncSummary();
   const { name, icon, tone } = useSyncState();
-  const { isWide } = useLayout();
-  const overviewStyle = [styles.column, isWide && styles.pane];
+  const { isWide, isShort } = useLayout();
+  const isLarge = isWide && !isShort;
+  const overviewStyle = [styles.column, isLarge && styles.pane];
   const figures = [
     { label: t('figures.pending'), value: formatCount(pendingCount) },
     { label: t('figures.failed'), value: formatCount(failedCount), isAlert: failedCount > 0 },
@@ -26,13 +27,13 @@ export function SyncOverview(): ReactElement {
   return (
     <View style={overviewStyle}>
       <Card style={overviewStyle}>
-        <View style={isWide ? styles.paneState : styles.state}>
-          <IconCircle icon={icon} tone={tone} size={isWide ? 96 : 48} />
-          <View aria-live="polite" style={!isWide && styles.stateTexts}>
-            <AppText size="title" weight="bold" isCentered={isWide}>
+        <View style={isLarge ? styles.paneState : styles.state}>
+          <IconCircle icon={icon} tone={tone} size={isLarge ? 96 : 48} />
+          <View aria-live="polite" style={!isLarge && styles.stateTexts}>
+            <AppText size="title" weight="bold" isCentered={isLarge}>
               {t(`states.${name}.title`)}
             </AppText>
-            <AppText size="label" color={COLORS.textSecondary} isCentered={isWide}>
+            <AppText size="label" color={COLORS.textSecondary} isCentered={isLarge}>
               {t(`states.${name}.message`)}
             </AppText>
           </View>
@@ -40,7 +41,7 @@ export function SyncOverview(): ReactElement {
         <Divider />
         <View style={styles.figures}>
           {figures.map(({ label, value, isAlert }) => (
-            <View key={label} accessible style={[styles.figure, isWide && styles.paneFigure]}>
+            <View key={label} accessible style={[styles.figure, isLarge && styles.paneFigure]}>
               <AppText size="heading" weight="bold" color={isAlert ? COLORS.reject : COLORS.text}>
                 {value}
               </AppText>
