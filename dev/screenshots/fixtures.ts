@@ -6,6 +6,7 @@ import { createDemoFactory } from '../demo/createDemoFactory';
 import { DEMO_FACTORY_CODE } from '../demo/demoLogins';
 import { seedDemoHistory } from '../demo/seedDemoHistory';
 import { REPOSITORY_DIRECTORY } from '../paths';
+import { emulateFontScale } from './emulateFontScale';
 
 const LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? 'en,ar').split(',');
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, '.output/screenshots');
@@ -13,10 +14,18 @@ const HISTORY_DAY_COUNT = 2;
 const ANIMATION_TIMEOUT_MS = 700;
 
 /** Each test has a factory of its own, with no history. */
-export const emptyFactoryTest = browserTest;
+export const emptyFactoryTest = browserTest.extend<{ fontScale: number }>({
+  fontScale: [1, { option: true }],
+  openDevice: ({ openDevice, fontScale }, provide) =>
+    provide(async (login) => {
+      const device = await openDevice(login);
+      if (fontScale !== 1) await emulateFontScale(device.page, fontScale);
+      return device;
+    }),
+});
 
 /** The tests of one worker share a demo factory with history. */
-export const test = browserTest.extend<object, { historyFactoryCode: string }>({
+export const test = emptyFactoryTest.extend<object, { historyFactoryCode: string }>({
   historyFactoryCode: [
     async ({ backend: { database, photoDirectory } }, provide) => {
       const code = DEMO_FACTORY_CODE;

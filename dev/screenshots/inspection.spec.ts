@@ -1,7 +1,7 @@
 import { emptyFactoryTest, saveScreenshot, test } from './fixtures';
 import { chooseOption, waitUntilToastHidden } from './pageActions';
 
-test('home, scan and settings', async ({ openDevice }) => {
+test('scan', async ({ openDevice }) => {
   const device = await openDevice('supervisor');
   await device.openTab('Scan');
   await saveScreenshot(device, 'scan-camera-denied');
@@ -17,28 +17,29 @@ test('home, scan and settings', async ({ openDevice }) => {
   await saveScreenshot(device, 'inspection-unknown-code');
   await device.pressButton('Alter');
   await saveScreenshot(device, 'defects-no-image');
-  await device.pressButton('Go back', 'Go back');
-  await device.setOffline(false);
-
-  await device.openTab('Home');
-  await saveScreenshot(device, 'home-supervisor');
-  await device.pressButton('End-line');
-  await saveScreenshot(device, 'home-work-context');
-  await device.pressButton('Done', 'Packaging');
-  await saveScreenshot(device, 'module');
-  await device.pressButton('Back to Home', 'Settings');
-  await device.getControl('switch', 'Scanner only').click();
-  await saveScreenshot(device, 'settings');
-  await device.pressButton('Go back');
-  await device.openTab('Scan');
-  await saveScreenshot(device, 'scan-scanner-only');
 });
 
-test('manager home', async ({ openDevice }) => {
-  const device = await openDevice('manager');
-  await saveScreenshot(device, 'home-manager', 'Highest DHU first');
-  await device.setOffline(true);
-  await saveScreenshot(device, 'home-manager-offline', /^No connection/);
+emptyFactoryTest('corrections', async ({ openDevice }) => {
+  const device = await openDevice('supervisor');
+  await device.openTab('Scan');
+  await device.rejectPiece('B2-001');
+  await device.pressButton('Skip label', 'Undo B2-001');
+  await waitUntilToastHidden(device);
+  await saveScreenshot(device, 'scan-undo');
+  await device.pressButton('Cancel');
+  await device.waitForDuplicateWindow();
+  await device.scanCode('B2-001');
+  await saveScreenshot(device, 'inspection-already-rejected', 'Already rejected');
+  await device.pressButton('Change result');
+  await saveScreenshot(device, 'inspection-change-result');
+  await device.pressButton('Go back');
+  await device.openTab('Home');
+  await chooseOption(device, 'End-line', 'Inline');
+  await device.getControl('radio', 'Line 2').click();
+  await device.pressButton('Done');
+  await device.waitForDuplicateWindow();
+  await device.scanCode('B2-001');
+  await saveScreenshot(device, 'inspection-notices', 'This piece was rejected earlier');
 });
 
 emptyFactoryTest('shift change and a finished bundle', async ({ openDevice }) => {
@@ -55,22 +56,8 @@ emptyFactoryTest('shift change and a finished bundle', async ({ openDevice }) =>
   await saveScreenshot(device, 'bundle-finished', '20 of 20 inspected');
 });
 
-emptyFactoryTest('crash recovery', async ({ openDevice }) => {
-  const device = await openDevice();
-  // Without this method, the next render of a figure throws.
-  await device.page.evaluate(() => Reflect.deleteProperty(Intl.NumberFormat.prototype, 'format'));
-  await device.pressButton('Switch user');
-  await saveScreenshot(device, 'crash-recovery', 'Something went wrong');
-});
-
 test('repairs and bundles', async ({ openDevice }) => {
   const device = await openDevice();
-  await saveScreenshot(device, 'home-inspector');
-  await device.openTab('Repairs');
-  await saveScreenshot(device, 'repair-queue');
-  await device.page.getByPlaceholder('Search by code or defect').fill('xyz');
-  await saveScreenshot(device, 'repair-queue-no-match', 'No match');
-  await device.openTab('Home');
   await device.scanCode('B41');
   await saveScreenshot(device, 'bundle-picker', 'Back from repair?');
   await device.pressButton(/^Piece 4/);

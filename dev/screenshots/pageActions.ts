@@ -1,4 +1,4 @@
-import type { Route } from '@playwright/test';
+import { ERROR_STATUS_BY_CODE, type ErrorCode } from '@topstitch/domain';
 import type { Device } from '../../test/browser/support/Device';
 
 export async function scrollToHeading(device: Device, name: string): Promise<void> {
@@ -21,10 +21,17 @@ export async function waitUntilToastHidden(device: Device): Promise<void> {
   await device.page.getByRole('status').waitFor({ state: 'hidden' });
 }
 
-export async function sendServerError(route: Route): Promise<void> {
-  await route.fulfill({
-    status: 500,
-    headers: { 'access-control-allow-origin': '*' },
-    json: { error: { code: 'internal_error', message: 'simulated failure' } },
-  });
+/** Answers every later request that matches `url` with the API's error `code`. */
+export async function failRequests(
+  device: Device,
+  url: RegExp,
+  code: ErrorCode = 'internal_error',
+): Promise<void> {
+  await device.page.route(url, (route) =>
+    route.fulfill({
+      status: ERROR_STATUS_BY_CODE[code],
+      headers: { 'access-control-allow-origin': '*' },
+      json: { error: { code, message: 'simulated failure' } },
+    }),
+  );
 }

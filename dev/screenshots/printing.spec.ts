@@ -16,8 +16,8 @@ const DEFECTS = [
 ];
 
 function readReprintLabel(language) {
-  const filePath = path.join(REPOSITORY_DIRECTORY, 'mobile/locales', language, 'repairs.json');
-  return JSON.parse(readFileSync(filePath, 'utf8')).reinspection.reprint;
+  const filePath = path.join(REPOSITORY_DIRECTORY, 'mobile/locales', `${language}.json`);
+  return JSON.parse(readFileSync(filePath, 'utf8')).repairs.reinspection.reprint;
 }
 
 /** A label keeps the `language` in which it was printed, so it has one screenshot. */

@@ -1,6 +1,8 @@
+import { uploadDemoInspections } from '../../test/dashboard/uploadDemoInspections';
 import { emptyFactoryTest, saveScreenshot, test } from './fixtures';
-import { chooseOption, scrollToHeading, sendServerError } from './pageActions';
+import { chooseOption, failRequests, scrollToHeading } from './pageActions';
 
+const REPORTS_URL = /\/reports\/qc-performance/;
 const SECTION_TITLES = {
   'heat-map': 'Where defects occur',
   'top-defects': 'Top defects',
@@ -50,20 +52,44 @@ test('report filters', async ({ openDevice, deviceSize }) => {
 
 emptyFactoryTest('report states', async ({ openDevice }) => {
   const device = await openDevice('supervisor');
-  await device.page.route('**/reports/**', () => undefined);
+  await device.page.route(REPORTS_URL, () => undefined);
   await device.openTab('Reports');
   await saveScreenshot(device, 'reports-loading');
 
   await device.page.unrouteAll();
   await device.getText('No inspections yet').waitFor();
   await saveScreenshot(device, 'reports-empty');
+  if (await device.getControl('button', 'Filters').isVisible()) await device.pressButton('Filters');
+  await chooseOption(device, /^Shift/, /^Night/);
+  await saveScreenshot(device, 'reports-no-match', 'No inspections match');
 
   await device.setOffline(true);
   await device.getText('Reports need a connection').waitFor();
   await saveScreenshot(device, 'reports-offline');
 
-  await device.page.route('**/reports/**', sendServerError);
+  await failRequests(device, REPORTS_URL);
   await device.setOffline(false);
   await device.getText('This did not load').waitFor();
   await saveScreenshot(device, 'reports-error');
+  await failRequests(device, REPORTS_URL, 'forbidden');
+  await chooseOption(device, /^Date:/, 'Yesterday');
+  await saveScreenshot(device, 'reports-forbidden', 'You cannot open this report');
+});
+
+emptyFactoryTest('a day with no defects', async ({ openDevice, backend, factoryCode }) => {
+  const { apiPort } = backend;
+  await uploadDemoInspections({ apiPort, factoryCode, pieceCount: 80, defectCount: 0 });
+  const device = await openDevice('supervisor');
+  await device.openTab('Reports');
+  await saveScreenshot(device, 'reports-qc-no-defects', 'Right first time');
+  await device.openTab('Dashboard');
+  await device.pressButton(/^Defective/);
+  await saveScreenshot(device, 'dashboard-unresolved-empty', 'Nothing waiting for repair');
+  await device.page.route(REPORTS_URL, () => undefined);
+  await device.pressButton('Go back', /^Rejected/);
+  await saveScreenshot(device, 'reports-rejects-loading');
+  await device.page.unrouteAll();
+  await saveScreenshot(device, 'reports-rejects-empty', 'No rejects');
+  await device.setOffline(true);
+  await saveScreenshot(device, 'reports-rejects-offline', 'Reports need a connection');
 });
