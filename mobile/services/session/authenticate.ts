@@ -22,12 +22,18 @@ const FAILURES_BY_ERROR_CODE: Record<string, SignInFailure> = {
   too_many_attempts: 'tooManyAttempts',
 };
 
+interface AuthenticationOptions {
+  allowsOffline: boolean;
+  /** When it returns true, a successful login is not stored, and the result is null. */
+  isCancelled: () => boolean;
+}
+
 /** Checks `credentials` with the server or, if it cannot and `allowsOffline`, on the device. */
 export async function authenticateUser(
   device: DeviceContext,
   credentials: Credentials,
-  { allowsOffline }: { allowsOffline: boolean },
-): Promise<Authentication> {
+  { allowsOffline, isCancelled }: AuthenticationOptions,
+): Promise<Authentication | null> {
   const offlineAccount = await findOfflineAccount(device, credentials);
   const timeoutMs = allowsOffline && offlineAccount ? TIMEOUT_WITH_FALLBACK_MS : undefined;
 
@@ -35,6 +41,7 @@ export async function authenticateUser(
     const sentAtMs = Date.now();
     const request = { ...credentials, deviceId: device.deviceId };
     const response = await device.syncApi.logIn(request, timeoutMs);
+    if (isCancelled()) return null;
     device.clock.recordContact(response.referenceData.serverTime, sentAtMs);
     return await storeLogin(device, credentials, response);
   } catch (error) {

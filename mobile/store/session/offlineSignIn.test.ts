@@ -89,9 +89,14 @@ it('keeps offline sign-in after a mistyped password online', async () => {
   expect(await device.signIn(credentials)).toBeNull();
 });
 
-it('asks for the password once the server answers, and then syncs', async () => {
-  const { device, syncApi } = await createDeviceAtPasswordPrompt();
+it('asks for the password once the server answers', async () => {
+  const { device } = await createDeviceAtPasswordPrompt();
+
   expect(selectIsPasswordPromptOpen(device.state)).toBe(true);
+});
+
+it('syncs once the password is entered', async () => {
+  const { device, syncApi } = await createDeviceAtPasswordPrompt();
 
   await device.dispatch(reauthenticate(credentials));
   await vi.advanceTimersByTimeAsync(0);
@@ -122,7 +127,7 @@ it('ends the offline session of a disabled account and keeps its records', async
 });
 
 describe('when the server answers the password prompt after a sign-out', () => {
-  async function createDeviceWithLateAnswer() {
+  async function createDeviceWithLateResponse() {
     const context = await createDeviceAtPasswordPrompt();
     const { device, syncApi } = context;
     const releaseRequest = syncApi.delayNextRequest('logIn');
@@ -130,30 +135,43 @@ describe('when the server answers the password prompt after a sign-out', () => {
     await vi.advanceTimersByTimeAsync(0);
     await device.signOut();
 
-    async function receiveAnswer() {
+    async function receiveResponse() {
       releaseRequest();
       await reauthentication;
     }
-    return { ...context, receiveAnswer };
+    return { ...context, receiveResponse };
   }
 
   it('stays signed out', async () => {
-    const { device, receiveAnswer } = await createDeviceWithLateAnswer();
+    const { device, receiveResponse } = await createDeviceWithLateResponse();
 
-    await receiveAnswer();
+    await receiveResponse();
 
     expect(device.user).toBeNull();
+  });
+
+  it("does not restart the next user's download", async () => {
+    const { device, server, syncApi, receiveResponse } = await createDeviceWithLateResponse();
+    await device.signIn(getTestCredentials(TEST_USERS.secondInspector));
+    await device.syncNow();
+    server.bundlesPerPage = 1;
+
+    await receiveResponse();
+    await device.lookUpCode('B1-001');
+    await device.lookUpCode('B2-001');
+
+    expect(syncApi.countRequests('fetchBundleByCode')).toBe(0);
   });
 
   it.each([
     ['accepts', () => undefined],
     ['refuses', (server) => server.disabledUserIds.add(TEST_USERS.inspector.id)],
   ])('keeps the next user signed in when it %s the account', async (_name, changeAccount) => {
-    const { device, server, receiveAnswer } = await createDeviceWithLateAnswer();
+    const { device, server, receiveResponse } = await createDeviceWithLateResponse();
     await device.signIn(getTestCredentials(TEST_USERS.secondInspector));
     changeAccount(server);
 
-    await receiveAnswer();
+    await receiveResponse();
 
     expect(device.user).toEqual(TEST_USERS.secondInspector);
   });

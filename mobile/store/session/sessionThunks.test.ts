@@ -24,15 +24,21 @@ it.each([
   expect(device.user).toBeNull();
 });
 
-it('keeps the token only in the secure store, and the password nowhere', async () => {
+function joinStoredValues(...storages) {
+  return storages.flatMap(({ values }) => [...values.values()]).join();
+}
+
+it('keeps the token only in the secure store', async () => {
   const { stateStorage, secureStorage, tokenHolder } = await createTestDevice();
 
-  const stateText = [...stateStorage.values.values()].join();
-  const secureText = [...secureStorage.values.values()].join();
+  expect(joinStoredValues(secureStorage)).toContain(tokenHolder.token);
+  expect(joinStoredValues(stateStorage)).not.toContain(tokenHolder.token);
+});
 
-  expect(secureText).toContain(tokenHolder.token);
-  expect(stateText).not.toContain(tokenHolder.token);
-  expect(stateText + secureText).not.toContain(TEST_PASSWORD);
+it('does not store the password', async () => {
+  const { stateStorage, secureStorage } = await createTestDevice();
+
+  expect(joinStoredValues(stateStorage, secureStorage)).not.toContain(TEST_PASSWORD);
 });
 
 it('resumes the session after an offline restart', async () => {

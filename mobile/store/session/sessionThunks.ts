@@ -8,14 +8,18 @@ import { endSession, loadRecentAccounts, startSession } from './sessionLifecycle
 /** Starts a session. Resolves to the reason for a failure, or else to null. */
 export function signIn(
   credentials: Credentials,
-  options = { allowsOffline: true },
+  { allowsOffline } = { allowsOffline: true },
 ): AppThunk<Promise<SignInFailure | null>> {
   return async (dispatch, _getState, runtime) => {
     const { device, persistor, syncEngine } = runtime;
+    // Once a session has ended or started during the request, another user may hold the device.
+    const isCancelled = (): boolean => runtime.syncEngine !== syncEngine;
     try {
-      const authentication = await authenticateUser(device, credentials, options);
-      // A session ended or started during the request, so another user may hold the device.
-      if (runtime.syncEngine !== syncEngine) return null;
+      const authentication = await authenticateUser(device, credentials, {
+        allowsOffline,
+        isCancelled,
+      });
+      if (!authentication || isCancelled()) return null;
 
       if (authentication.failure === null) {
         await storeSession(device.secureStorage, authentication.session);
