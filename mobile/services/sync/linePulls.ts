@@ -20,6 +20,11 @@ export function addLinePulls(
   ];
 }
 
+/** Returns the number of the oldest full download whose bundles a line still needs. */
+export function getOldestDownloadNumber({ linePulls = [], downloadNumber }: DownloadState): number {
+  return Math.min(downloadNumber, ...linePulls.map((linePull) => linePull.downloadNumber));
+}
+
 /** Returns when the bundles of all of `lineIds` were last current, or null if none was pulled. */
 export function findOldestPullTime(
   { linePulls = [] }: DownloadState,

@@ -7,18 +7,13 @@ import {
   type ReferenceData,
 } from '@topstitch/domain';
 import { updateAccountUser } from '../database/accounts';
-import { deleteStaleBundles, resetBundleVersions, storeBundles } from '../database/bundleCache';
+import { deleteStaleBundles, storeBundles } from '../database/bundleCache';
 import { storeCatalog } from '../database/catalogStore';
 import { storeDeviceValue } from '../database/deviceValues';
-import {
-  findDownloadState,
-  storeDownloadState,
-  type DownloadProgress,
-  type DownloadState,
-} from '../database/downloadStates';
-import { requeueAllRecords } from '../database/outbox';
+import { storeDownloadState, type DownloadProgress } from '../database/downloadStates';
 import type { SqlConnection } from '../device/types';
-import { addLinePulls } from './linePulls';
+import { advanceDownloadState, prepareDownloadState } from './downloadTransitions';
+import { getOldestDownloadNumber } from './linePulls';
 import type { DeviceContext } from './syncContext';
 
 /** A scan or a save waits for at most one transaction of this size. */
@@ -54,77 +49,24 @@ export async function storeReferencePage(
     await runStep((sql) => storeBundles(sql, factoryId, chunk, 'pull'));
   }
 
-  const linePulls = page.hasMore
-    ? (state.linePulls ?? [])
-    : addLinePulls(state, lineIds, clock.getTimeMs());
-  const staleBundleFilter = {
+  const nextState = advanceDownloadState(state, page, clock.getTimeMs());
+  const staleFilter = {
     lineIds,
-    minDownloadNumber: Math.min(
-      ...[state, ...linePulls].map(({ downloadNumber }) => downloadNumber),
-    ),
+    minDownloadNumber: getOldestDownloadNumber(nextState),
     limit: DELETED_BUNDLES_PER_TRANSACTION,
   };
   let hasStaleBundles = state.progress !== null && !page.hasMore;
   while (hasStaleBundles) {
-    const deletedCount = await runStep((sql) =>
-      deleteStaleBundles(sql, factoryId, staleBundleFilter),
-    );
+    const deletedCount = await runStep((sql) => deleteStaleBundles(sql, factoryId, staleFilter));
     hasStaleBundles = deletedCount === DELETED_BUNDLES_PER_TRANSACTION;
   }
 
-  const { cursor, utcOffsetMinutes } = page;
-  const progress = advanceProgress(state.progress, page);
   await runStep(async (sql) => {
     await updateAccountUser(sql, page.user);
     await storeDeviceValue(sql, 'clockCorrection', clock.getCorrection());
-    await storeDownloadState(sql, factoryId, {
-      ...state,
-      cursor,
-      utcOffsetMinutes,
-      progress,
-      linePulls,
-    });
+    await storeDownloadState(sql, factoryId, nextState);
   });
-  return { catalog, progress };
-}
-
-/** Starts a full download when `page` does. A new sync epoch also queues every record again. */
-async function prepareDownloadState(
-  sql: SqlConnection,
-  page: ReferenceData,
-): Promise<DownloadState> {
-  const { factoryId } = page.user;
-  const previousState = await findDownloadState(sql, factoryId);
-  const isNewEpoch = previousState !== null && previousState.syncEpoch !== page.syncEpoch;
-  if (previousState && !isNewEpoch && !page.startsFullDownload) return previousState;
-
-  if (isNewEpoch) {
-    await resetBundleVersions(sql, factoryId);
-    await requeueAllRecords(sql, factoryId);
-  }
-  const state: DownloadState = {
-    cursor: null,
-    syncEpoch: page.syncEpoch,
-    utcOffsetMinutes: page.utcOffsetMinutes,
-    downloadNumber: (previousState?.downloadNumber ?? 0) + 1,
-    progress: { bundleCount: 0, totalBundleCount: page.totalBundleCount ?? 0 },
-    linePulls: previousState?.linePulls,
-  };
-  await storeDownloadState(sql, factoryId, state);
-  return state;
-}
-
-function advanceProgress(
-  progress: DownloadProgress | null,
-  page: ReferenceData,
-): DownloadProgress | null {
-  if (!progress || !page.hasMore) return null;
-  // A bundle that changes during the download arrives twice.
-  const bundleCount = Math.min(
-    progress.bundleCount + page.bundles.length,
-    progress.totalBundleCount,
-  );
-  return { ...progress, bundleCount };
+  return { catalog, progress: nextState.progress };
 }
 
 function splitBundles(bundleStates: BundleState[]): BundleState[][] {
