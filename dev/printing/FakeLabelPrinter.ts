@@ -1,3 +1,5 @@
+import { Emitter } from '@/services/api/Emitter';
+import type { Unsubscribe } from '@/services/device/types';
 import { PrinterError, type PrinterErrorCode } from '@/services/printing/PrinterError';
 import type { DiscoveredDevice, LabelPrinter, PrintJob } from '@/services/printing/types';
 import { waitForDelay } from '@/services/waitForDelay';
@@ -24,7 +26,7 @@ interface FakePrinterState {
 /** Keeps the jobs that it receives, and fails on request. */
 export class FakeLabelPrinter implements LabelPrinter {
   private state: FakePrinterState = { connectedPrinterId: null, printedJobs: [], failure: null };
-  private readonly listeners = new Set<() => void>();
+  private readonly stateChanges = new Emitter();
   private readonly latencyMs: number;
 
   constructor({ latencyMs = 0 } = {}) {
@@ -33,10 +35,7 @@ export class FakeLabelPrinter implements LabelPrinter {
 
   getState = (): FakePrinterState => this.state;
 
-  subscribeToState = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  subscribeToState = (listener: () => void): Unsubscribe => this.stateChanges.subscribe(listener);
 
   /** Applies until it is set to null. With `unreachable`, a search finds nothing. */
   setFailure(failure: PrinterErrorCode | null): void {
@@ -85,6 +84,6 @@ export class FakeLabelPrinter implements LabelPrinter {
 
   private updateState(changes: Partial<FakePrinterState>): void {
     this.state = { ...this.state, ...changes };
-    this.listeners.forEach((listener) => listener());
+    this.stateChanges.emit();
   }
 }

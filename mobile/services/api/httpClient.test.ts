@@ -62,13 +62,14 @@ it.each([200, 401, 403, 413, 502])(
   },
 );
 
-it("does not parse a captive portal's page as an image, a deletion or an unregistered code", async () => {
-  const { syncApi } = await connectToServer(createHtmlHandler(200));
-  const proxy = await connectToServer(createHtmlHandler(404));
+it.each([
+  ['fetchImageDataUri', 200],
+  ['deleteFailedRecord', 200],
+  ['fetchBundleByCode', 404],
+])('rejects %s as unreachable when an HTML page has status %i', async (method, status) => {
+  const { syncApi } = await connectToServer(createHtmlHandler(status));
 
-  await expect(syncApi.fetchImageDataUri('/image')).rejects.toThrow(UnreachableError);
-  await expect(syncApi.deleteFailedRecord('record-1')).rejects.toThrow(UnreachableError);
-  await expect(proxy.syncApi.fetchBundleByCode('B1')).rejects.toThrow(UnreachableError);
+  await expect(syncApi[method]('id-1')).rejects.toThrow(UnreachableError);
 });
 
 it('returns an image as a data URI', async () => {
@@ -96,18 +97,20 @@ it('reports a timeout as unreachable', async () => {
   );
 });
 
-it("reports a 401 for the current token, but not for the previous user's", async () => {
+it.each([
+  ['reports a 401 for the current token', 'token-1', 1],
+  ['ignores a 401 for a token that was replaced during the request', 'token-2', 0],
+])('%s', async (_name, currentToken, expectedRejectionCount) => {
   const { syncApi, tokenHolder } = await connectToServer(
     createErrorHandler(401, 'unauthenticated'),
   );
   let rejectionCount = 0;
   tokenHolder.subscribeToRejection(() => (rejectionCount += 1));
+  tokenHolder.token = 'token-1';
 
-  tokenHolder.token = 'previous';
-  const lateRequest = syncApi.fetchFailedRecords();
-  tokenHolder.token = 'current';
-  await expect(lateRequest).rejects.toThrow(ServerError);
-  await expect(syncApi.fetchFailedRecords()).rejects.toThrow(ServerError);
+  const request = syncApi.fetchFailedRecords();
+  tokenHolder.token = currentToken;
 
-  expect(rejectionCount).toBe(1);
+  await expect(request).rejects.toThrow(ServerError);
+  expect(rejectionCount).toBe(expectedRejectionCount);
 });

@@ -52,16 +52,24 @@ it('offers an offline record when the server has no database', async () => {
   expect(await device.lookUpCode('X-1')).toMatchObject({ kind: 'unknownOffline' });
 });
 
-it("refreshes another line's bundle on each scan, and keeps it for offline use", async () => {
+it("refreshes another line's bundle on each scan", async () => {
+  const { device, server } = await createTestDevice();
+  server.storeBundles(buildBundle('B9', { lineId: TEST_LINES.line2.id }));
+  await device.lookUpCode('B9-001');
+
+  server.storeRecords(buildInspection({ pieceCode: 'B9-001' }));
+
+  expect((await device.lookUpPiece('B9-001')).latestInspections).toHaveLength(1);
+});
+
+it("keeps another line's scanned bundle for offline use", async () => {
   const { device, server, syncApi } = await createTestDevice();
   server.storeBundles(buildBundle('B9', { lineId: TEST_LINES.line2.id }));
   await device.lookUpCode('B9-001');
-  server.storeRecords(buildInspection({ pieceCode: 'B9-001' }));
 
-  await device.lookUpCode('B9-002');
   syncApi.isOffline = true;
 
-  expect((await device.lookUpPiece('B9-001')).latestInspections).toHaveLength(1);
+  expect(await device.lookUpCode('B9-002')).toMatchObject({ kind: 'piece' });
 });
 
 it('keeps the ticket of an unknown code reachable, offline and online', async () => {

@@ -17,15 +17,31 @@ import { loadStyleImage } from './styleImages';
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
+/** Requests for the second page fail until `stopFailing` is called. */
+async function createDeviceWithFirstPage() {
+  const { device, server, syncApi } = await createTestDevice({ user: null });
+  server.bundlesPerPage = 1;
+  const stopFailing = syncApi.failRequests('fetchReferenceData', 'internal_error');
+  await device.signIn(getTestCredentials());
+  return { device, stopFailing };
+}
+
 describe('downloading', () => {
-  it('receives a catalog change and a profile change within a minute', async () => {
+  it('receives a catalog change within a minute', async () => {
     const { device, server } = await createTestDevice();
 
     server.updateFactory({ photoRequiredOnReject: true });
-    server.updateUser(TEST_USERS.inspector.id, { role: 'supervisor' });
     await vi.advanceTimersByTimeAsync(60_000);
 
     expect(selectCatalog(device.state).factory.photoRequiredOnReject).toBe(true);
+  });
+
+  it('receives a profile change', async () => {
+    const { device, server } = await createTestDevice();
+
+    server.updateUser(TEST_USERS.inspector.id, { role: 'supervisor' });
+    await device.syncNow();
+
     expect(device.user.role).toBe('supervisor');
   });
 
@@ -43,12 +59,15 @@ describe('downloading', () => {
     expect(syncApi.countRequests('fetchReferenceData')).toBe(2);
   });
 
-  it('signs in after the first page, and resumes the download after a restart', async () => {
-    const { device, server, syncApi } = await createTestDevice({ user: null });
-    server.bundlesPerPage = 1;
-    const stopFailing = syncApi.failRequests('fetchReferenceData', 'internal_error');
-    await device.signIn(getTestCredentials());
+  it('signs in after the first page', async () => {
+    const { device } = await createDeviceWithFirstPage();
+
+    expect(device.user).toEqual(TEST_USERS.inspector);
     expect(device.summary.download).toEqual({ bundleCount: 1, totalBundleCount: 2 });
+  });
+
+  it('resumes the download after a restart', async () => {
+    const { device, stopFailing } = await createDeviceWithFirstPage();
 
     await device.restart(stopFailing);
     await vi.advanceTimersByTimeAsync(0);

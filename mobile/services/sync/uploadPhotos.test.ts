@@ -11,7 +11,7 @@ async function buildAlterWithPhoto(device, pieceCode = 'B1-001') {
   return buildInspection({ pieceCode, result: 'altered', defects });
 }
 
-it("uploads a pass while another piece's photo is in flight, and holds back that piece", async () => {
+it('blocks only the records of the piece whose photo is in flight', async () => {
   const { device, syncApi } = await createTestDevice();
   const alter = await buildAlterWithPhoto(device);
   const close = buildReinspection(alter);
