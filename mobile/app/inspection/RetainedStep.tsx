@@ -1,5 +1,6 @@
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IsHiddenContext } from '@/contexts/IsHiddenContext';
 import type { Draft } from '@/store/draft/draft';
 import type { StepScreenProps } from './stepScreenProps';
 
@@ -19,6 +20,11 @@ export function RetainedStep({
   draft,
   onBack,
 }: RetainedStepProps): ReactElement | null {
+  const isHiddenRef = useRef(!draft);
+  useLayoutEffect(() => {
+    isHiddenRef.current = !draft;
+  }, [draft]);
+
   const [lastDraft, setLastDraft] = useState(draft);
   if (draft && draft !== lastDraft) setLastDraft(draft);
   // The picker is drawn above every screen, so hiding its screen does not hide it.
@@ -33,7 +39,9 @@ export function RetainedStep({
       aria-hidden={!draft}
       style={[StyleSheet.absoluteFill, !draft && styles.hidden]}
     >
-      <StepScreen draft={lastDraft} onBack={onBack} />
+      <IsHiddenContext value={isHiddenRef}>
+        <StepScreen draft={lastDraft} onBack={onBack} />
+      </IsHiddenContext>
     </View>
   );
 }
