@@ -33,6 +33,7 @@ it('acceptance check 2: a pass with all values in tolerance raises the passed co
 
   await pressButton('Pass & Measure', '4', '9', 'Next', 'On spec', 'Save as passed');
 
+  await openTab('Home');
   expect(await screen.findByLabelText('Passed 1')).toBeOnTheScreen();
 });
 

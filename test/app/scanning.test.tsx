@@ -78,6 +78,7 @@ describe('lookup', () => {
     await scanCode('X-1');
     await pressButton(/Inspect another piece/, 'Pass & Measure', 'Save as passed');
 
+    await openTab('Home');
     expect(await screen.findByLabelText('Passed 2')).toBeOnTheScreen();
   });
 
@@ -219,5 +220,24 @@ describe('work context', () => {
     expect(syncApi.storedRecords).toMatchObject([
       { lineId: TEST_LINES.line2.id, type: 'inline', operation: 'Collar attach' },
     ]);
+  });
+});
+
+describe('after a save', () => {
+  it('opens Scan when the piece was scanned on Home', async () => {
+    await renderApp();
+
+    await passPiece('B1-001');
+
+    expect(screen.getByRole('button', { name: 'Undo B1-001' })).toBeOnTheScreen();
+  });
+
+  it('stays on the Repair Queue when the piece was scanned there', async () => {
+    await renderApp();
+    await openTab('Repairs');
+
+    await passPiece('B1-001');
+
+    expect(screen.getByRole('heading', { name: 'Repair Queue' })).toBeOnTheScreen();
   });
 });

@@ -21,6 +21,7 @@ test('acceptance check 2: a pass with all values in tolerance raises the passed 
 
   await device.pressButton('Pass & Measure', ...Array(5).fill('On spec'), 'Save as passed');
 
+  await device.openTab('Home');
   await expect(device.getControl('group', 'Passed 1')).toBeVisible();
   await expect.poll(() => selectRows('inspections')).toMatchObject([{ result: 'passed' }]);
 });

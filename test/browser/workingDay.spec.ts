@@ -38,6 +38,7 @@ test('a day on a shared device with bundle labels counts each garment once, unde
   });
 
   await test.step('hand the device to the night inspector', async () => {
+    await device.openTab('Home');
     await device.pressButton('Switch user', 'Sign out anyway');
     await device.page.clock.setSystemTime(Date.now());
     await device.setOffline(false);
@@ -47,6 +48,7 @@ test('a day on a shared device with bundle labels counts each garment once, unde
     await device.pressButton('Done');
     await device.scanCode('B3');
     await device.pressButton('Overtime on Night', 'Pass remaining 20', 'Pass 20 pieces');
+    await device.openTab('Home');
     await expect(device.getControl('group', 'Inspected 20')).toBeVisible();
     await device.waitUntilSynced();
   });

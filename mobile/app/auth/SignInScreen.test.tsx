@@ -1,5 +1,12 @@
 import { renderApp, restartApp } from '@test/app/renderApp';
-import { advanceTime, passPiece, pressButton, scanCode, setOffline } from '@test/app/userActions';
+import {
+  advanceTime,
+  openTab,
+  passPiece,
+  pressButton,
+  scanCode,
+  setOffline,
+} from '@test/app/userActions';
 import { TEST_PASSWORD, TEST_USERS } from '@test/sync/testCatalog';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -15,6 +22,7 @@ function signIn(password = TEST_PASSWORD) {
 }
 
 async function signOut(confirmationName) {
+  await openTab('Home');
   await pressButton('Settings');
   await pressButton(/^Sign out/);
   fireEvent.press(screen.getAllByRole('button', { name: confirmationName }).at(-1));

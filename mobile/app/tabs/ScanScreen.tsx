@@ -8,6 +8,7 @@ import { ScanField } from '@/components/scan/ScanField';
 import { Screen, ScrollContent, SectionTitle } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
+import { useContentStyle } from '@/hooks/useContentStyle';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useKeepAwakeWhileFocused } from '@/hooks/useKeepAwakeWhileFocused';
 import { useLayout } from '@/hooks/useLayout';
@@ -18,6 +19,7 @@ export function ScanScreen(): ReactElement {
   const { t } = useTranslation(['scan', 'common']);
   const { joinDetails } = useFormatters();
   const { isTablet, isWide } = useLayout();
+  const { padding, gap } = useContentStyle();
   const user = useUser();
   const line = useCatalogIndex().lines.get(useWorkContext().lineId ?? '');
   useKeepAwakeWhileFocused();
@@ -28,14 +30,18 @@ export function ScanScreen(): ReactElement {
         <View style={styles.scanArea}>
           <ScanArea />
         </View>
-        <ScrollContent
+        <View
           style={isWide ? styles.sidePanel : [styles.bottomPanel, isTablet && styles.tallPanel]}
         >
-          <ScanField />
-          <LabelOfferBanner />
-          {isWide && <SectionTitle title={t('recentResults')} />}
-          <RecentResults />
-        </ScrollContent>
+          <View style={{ padding, paddingBottom: gap / 2 }}>
+            <ScanField />
+          </View>
+          <ScrollContent contentContainerStyle={{ paddingTop: gap / 2 }}>
+            <LabelOfferBanner />
+            {isWide && <SectionTitle title={t('recentResults')} />}
+            <RecentResults />
+          </ScrollContent>
+        </View>
       </View>
     </Screen>
   );
@@ -45,7 +51,7 @@ const styles = StyleSheet.create({
   panes: { flex: 1 },
   widePanes: { flexDirection: 'row' },
   scanArea: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.navyDeep },
-  bottomPanel: { flexGrow: 0, maxHeight: 232 },
+  bottomPanel: { maxHeight: 232 },
   tallPanel: { maxHeight: 400 },
   sidePanel: { flex: 1, maxWidth: 420 },
 });

@@ -1,4 +1,6 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import type { BundleState, InspectionResult, Piece } from '@topstitch/domain';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
@@ -27,6 +29,7 @@ export function useDraftActions(enqueueTask: EnqueueTask): DraftActions {
   const { t } = useTranslation(['inspection', 'common']);
   const dispatch = useAppDispatch();
   const { store, services } = useRuntime();
+  const navigation = useContext(NavigationContainerRefContext);
   const { confirmOutcome, confirmRecord } = useResultFeedback();
   const formatBundleSummary = useBundleSummary();
 
@@ -42,8 +45,15 @@ export function useDraftActions(enqueueTask: EnqueueTask): DraftActions {
     });
   }
 
-  function finishBundle(bundleState: BundleState): void {
+  /** Leaves Home for Scan, which has Undo and the label offer. The Repair Queue stays open. */
+  function closeSavedDraft(): void {
     dispatch(closeDraft());
+    if (navigation?.getCurrentRoute()?.name === 'Home')
+      navigation.navigate('Tabs', { screen: 'Scan' });
+  }
+
+  function finishBundle(bundleState: BundleState): void {
+    closeSavedDraft();
     showToast({
       tone: 'info',
       icon: 'checkmark-done-circle',
@@ -59,7 +69,7 @@ export function useDraftActions(enqueueTask: EnqueueTask): DraftActions {
     const bundleState = bundleId
       ? await dispatch(loadBundleState(bundleId)).catch(() => null)
       : null;
-    if (!bundleState) return dispatch(closeDraft());
+    if (!bundleState) return closeSavedDraft();
 
     const nextSubject = buildNextSubject(draft, bundleState, selectWorkContext(store.getState()));
     return nextSubject ? dispatch(openDraft(nextSubject)) : finishBundle(bundleState);
