@@ -11,7 +11,6 @@ import {
   type MergedRange,
 } from './worksheetXml';
 
-const STYLES_PATH = 'xl/styles.xml';
 /** A workbook is compressed, so the limit on the file's size does not bound its memory. */
 const MAX_UNCOMPRESSED_MEGABYTES = 500;
 
