@@ -14,7 +14,9 @@ export function isRejectRecord(record: QualityRecord): boolean {
   return (record.recordType === 'inspection' ? record.result : record.outcome) === 'rejected';
 }
 
-/** Returns the rule that prevents saving `record`, or null. The app and the server both apply it. */
+/**
+ * Returns the rule that prevents saving `record`, or null. The app and the server both apply it.
+ */
 export function findRecordViolation(
   record: QualityRecord,
   photoRequiredOnReject: boolean,

@@ -10,7 +10,7 @@ const dhuFiguresSchema = totalsSchema.pick({
   dhuPercent: true,
 });
 
-/** A one-day range has a point an hour, labelled `HH:mm`; a longer range has a point a date. */
+/** A one-day range has a point an hour, labeled `HH:mm`; a longer range has a point a date. */
 const dhuTrendSchema = z.object({
   interval: z.enum(['hour', 'day']),
   points: z.array(dhuFiguresSchema.extend({ label: z.string() })),

@@ -13,7 +13,9 @@ import type { DashboardScope } from './dashboardScope';
 import type { LineShiftCounts } from './figureQueries';
 import { loadDashboardRows } from './loadDashboardRows';
 
-/** An archived line or shift counts, with its target, only on a date on which it has inspections. */
+/**
+ * An archived line or shift counts, with its target, only on a date on which it has inspections.
+ */
 function selectWorkingLinesAndShifts(
   { factoryCatalog, lineIds, schedules }: DashboardScope,
   rows: readonly LineShiftCounts[],

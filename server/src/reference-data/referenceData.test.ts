@@ -90,7 +90,8 @@ describe('changes since a cursor', () => {
     factory,
     inspectorClient,
   }) => {
-    // A transaction that is open in any database of the cluster repeats the changes since its start.
+    // A transaction that is open in any database of the cluster repeats the changes since its
+    // start.
     await factory.createBundle('UNCHANGED', { changeXid: '3' });
     const { cursor } = await getPage(inspectorClient);
     await inspectorClient.storeRecords(buildInspection(factory, { result: 'altered' }));

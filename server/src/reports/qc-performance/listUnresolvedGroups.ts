@@ -13,6 +13,7 @@ import { getCatalogRow, getLocationName } from './catalogNames';
 import { buildOpenDefectsQuery } from './openDefects';
 
 const MAX_GROUP_PHOTO_COUNT = 4;
+const groupColumns = sql`style_id, defect_type_id, marker_id, measurement_point, line_id, operation`;
 
 export type GroupListOptions = Pick<
   UnresolvedGroupsQuery,
@@ -35,15 +36,14 @@ async function loadGroupRows(
     : sql`true`;
   const { rows } = await sql<GroupRow>`
     with defect_groups as (
-      select group_id as id,
-        style_id, defect_type_id, marker_id, measurement_point, line_id, operation,
+      select group_id as id, ${groupColumns},
         count(distinct piece_id) as piece_count,
         sum(count) as defect_count,
         sum(cardinality(photo_ids)) as photo_count,
         min(reported_at) as oldest_reported_at,
         ${sort === 'size' ? sql`-count(distinct piece_id)` : sql`0`} as rank
       from ${openDefects} open_defects
-      group by group_id, style_id, defect_type_id, marker_id, measurement_point, line_id, operation
+      group by group_id, ${groupColumns}
     )
     select * from defect_groups
     where ${isAfterCursor}
@@ -54,11 +54,13 @@ async function loadGroupRows(
 }
 
 function countGroups(database: Database, openDefects: RawBuilder<unknown>): Promise<GroupCounts> {
+  const buildDistinctCount = (columns: RawBuilder<unknown>): RawBuilder<number> =>
+    sql`(select count(*) from (select distinct ${columns} from ${openDefects} open_defects) keys)`;
   return database
-    .selectFrom(openDefects.as('openDefects'))
-    .select([
-      sql<number>`count(distinct group_id)`.as('unresolvedGroupCount'),
-      sql<number>`count(distinct piece_id)`.as('unresolvedPieceCount'),
+    .selectNoFrom([
+      // Counting `group_id` would compute a hash for every row.
+      buildDistinctCount(groupColumns).as('unresolvedGroupCount'),
+      buildDistinctCount(sql`piece_id`).as('unresolvedPieceCount'),
     ])
     .executeTakeFirstOrThrow();
 }

@@ -45,7 +45,9 @@ describe.each([1, 2])('QC Performance over random records with seed %i', (seed) 
     randomFactory = await createRandomFactory(testServer, seed);
   });
 
-  /** Calls `check` for random users and filters, with the report and the inspections they select. */
+  /**
+   * Calls `check` for random users and filters, with the report and the inspections they select.
+   */
   function checkRequests(check) {
     const property = fc.asyncProperty(buildRequestArbitrary(randomFactory), async (request) => {
       const client = randomFactory.clients[request.role];
