@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect, type LogConfig } from 'kysely
 import type { PoolConfig } from 'pg';
 import Cursor from 'pg-cursor';
 import { createPool } from './createPool';
+import { enablePreparedStatements } from './preparedStatements';
 import type { Tables } from './tables';
 
 /** A pool or a transaction. Identifiers are camelCase in TypeScript and snake_case in raw SQL. */
@@ -16,7 +17,7 @@ interface DatabaseOptions {
 export function createDatabase(databaseUrl: string, options: DatabaseOptions = {}): Database {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({
-      pool: createPool(databaseUrl, options.pool),
+      pool: enablePreparedStatements(createPool(databaseUrl, options.pool)),
       cursor: Cursor,
     }),
     plugins: [new CamelCasePlugin()],
