@@ -47,28 +47,30 @@ describe('database outage', () => {
     ]);
   });
 
-  it('answers 503 to an upload that loses its connection mid-transaction', async ({
-    database,
-    factory,
-    inspectorClient,
-  }) => {
-    const lockingTransaction = await database.startTransaction().execute();
-    await sql`lock table hourly_totals`.execute(lockingTransaction);
-    const upload = inspectorClient
-      .post('/inspections', buildInspection(factory))
-      .then(describeResponse);
+  it.for([
+    ['/inspections', (record) => record],
+    ['/inspections/batch', (record) => ({ records: [record] })],
+  ])(
+    'answers 503 when %s loses its connection mid-transaction',
+    async ([url, buildBody], { database, factory, inspectorClient }) => {
+      const lockingTransaction = await database.startTransaction().execute();
+      await sql`lock table hourly_totals`.execute(lockingTransaction);
+      const upload = inspectorClient
+        .post(url, buildBody(buildInspection(factory)))
+        .then(describeResponse);
 
-    await waitUntil(async () => {
-      const { rows } = await sql`
+      await waitUntil(async () => {
+        const { rows } = await sql`
         select pg_terminate_backend(pid, 10000) from pg_stat_activity
         where datname = current_database() and wait_event = 'relation'
       `.execute(database);
-      expect(rows).toHaveLength(1);
-    });
-    await lockingTransaction.commit().execute();
+        expect(rows).toHaveLength(1);
+      });
+      await lockingTransaction.commit().execute();
 
-    expect(await upload).toBe('503 database_unavailable');
-  });
+      expect(await upload).toBe('503 database_unavailable');
+    },
+  );
 
   it('stores records and publishes events afterwards', async ({
     testServer,

@@ -18,6 +18,7 @@ import { healthRoutes } from './http/healthRoutes';
 import { ignoreEmptyQueryValues } from './http/ignoreEmptyQueryValues';
 import { registerOpenApi } from './http/registerOpenApi';
 import type { RouteDependencies, RoutePlugin } from './http/RouteDependencies';
+import { BatchThread } from './inspections/batch/BatchThread';
 import { inspectionRoutes } from './inspections/routes';
 import { photoRoutes } from './photos/routes';
 import { attachRealtime } from './realtime/attachRealtime';
@@ -64,10 +65,14 @@ const authenticatedRoutes: RoutePlugin = async (server, dependencies) => {
 /** Connects to the database, migrates it and builds the server. `close()` releases everything. */
 export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
   const { databaseUrl, photoDirectory, getCurrentTime = () => new Date() } = options;
-  const database = await openDatabase(databaseUrl, {
-    max: options.databasePoolSize ?? DEFAULT_POOL_SIZE,
+  const { databasePoolSize = DEFAULT_POOL_SIZE } = options;
+  const pool = {
+    // This thread and the batch thread each get half of the connections.
+    max: Math.ceil(databasePoolSize / 2),
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-  });
+  };
+  const database = await openDatabase(databaseUrl, pool);
+  const batchThread = new BatchThread({ databaseUrl, pool });
   const server: FastifyInstance = Fastify({
     https: options.tls ?? null,
     logger: options.logger,
@@ -82,6 +87,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     server.server.keepAliveTimeout = 1;
   });
   server.addHook('onClose', () => database.destroy());
+  server.addHook('onClose', () => batchThread.close());
   server.addHook('onRequest', async (_request, reply) => {
     // A shared phone's HTTP cache outlives a sign-out. A route can replace the header.
     reply.header('cache-control', 'no-store');
@@ -108,6 +114,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
 
   const dependencies: RouteDependencies = {
     database,
+    batchThread,
     photoDirectory,
     getCurrentTime,
     catalogCache: new CatalogCache(database),

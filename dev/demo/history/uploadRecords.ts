@@ -39,10 +39,11 @@ export async function uploadRecords(
     receivedAt: new Date(nowMs),
   };
   for (const batch of splitIntoChunks(records, BATCH_SIZE)) {
-    const { results } = await ingestRecords(storage.database, { ...upload, records: batch });
-    const failure = results.find((result) => result.error);
+    const { errors } = await ingestRecords(storage.database, { ...upload, records: batch });
+    const [failure] = errors;
     if (failure) {
-      throw new Error(`demo record ${failure.id} was refused: ${failure.error?.message}`);
+      const [record, error] = failure;
+      throw new Error(`demo record ${record.id} was refused: ${error.message}`);
     }
   }
 }

@@ -13,6 +13,7 @@ export const batchRequestSchema = z.object({
   /** Photos whose file is gone or was refused. Their records are stored without them. */
   unavailablePhotoIds: z.array(idSchema).default([]),
 });
+export type BatchRequest = z.infer<typeof batchRequestSchema>;
 
 /** `status` is the HTTP status that the record would get as a single upload. */
 const uploadResultSchema = z.object({

@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from '@fastify/type-provider-zod';
 import type { Session } from '../auth/sessions';
 import type { Database } from '../database/createDatabase';
+import type { BatchThread } from '../inspections/batch/BatchThread';
 import type { CatalogCache } from '../reference-data/CatalogCache';
 
 declare module 'fastify' {
@@ -12,6 +13,7 @@ declare module 'fastify' {
 
 export interface RouteDependencies {
   database: Database;
+  batchThread: BatchThread;
   catalogCache: CatalogCache;
   photoDirectory: string;
   getCurrentTime: () => Date;

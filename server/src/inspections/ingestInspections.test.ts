@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { it } from '@test/server/factoryFixtures';
 import { buildDefect, buildInspection } from '@test/server/recordBuilders';
 import { describeResponse } from '@test/server/TestClient';
@@ -105,54 +104,5 @@ describe('POST /inspections', () => {
     await inspectorClient.storeRecords(buildInspection(factory, { operation }));
 
     expect(await storedRows.listRows('hourlyTotals')).toMatchObject([{ operation }]);
-  });
-});
-
-describe('POST /inspections/batch', () => {
-  it('fails each bad record alone, in request order', async ({
-    factory,
-    inspectorClient,
-    storedRows,
-  }) => {
-    const [first, second, third] = factory.bundle.pieces.map((piece) =>
-      buildInspection(factory, { piece }),
-    );
-    const malformed = { ...second, result: 'lost' };
-    const unknownLine = { ...second, id: randomUUID(), lineId: randomUUID() };
-
-    const { results } = await inspectorClient.uploadBatch([
-      first,
-      malformed,
-      7,
-      unknownLine,
-      third,
-    ]);
-
-    expect(results).toMatchObject([
-      { id: first.id, status: 200 },
-      { id: second.id, status: 400, error: { message: expect.stringContaining('result') } },
-      { id: null, status: 400 },
-      { id: unknownLine.id, status: 422, error: { code: 'reference_not_found' } },
-      { id: third.id, status: 200 },
-    ]);
-    expect(await storedRows.getTotals()).toMatchObject({ inspectedCount: 2 });
-  });
-
-  it('stores a record that occurs twice in a batch once', async ({
-    factory,
-    inspectorClient,
-    storedRows,
-  }) => {
-    const record = buildInspection(factory);
-
-    await inspectorClient.storeRecords(record, record);
-
-    expect(await storedRows.getTotals()).toMatchObject({ inspectedCount: 1 });
-  });
-
-  it('accepts an empty batch', async ({ inspectorClient }) => {
-    const body = await inspectorClient.uploadBatch([]);
-
-    expect(body).toEqual({ results: [], bundles: [], pieces: [], repairTickets: [] });
   });
 });

@@ -1,23 +1,13 @@
-import type { QualityRecord, UploadResult } from '@topstitch/domain';
-import type { BundleHistory } from '../bundles/bundleHistory';
+import type { QualityRecord } from '@topstitch/domain';
 import type { Database } from '../database/createDatabase';
 import { runRetryingTransaction } from '../database/runRetryingTransaction';
-import type { ApiError } from '../http/ApiError';
 import type { UploadContext } from './ingestTypes';
 import { BatchEvaluator, type BatchEvaluation } from './rules/BatchEvaluator';
 import { loadStoredState } from './storage/loadStoredState';
 import { writeBatchChanges } from './storage/writeBatchChanges';
 
-export interface IngestOutcome extends Pick<BatchEvaluation, 'errors'> {
-  /** In the order of the records. */
-  results: UploadResult[];
-  /** The bundles of the accepted records. */
-  bundles: BundleHistory[];
+interface IngestOutcome extends Omit<BatchEvaluation, 'changes'> {
   changedLineIds: Set<string>;
-}
-
-export function toUploadResult(id: string | null, error?: ApiError): UploadResult {
-  return error ? { id, status: error.status, error: error.toBody() } : { id, status: 200 };
 }
 
 /** A change concerns the bundle's line and every line on which the piece was inspected. */
@@ -47,10 +37,5 @@ export async function ingestRecords(
   });
 
   const { errors, bundles } = evaluation;
-  return {
-    errors,
-    bundles,
-    results: records.map((record) => toUploadResult(record.id, errors.get(record))),
-    changedLineIds: getChangedLineIds(evaluation),
-  };
+  return { errors, bundles, changedLineIds: getChangedLineIds(evaluation) };
 }
