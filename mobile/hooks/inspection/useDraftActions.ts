@@ -48,8 +48,9 @@ export function useDraftActions(enqueueTask: EnqueueTask): DraftActions {
   /** Leaves Home for Scan, which has Undo and the label offer. The Repair Queue stays open. */
   function closeSavedDraft(): void {
     dispatch(closeDraft());
-    if (navigation?.getCurrentRoute()?.name === 'Home')
+    if (navigation?.getCurrentRoute()?.name === 'Home') {
       navigation.navigate('Tabs', { screen: 'Scan' });
+    }
   }
 
   function finishBundle(bundleState: BundleState): void {
