@@ -33,7 +33,7 @@ export function DashboardScreen(): ReactElement {
     return (
       <Screen isTab title={title}>
         <EmptyState
-          icon="git-branch-outline"
+          icon="business-outline"
           title={t('noLines.title')}
           message={t('noLines.message')}
         />

@@ -41,7 +41,7 @@ it("leads a supervisor to a record that failed on the line's other device", asyn
   await openDashboardWithFailedRecord(TEST_LINES.line4.id);
   expect(await screen.findByText('1 record did not sync')).toBeOnTheScreen();
 
-  await pressButton('Sync Status');
+  await pressButton('See why');
 
   expect(screen.getByText('X-404')).toBeOnTheScreen();
 });

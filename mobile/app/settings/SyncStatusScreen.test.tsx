@@ -75,7 +75,7 @@ it('announces a failed record and explains it, with no Delete for an inspector',
   await passPiece('B1-001');
   expect(screen.getByText('1 record did not sync')).toBeOnTheScreen();
 
-  await openSyncStatus();
+  await pressButton('See why');
 
   expect(screen.getByText('1 failed')).toBeOnTheScreen();
   expect(screen.getByText(/^Code not registered/)).toBeOnTheScreen();

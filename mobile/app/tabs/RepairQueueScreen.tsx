@@ -3,10 +3,11 @@ import { cleanScannedCode, getCodeKey, getLookupKeys } from '@topstitch/domain';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { LabelOfferBanner } from '@/components/printing/LabelOfferBanner';
 import { RepairTicketCard } from '@/components/repairs/RepairTicketCard';
 import { HiddenScannerInput } from '@/components/scan/HiddenScannerInput';
 import { DownloadProgressCard } from '@/components/sync/DownloadProgressCard';
-import { EmptyState, ErrorState, Screen, SearchField, SkeletonList } from '@/components/ui';
+import { EmptyState, ErrorState, Grid, Screen, SearchField, Skeleton } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useInspectionFlow } from '@/contexts/InspectionFlowContext';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
@@ -23,6 +24,8 @@ import { buildRepairSubject } from '@/store/draft/draftSubjects';
 import { isKeyboardFocusLocked } from '@/utils/keyboardFocus';
 import { matchesSearch } from '@/utils/matchesSearch';
 
+const SKELETON_ROW_COUNT = 4;
+
 /** A focused search field on a hidden tab would keep receiving the scanner's keys. */
 function releaseSearchFocus(): void {
   if (isKeyboardFocusLocked()) Keyboard.dismiss();
@@ -35,6 +38,7 @@ export function RepairQueueScreen(): ReactElement {
   const { openSubject, submitScan } = useInspectionFlow();
   const { lines, defectTypes } = useCatalogIndex();
   const { isTablet } = useLayout();
+  const columnCount = isTablet ? 2 : 1;
   const contentStyle = useContentStyle();
   const refreshProps = useSyncRefresh();
   const { download } = useSyncSummary();
@@ -77,7 +81,15 @@ export function RepairQueueScreen(): ReactElement {
 
   function renderEmptyState(): ReactElement {
     if (isError) return <ErrorState onRetry={refetch} />;
-    if (isLoading) return <SkeletonList rowHeight={88} />;
+    if (isLoading) {
+      return (
+        <Grid columnCount={columnCount}>
+          {Array.from({ length: SKELETON_ROW_COUNT * columnCount }, (_cell, index) => (
+            <Skeleton key={index} height={88} />
+          ))}
+        </Grid>
+      );
+    }
     if (repairs.length > 0) {
       return (
         <EmptyState
@@ -106,10 +118,10 @@ export function RepairQueueScreen(): ReactElement {
       )}
     >
       <FlatList
-        key={String(isTablet)}
+        key={columnCount}
         data={matchingRepairs}
         keyExtractor={({ ticket }) => ticket.id}
-        numColumns={isTablet ? 2 : 1}
+        numColumns={columnCount}
         columnWrapperStyle={isTablet ? styles.tabletRow : undefined}
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="always"
@@ -135,6 +147,9 @@ export function RepairQueueScreen(): ReactElement {
           </View>
         )}
         {...refreshProps}
+      />
+      <LabelOfferBanner
+        style={{ marginHorizontal: contentStyle.padding, marginVertical: SPACING.sm }}
       />
       <HiddenScannerInput />
     </Screen>

@@ -17,7 +17,7 @@ export function FailedRecordsNotice({ lineId }: { lineId: string | null }): Reac
       <Button
         isCompact
         variant="outline"
-        label={t('sync:title')}
+        label={t('sync:failureToast.action')}
         onPress={() => navigation.navigate('SyncStatus')}
       />
     </Notice>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
 import { AppText, Button, Card, IconButton, IconCircle } from '@/components/ui';
 import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useLabelPrinting } from '@/hooks/printing/useLabelPrinting';
@@ -18,7 +18,7 @@ const STATUS_ICONS = {
 } as const;
 
 /** The inline offer to print a label, and then its progress. It never takes the scanner's focus. */
-export function LabelOfferBanner(): ReactElement | null {
+export function LabelOfferBanner({ style }: Pick<ViewProps, 'style'>): ReactElement | null {
   const { t } = useTranslation('printing');
   const navigation = useNavigation();
   const { isNarrow } = useLayout();
@@ -46,7 +46,7 @@ export function LabelOfferBanner(): ReactElement | null {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       {!isNarrow && <IconCircle {...STATUS_ICONS[status]} />}
       <View aria-live="polite" style={styles.texts}>
         <AppText size="label" weight="bold">

@@ -2,9 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { QualityRecord } from '@topstitch/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText, Dialog, Notice, showToast } from '@/components/ui';
-import { COLORS, RADIUS, SPACING } from '@/constants/theme';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { isPermanentError } from '@/services/api/apiErrors';
 import { deleteFailedRecord } from '@/store/sync/syncThunks';
@@ -37,7 +35,7 @@ export function DeleteRecordDialog({ record, onClose }: DeleteRecordDialogProps)
       ]}
       onClose={onClose}
     >
-      <AppText kind="code" weight="semibold" isCentered style={styles.code}>
+      <AppText kind="code" size="title" weight="semibold" isCentered>
         {record.pieceCode}
       </AppText>
       {error && (
@@ -50,7 +48,3 @@ export function DeleteRecordDialog({ record, onClose }: DeleteRecordDialogProps)
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { padding: SPACING.sm, borderRadius: RADIUS.control, backgroundColor: COLORS.input },
-});

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui';
@@ -6,6 +7,7 @@ import { useSyncSummary } from '@/hooks/useSyncSummary';
 /** Announces, on any screen, that the server has refused a record or that storage has run low. */
 export function SyncFailureToast(): null {
   const { t } = useTranslation('sync');
+  const navigation = useNavigation();
   const { failedCount, isStorageLow } = useSyncSummary();
   const announcedStateRef = useRef({ failedCount, isStorageLow: false });
 
@@ -15,13 +17,16 @@ export function SyncFailureToast(): null {
       showToast({
         tone: 'reject',
         title: t('failureToast.title', { count }),
-        message: t('failureToast.message'),
+        action: {
+          label: t('failureToast.action'),
+          onPress: () => navigation.navigate('SyncStatus'),
+        },
       });
     } else if (isStorageLow && !announcedStateRef.current.isStorageLow) {
       showToast({ tone: 'alter', title: t('lowStorage.title'), message: t('lowStorage.message') });
     }
     announcedStateRef.current = { failedCount, isStorageLow };
-  }, [failedCount, isStorageLow, t]);
+  }, [failedCount, isStorageLow, navigation, t]);
 
   return null;
 }
