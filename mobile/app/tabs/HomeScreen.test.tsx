@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '@test/app/createTestServices';
 import { renderApp, restartApp } from '@test/app/renderApp';
-import { pressButton } from '@test/app/userActions';
+import { openTab, pressButton } from '@test/app/userActions';
 import { storeInspections } from '@test/dashboard/openDashboard';
 import { TEST_SHIFTS, TEST_USERS } from '@test/sync/testCatalog';
 import { UnreachableError } from '@/services/api/apiErrors';
@@ -19,6 +19,16 @@ it("opens a line's Dashboard from a manager's Home", async () => {
   await pressButton(/Line 4/);
 
   expect(screen.getByRole('button', { name: 'Line: Line 4' })).toBeOnTheScreen();
+});
+
+it("opens the whole factory's Dashboard from Home after a line was viewed", async () => {
+  await openManagerHome();
+  await pressButton(/Line 4/);
+  await openTab('Home');
+
+  await pressButton('Dashboard');
+
+  expect(screen.getByRole('button', { name: 'Line: All lines' })).toBeOnTheScreen();
 });
 
 it("counts only the running shift on a manager's Home", async () => {

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { SignOutDialog } from '@/components/auth/SignOutDialog';
+import { FactoryDashboardButton } from '@/components/home/FactoryDashboardButton';
 import { FactoryOverview } from '@/components/home/FactoryOverview';
 import { MainActionButton } from '@/components/home/MainActionButton';
 import { OldestRepairs } from '@/components/home/OldestRepairs';
@@ -78,7 +79,11 @@ export function HomeScreen(): ReactElement {
   const actions = (
     <View style={[{ gap }, isTablet && styles.tabletRow]}>
       <View style={isTablet && styles.tabletCell}>
-        <MainActionButton {...buildTabTile(isManager ? 'Dashboard' : 'Scan')} />
+        {isManager ? (
+          <FactoryDashboardButton {...buildTabTile('Dashboard')} />
+        ) : (
+          <MainActionButton {...buildTabTile('Scan')} />
+        )}
       </View>
       <View style={isTablet && styles.tabletCell}>
         <TileGrid tiles={tiles} columnCount={3} />

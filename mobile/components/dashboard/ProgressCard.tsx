@@ -2,9 +2,10 @@ import { calculatePercent, type Dashboard } from '@topstitch/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, HeroCard, LeftToRightView } from '@/components/ui';
+import { AppText, HeroCard } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLanguage } from '@/hooks/useLanguage';
 import { PaceBadge } from './PaceBadge';
 import { PaceBar } from './PaceBar';
 
@@ -16,6 +17,7 @@ interface ProgressCardProps {
 export function ProgressCard({ dashboard, targetControl }: ProgressCardProps): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
   const { formatCount, formatPercent } = useFormatters();
+  const { direction } = useLanguage();
   const { targetCount, shiftStatus, lineTotals } = dashboard;
   const { inspectedCount } = dashboard.totals;
   const expectedCount = dashboard.expectedCount ?? 0;
@@ -36,18 +38,18 @@ export function ProgressCard({ dashboard, targetControl }: ProgressCardProps): R
       <View style={styles.row}>
         <View accessible style={styles.heading}>
           {renderDetail(t(targetCount === null ? 'common:figures.inspected' : 'progress.title'))}
-          <LeftToRightView style={styles.figures}>
+          <View style={styles.figures}>
             <AppText kind="figure" size="display" weight="bold" color={COLORS.textOnDark}>
               {formatCount(inspectedCount)}
             </AppText>
             {targetCount !== null && (
-              <AppText
-                kind="figure"
-                size="title"
-                color={COLORS.textOnDarkSecondary}
-              >{`/ ${formatCount(targetCount)}`}</AppText>
+              <AppText kind="figure" size="title" color={COLORS.textOnDarkSecondary}>
+                {direction === 'rtl'
+                  ? `${formatCount(targetCount)} /`
+                  : `/ ${formatCount(targetCount)}`}
+              </AppText>
             )}
-          </LeftToRightView>
+          </View>
         </View>
         {targetControl}
       </View>

@@ -18,7 +18,7 @@ export function FactoryOverview({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation(['home', 'common', 'dashboard']);
   const navigation = useNavigation();
   const { formatTime, joinDetails } = useFormatters();
-  const { isTablet, isWide } = useLayout();
+  const { isTablet } = useLayout();
   const { defaultFilters, shifts, changeFilters } = useDashboardFilters();
   const { dashboard, error, refetch } = useDashboard(defaultFilters);
   const shift = shifts.find(({ id }) => id === defaultFilters.shiftId);
@@ -59,7 +59,7 @@ export function FactoryOverview({ children }: PropsWithChildren): ReactElement {
       {dashboard && dashboard.totals.inspectedCount > 0 && (
         <LineRankingCard
           dashboard={dashboard}
-          collapsedCount={isTablet && !isWide ? 6 : 3}
+          collapsedCount={isTablet ? 6 : 3}
           onLinePress={openLine}
         />
       )}
