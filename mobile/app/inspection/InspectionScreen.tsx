@@ -78,17 +78,20 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
           actions={actions}
           style={isTablet && styles.piecePane}
         >
-          <PieceCard subject={draft} />
           {!previousInspection && <PieceNotices draft={draft} />}
+          <PieceCard subject={draft} />
+          <LabelOfferBanner />
           {draft.bundle && <BundleSection draft={draft} bundle={draft.bundle} />}
           {previousInspection && !draft.piece && <AnotherPieceButton code={draft.pieceCode} />}
-          <LabelOfferBanner />
         </ActionPane>
         {isTablet && previousInspection && garmentStyle?.imageUrl && (
           <ScrollContent key={draft.recordId} style={styles.garmentPane}>
             <ReportedGarmentCard
               garmentStyle={garmentStyle}
-              defects={previousInspection.endedRepairTicket?.defects ?? []}
+              defects={
+                (previousInspection.endedRepairTicket ?? previousInspection.rejection)?.defects ??
+                []
+              }
             />
           </ScrollContent>
         )}

@@ -31,7 +31,7 @@ export function RejectEvidenceScreen({ draft, onBack }: StepScreenProps): ReactE
   const { t } = useTranslation(['defects', 'inspection', 'common']);
   const dispatch = useAppDispatch();
   const subtitle = usePieceSubtitle(draft);
-  const { isWide } = useLayout();
+  const { isWide, isLandscapePhone } = useLayout();
   const { saveResult } = useInspectionFlow();
   const { status, requestAccess } = useCameraPermission();
   const isPhotoMissing =
@@ -95,7 +95,7 @@ export function RejectEvidenceScreen({ draft, onBack }: StepScreenProps): ReactE
               />
             )}
           </ListCard>
-          {isWide && garmentStyle?.imageUrl && (
+          {isWide && !isLandscapePhone && garmentStyle?.imageUrl && (
             <ReportedGarmentCard garmentStyle={garmentStyle} defects={defects} />
           )}
         </View>

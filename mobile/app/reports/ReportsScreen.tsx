@@ -20,7 +20,7 @@ type ReportTab = (typeof REPORT_TABS)[number];
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
-  const { isWide, isShort } = useLayout();
+  const { isWide, isLandscapePhone } = useLayout();
   const { padding } = useContentStyle();
   const [reportTab, setReportTab] = useState<ReportTab>('qcPerformance');
   const [selection, setSelection] = useState<ReportSelection>({ period: 'today' });
@@ -30,13 +30,11 @@ export function ReportsScreen(): ReactElement {
   const subtitle = useFilterSummary(filters);
   const title = t('common:tabs.Reports');
   const reportOptions = REPORT_TABS.map((value) => ({ value, label: t(value) }));
-  // A phone in landscape has no height for the segmented control.
-  const hasReportChip = isWide && isShort;
   const reportProps = {
     filters,
     filterChips: (
       <>
-        {hasReportChip && (
+        {isLandscapePhone && (
           <OptionChip
             title={title}
             options={reportOptions}
@@ -53,7 +51,7 @@ export function ReportsScreen(): ReactElement {
 
   return (
     <Screen isTab title={title} subtitle={subtitle}>
-      {!hasReportChip && (
+      {!isLandscapePhone && (
         <View style={[styles.controlBar, { paddingTop: padding, paddingHorizontal: padding }]}>
           <SegmentedControl
             options={reportOptions}

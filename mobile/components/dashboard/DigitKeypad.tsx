@@ -15,8 +15,8 @@ interface DigitKeypadProps {
 /** Enters a whole number even while a paired scanner hides the system keyboard. */
 export function DigitKeypad({ onDigits, onBackspace }: DigitKeypadProps): ReactElement {
   const { t } = useTranslation('measurement');
-  const { isWide, isShort } = useLayout();
-  const cellStyle = [styles.cell, isWide && isShort && styles.sixColumnCell];
+  const { isLandscapePhone } = useLayout();
+  const cellStyle = [styles.cell, isLandscapePhone && styles.sixColumnCell];
 
   return (
     <LeftToRightView style={styles.keypad}>

@@ -10,6 +10,8 @@ import type { Draft } from '@/store/draft/draft';
 import { GarmentMap } from './GarmentMap';
 import { GarmentSideControl } from './GarmentSideControl';
 
+const LANDSCAPE_MAP_SIZE = 176;
+
 interface MarkerPickerCardProps {
   garmentStyle: Style;
   draft: Draft;
@@ -24,13 +26,14 @@ export function MarkerPickerCard({
   onOpenList,
 }: MarkerPickerCardProps): ReactElement {
   const { t } = useTranslation('defects');
-  const { isShort } = useLayout();
+  const { isShort, isLandscapePhone } = useLayout();
   const [chosenSide, setSide] = useDraftState<GarmentSide>();
   const side = chosenSide ?? 'front';
+  const stackedMapHeight = isShort ? 268 : 300;
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.toolbar}>
+    <Card style={[styles.card, isLandscapePhone && styles.landscapeCard]}>
+      <View style={[styles.toolbar, isLandscapePhone && styles.landscapeToolbar]}>
         <View style={styles.sideControl}>
           <GarmentSideControl
             garmentStyle={garmentStyle}
@@ -46,18 +49,22 @@ export function MarkerPickerCard({
           style={styles.listButton}
         />
       </View>
-      <GarmentMap
-        zoomKey={`${recordId} ${side}`}
-        garmentStyle={garmentStyle}
-        side={side}
-        counts={defects}
-        variant="entry"
-        minHeight={isShort ? 268 : 300}
-        onMarkerPress={(marker) => onSelect(marker.id)}
-      />
-      <AppText size="label" color={COLORS.textSecondary} isCentered>
-        {t('tapHint')}
-      </AppText>
+      <View style={styles.map}>
+        <GarmentMap
+          zoomKey={`${recordId} ${side}`}
+          garmentStyle={garmentStyle}
+          side={side}
+          counts={defects}
+          variant="entry"
+          minHeight={isLandscapePhone ? LANDSCAPE_MAP_SIZE : stackedMapHeight}
+          onMarkerPress={(marker) => onSelect(marker.id)}
+        />
+      </View>
+      {!isLandscapePhone && (
+        <AppText size="label" color={COLORS.textSecondary} isCentered>
+          {t('tapHint')}
+        </AppText>
+      )}
     </Card>
   );
 }
@@ -65,6 +72,14 @@ export function MarkerPickerCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: SPACING.md },
   toolbar: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
+  landscapeCard: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    gap: SPACING.sm,
+  },
+  landscapeToolbar: { flexDirection: 'column' },
+  map: { flexGrow: 1, minWidth: LANDSCAPE_MAP_SIZE },
   sideControl: { minWidth: 160, flexShrink: 1 },
   listButton: { backgroundColor: COLORS.input },
 });

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLORS, SPACING, type Tone } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
@@ -27,6 +28,8 @@ export function Dialog({
   onClose,
   children,
 }: DialogProps): ReactElement {
+  const { isLandscapePhone } = useLayout();
+
   return (
     <Overlay title={title} position="center" onClose={onClose}>
       <ScrollView
@@ -35,7 +38,7 @@ export function Dialog({
         contentContainerStyle={styles.content}
       >
         <View style={styles.heading}>
-          {icon && <IconCircle icon={icon} tone={tone} size={56} />}
+          {icon && !isLandscapePhone && <IconCircle icon={icon} tone={tone} size={56} />}
           <AppText role="heading" size="title" weight="bold" isCentered>
             {title}
           </AppText>

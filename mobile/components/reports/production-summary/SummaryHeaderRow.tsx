@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   startAlignedButton: { paddingStart: SPACING.md },
-  endAlignedButton: { justifyContent: 'flex-end', paddingEnd: SPACING.md },
+  endAlignedButton: { justifyContent: 'flex-end', paddingEnd: SPACING.sm },
   heading: { flexShrink: 1 },
   endAlignedHeading: { textAlign: 'right' },
 });

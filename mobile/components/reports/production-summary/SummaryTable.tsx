@@ -30,7 +30,7 @@ function getRowKey({ date, floorId, lineId, shiftId, styleId, operation }: Summa
 export function SummaryTable({ summary, groupBy }: SummaryTableProps): ReactElement {
   const { t } = useTranslation('summary');
   const { joinDetails } = useFormatters();
-  const { isWide, isShort } = useLayout();
+  const { isLandscapePhone } = useLayout();
   const refreshProps = useReportPullToRefresh();
   const [width, setWidth] = useState(useWindowDimensions().width);
   const [sort, setSort] = useState(() => getDefaultSort(groupBy));
@@ -77,7 +77,7 @@ export function SummaryTable({ summary, groupBy }: SummaryTableProps): ReactElem
           />
         </FixedColumnScrollView>
       </Card>
-      {!(isWide && isShort) && (
+      {!isLandscapePhone && (
         <AppText size="caption" color={COLORS.textSecondary} isCentered>
           {joinDetails(
             t('rowCount', { count: rows.length }),

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   figureCell: {
     alignItems: 'flex-end',
     justifyContent: 'center',
-    paddingEnd: SPACING.md,
+    paddingEnd: SPACING.sm,
   },
   // Digits run left-to-right in every language, so numbers line up on their right.
   startAlignedCell: { alignItems: 'flex-start', paddingStart: SPACING.md, paddingEnd: 0 },

@@ -72,8 +72,9 @@ export function HeadlineTiles({
         appearance={OUTCOME_APPEARANCES.altered}
         value={formatCount(pieceCount)}
         detail={
-          previousPieceCount > 0 &&
-          t('headline.carriedOver', { value: formatCount(previousPieceCount) })
+          previousPieceCount > 0
+            ? t('headline.carriedOver', { value: formatCount(previousPieceCount) })
+            : t('group.pieces')
         }
         onPress={onUnresolvedPress}
       />
