@@ -96,8 +96,10 @@ emptyFactoryTest('measurement', async ({ openDevice }) => {
   await device.pressButton('Alter');
   await saveScreenshot(device, 'defects-measurement');
   await device.pressSave(/^Save and send to repair/);
-  await device.pressButton(/^B2-008/);
+  await device.openTab('Repairs');
   await waitUntilToastHidden(device);
+  await saveScreenshot(device, 'repair-queue-label-offer');
+  await device.pressButton(/^B2-008/);
   await saveScreenshot(device, 'reinspection-measurement');
   await device.pressSave('Close');
 
@@ -149,4 +151,10 @@ emptyFactoryTest('defects and evidence', async ({ openDevice }) => {
   await device.takePhoto();
   await device.getControl('button', 'View photo').waitFor();
   await saveScreenshot(device, 'evidence');
+  await device.pressSave('Save');
+
+  await device.page.evaluate("navigator.permissions.query = async () => ({ state: 'denied' })");
+  await device.pressButton(/^B2-008/, 'Reject');
+  await waitUntilToastHidden(device);
+  await saveScreenshot(device, 'evidence-camera-denied', 'Allow camera');
 });

@@ -2,7 +2,7 @@ import { uploadDemoInspections } from '../../test/dashboard/uploadDemoInspection
 import { emptyFactoryTest, saveScreenshot, test } from './fixtures';
 import { chooseOption, failRequests, scrollToHeading } from './pageActions';
 
-const REPORTS_URL = /\/reports\/qc-performance/;
+const REPORTS_URL = /\/reports\//;
 const SECTION_TITLES = {
   'heat-map': 'Where defects occur',
   'top-defects': 'Top defects',

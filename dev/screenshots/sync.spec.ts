@@ -21,7 +21,9 @@ test('pending and failed records', async ({ openDevice }) => {
   await device.pressButton(/^Sync Status/);
   await waitUntilToastHidden(device);
   await saveScreenshot(device, 'sync-status-offline');
-  await device.pressButton('Go back', 'Settings', /^Sign out/);
+  await device.pressButton('Go back');
+  await device.openTab('Home');
+  await device.pressButton('Settings', /^Sign out/);
   await saveScreenshot(device, 'sign-out-pending');
   await device.pressButton('Sign out anyway');
   await saveScreenshot(device, 'sign-in-pending');
@@ -35,7 +37,7 @@ test('pending and failed records', async ({ openDevice }) => {
   await device.page.getByLabel('Password', { exact: true }).fill(DEMO_PASSWORD);
   await saveScreenshot(device, 'password-prompt');
   await device.pressButton('Continue');
-  await device.getText('1 failed').waitFor();
+  await saveScreenshot(device, 'sync-failure-toast', 'See why');
   await waitUntilToastHidden(device);
   await saveScreenshot(device, 'sync-status-failed');
 });
@@ -49,9 +51,9 @@ test("another phone's failed record", async ({ openDevice }) => {
 
   const device = await openDevice('supervisor');
   await device.openTab('Dashboard');
-  await device.getControl('button', 'Sync Status').scrollIntoViewIfNeeded();
+  await device.getControl('button', 'See why').scrollIntoViewIfNeeded();
   await saveScreenshot(device, 'dashboard-failed-records');
-  await device.pressButton('Sync Status');
+  await device.pressButton('See why');
   await saveScreenshot(device, 'sync-status-other-phones');
   await device.pressButton(/^Delete the record/);
   await saveScreenshot(device, 'sync-status-delete');
