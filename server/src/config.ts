@@ -53,7 +53,7 @@ const environmentSchema = z
   );
 export type ServerConfig = z.infer<typeof environmentSchema>;
 
-/** Loads `.env` from the working directory, if there is one. Variables that are already set take precedence. */
+/** Loads the working directory's `.env`, if any. Variables that are already set take precedence. */
 export function loadEnvironmentFile(): void {
   if (existsSync('.env')) process.loadEnvFile();
 }

@@ -59,7 +59,7 @@ const baseRecordSchema = z.object({
 
 const resultRecordSchema = baseRecordSchema.extend({
   photoIds: photoIdsSchema,
-  /** The record whose void was saved with this one. This one is refused while that one counts. */
+  /** The result that this record changes. The server refuses this record until it is voided. */
   replacedRecordId: idSchema.nullish(),
 });
 

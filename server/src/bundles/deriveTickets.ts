@@ -41,9 +41,13 @@ function deriveTicket(piece: PieceHistory, ticketId: string): DerivedTicket | un
  * while it has an altered inspection, and the reinspection that ended it decides its state.
  */
 export function deriveTickets(piece: PieceHistory): DerivedTicket[] {
-  if (piece.inspections.every((entry) => !entry.repairTicketId)) return [];
-  const ticketIds = new Set(piece.inspections.flatMap((entry) => entry.repairTicketId ?? []));
-  return [...ticketIds].flatMap((ticketId) => deriveTicket(piece, ticketId) ?? []);
+  const tickets: DerivedTicket[] = [];
+  for (const { repairTicketId } of piece.inspections) {
+    if (!repairTicketId || tickets.some(({ fields }) => fields.id === repairTicketId)) continue;
+    const ticket = deriveTicket(piece, repairTicketId);
+    if (ticket) tickets.push(ticket);
+  }
+  return tickets;
 }
 
 export function getOpenTicketIds(piece: PieceHistory): string[] {

@@ -12,7 +12,7 @@ export function selectCodeMatches(factoryId: string, codeKeys: string[]): RawBui
   `;
 }
 
-/** The most exact form of `scannedText` wins, and then a piece over a bundle. */
+/** Prefers the most exact form of `scannedText`, and then a piece to a bundle. */
 export async function findBundleIdByCode(
   database: Database,
   factoryId: string,

@@ -6,8 +6,8 @@ const UNIQUE_VIOLATION = '23505';
 const MAX_ATTEMPT_COUNT = 4;
 
 /**
- * Runs `operation` in a transaction, and again when it lost a race: as a deadlock's victim, or by
- * inserting a key that a concurrent transaction committed first.
+ * Runs `operation` in a transaction, and again after a deadlock or after a conflict on a
+ * key that a concurrent transaction committed first.
  */
 export async function runRetryingTransaction<Result>(
   database: Database,

@@ -7,12 +7,26 @@ import {
   type UploadResult,
 } from '@topstitch/domain';
 import { z } from 'zod';
+import type { Session } from '../../auth/sessions';
 import { toBundleData } from '../../bundles/toBundleData';
 import type { Database } from '../../database/createDatabase';
 import { ApiError } from '../../http/ApiError';
 import { createValidationError } from '../../http/createValidationError';
+import type { CatalogCache } from '../../reference-data/CatalogCache';
+import { buildUploadContext } from '../buildUploadContext';
 import { ingestRecords } from '../ingestRecords';
-import type { UploadContext } from '../ingestTypes';
+
+export interface BatchTask {
+  session: Session;
+  receivedAt: Date;
+  /** Text is much cheaper to pass between threads than objects. */
+  requestJson: string;
+}
+
+export interface BatchResult {
+  responseJson: string;
+  changedLineIds: Set<string>;
+}
 
 const recordSchema = z.compile(qualityRecordSchema);
 const identifiedSchema = z.object({ id: shortTextSchema });
@@ -37,10 +51,10 @@ function toUploadResult(id: string | null, error?: ApiError): UploadResult {
 
 /** Parses and ingests a `BatchRequest`. A record that does not parse fails alone. */
 export async function ingestBatch(
-  database: Database,
-  context: UploadContext,
-  requestJson: string,
-): Promise<{ response: BatchResponse; changedLineIds: Set<string> }> {
+  { database, catalogCache }: { database: Database; catalogCache: CatalogCache },
+  { session, receivedAt, requestJson }: BatchTask,
+): Promise<BatchResult> {
+  const context = await buildUploadContext(catalogCache, session, receivedAt);
   const batch = parseBatch(requestJson);
   const parseResults = batch.records.map((record) => recordSchema.safeParse(record));
   const { errors, bundles, changedLineIds } = await ingestRecords(database, {
@@ -54,5 +68,6 @@ export async function ingestBatch(
     const id = identifiedSchema.safeParse(batch.records[index]).data?.id ?? null;
     return toUploadResult(id, createValidationError('record', error.issues));
   });
-  return { response: { results, ...toBundleData(bundles) }, changedLineIds };
+  const response: BatchResponse = { results, ...toBundleData(bundles) };
+  return { responseJson: JSON.stringify(response), changedLineIds };
 }

@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { it } from '@test/server/factoryFixtures';
 import { buildInspection } from '@test/server/recordBuilders';
 import { describeResponse } from '@test/server/TestClient';
+import { waitUntil } from '@test/server/testSockets';
+import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
+import { DEFAULT_POOL_SIZE } from '../../database/createPool';
+import { MAX_THREAD_TASK_COUNT } from './BatchThread';
 
 function postBatchText(client, payload) {
   const headers = { 'content-type': 'application/json' };
@@ -49,6 +53,31 @@ describe('POST /inspections/batch', () => {
     await inspectorClient.storeRecords(record, record);
 
     expect(await storedRows.getTotals()).toMatchObject({ inspectedCount: 1 });
+  });
+
+  it('stores the batches that arrive while the worker thread is saturated', async ({
+    database,
+    factory,
+    inspectorClient,
+    storedRows,
+  }) => {
+    const pieces = factory.bundle.pieces.slice(0, MAX_THREAD_TASK_COUNT + 1);
+    const lockingTransaction = await database.startTransaction().execute();
+    await sql`lock table bundles`.execute(lockingTransaction);
+
+    const uploads = pieces.map((piece) =>
+      inspectorClient.storeRecords(buildInspection(factory, { piece })),
+    );
+    await waitUntil(async () => {
+      const { rows } = await sql`
+        select from pg_stat_activity where datname = current_database() and wait_event = 'relation'
+      `.execute(database);
+      expect(rows.length).toBeGreaterThan(DEFAULT_POOL_SIZE / 2);
+    });
+    await lockingTransaction.commit().execute();
+    await Promise.all(uploads);
+
+    expect(await storedRows.getTotals()).toMatchObject({ inspectedCount: pieces.length });
   });
 
   it('accepts an empty batch', async ({ inspectorClient }) => {

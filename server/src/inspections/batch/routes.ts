@@ -1,8 +1,9 @@
 import { batchRequestSchema, batchResponseSchema } from '@topstitch/domain';
 import type { FastifyPluginAsync } from 'fastify';
 import type { RouteDependencies } from '../../http/RouteDependencies';
+import { ingestBatch } from './ingestBatch';
 
-/** Passes the request and the response through as text, which `BatchThread` parses and builds. */
+/** Passes the request and the response through as text, which `ingestBatch` parses and builds. */
 export const batchRoutes: FastifyPluginAsync<RouteDependencies> = async (server, dependencies) => {
   const { batchThread, getCurrentTime, publishDashboardUpdate } = dependencies;
   server.removeAllContentTypeParsers();
@@ -21,7 +22,9 @@ export const batchRoutes: FastifyPluginAsync<RouteDependencies> = async (server,
     },
     async ({ session, body }, reply) => {
       const task = { session, receivedAt: getCurrentTime(), requestJson: body ?? '' };
-      const { responseJson, changedLineIds } = await batchThread.runTask(task);
+      const { responseJson, changedLineIds } = batchThread.isSaturated
+        ? await ingestBatch(dependencies, task)
+        : await batchThread.runTask(task);
       publishDashboardUpdate(session.factory.id, changedLineIds);
       return reply.type('application/json').send(responseJson);
     },
