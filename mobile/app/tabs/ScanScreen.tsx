@@ -36,7 +36,10 @@ export function ScanScreen(): ReactElement {
           <View style={{ padding, paddingBottom: gap / 2 }}>
             <ScanField />
           </View>
-          <ScrollContent contentContainerStyle={{ paddingTop: gap / 2 }}>
+          <ScrollContent
+            style={!isWide && styles.fittedList}
+            contentContainerStyle={{ paddingTop: gap / 2 }}
+          >
             <LabelOfferBanner />
             {isWide && <SectionTitle title={t('recentResults')} />}
             <RecentResults />
@@ -52,6 +55,7 @@ const styles = StyleSheet.create({
   widePanes: { flexDirection: 'row' },
   scanArea: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.navyDeep },
   bottomPanel: { maxHeight: 232 },
+  fittedList: { flexGrow: 0 },
   tallPanel: { maxHeight: 400 },
   sidePanel: { flex: 1, maxWidth: 420 },
 });
