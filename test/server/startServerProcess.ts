@@ -8,6 +8,7 @@ const SOURCE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'server/src');
 /** As in `npm start`. */
 const NODE_ARGUMENTS = [
   '--max-old-space-size=1024',
+  '--max-semi-space-size=16',
   `--import=${createRequire(import.meta.url).resolve('tsx')}`,
   path.join(SOURCE_DIRECTORY, 'main.ts'),
 ];
