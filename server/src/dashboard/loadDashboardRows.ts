@@ -22,24 +22,29 @@ interface DashboardRows {
   silentDevices: SilentDevice[];
 }
 
-/** Uses one statement, so a request holds one connection and all rows come from one snapshot. */
+/** Runs two statements concurrently. The figures share one, and so come from one snapshot. */
 export async function loadDashboardRows(
   database: Database,
   scope: DashboardScope,
 ): Promise<DashboardRows> {
-  const { resultRows, ...otherRows } = await database
-    .selectNoFrom([
-      jsonArrayFrom(buildResultCountsQuery(database, scope)).as('resultRows'),
-      jsonArrayFrom(buildEffectiveTargetsQuery(scope)).as('targets'),
-      buildOpenRepairCountQuery(scope).as('openRepairCount'),
-      jsonArrayFrom(buildTopDefectTypesQuery(scope)).as('topDefectTypes'),
-      jsonArrayFrom(buildRepeatingDefectsQuery(scope)).as('repeatingDefects'),
-      jsonArrayFrom(buildSilentDevicesQuery(scope)).as('silentDevices'),
-    ])
-    .executeTakeFirstOrThrow();
+  const figuresQuery = database.selectNoFrom([
+    jsonArrayFrom(buildResultCountsQuery(database, scope)).as('resultRows'),
+    buildOpenRepairCountQuery(scope).as('openRepairCount'),
+    jsonArrayFrom(buildTopDefectTypesQuery(scope)).as('topDefectTypes'),
+  ]);
+  const targetsAndNoticesQuery = database.selectNoFrom([
+    jsonArrayFrom(buildEffectiveTargetsQuery(scope)).as('targets'),
+    jsonArrayFrom(buildRepeatingDefectsQuery(scope)).as('repeatingDefects'),
+    jsonArrayFrom(buildSilentDevicesQuery(scope)).as('silentDevices'),
+  ]);
+  const [{ resultRows, ...otherFigures }, targetsAndNotices] = await Promise.all([
+    figuresQuery.executeTakeFirstOrThrow(),
+    targetsAndNoticesQuery.executeTakeFirstOrThrow(),
+  ]);
 
   return {
-    ...otherRows,
+    ...otherFigures,
+    ...targetsAndNotices,
     lineRows: resultRows.filter((row) => row.hourStart === null),
     hourRows: resultRows.filter((row) => row.hourStart !== null),
   };
