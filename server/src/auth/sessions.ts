@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { SESSION_DURATION_MS, type InspectionType, type User } from '@topstitch/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/createDatabase';
-import { prepareAs } from '../database/preparedStatements';
+import { preparedMarker } from '../database/preparedStatements';
 
 export interface Session {
   tokenHash: string;
@@ -46,7 +46,7 @@ export async function findSessions(
   now: Date,
 ): Promise<Session[]> {
   const { rows } = await sql<SessionRow>`
-    ${prepareAs('find_sessions')}
+    ${preparedMarker}
     select
       sessions.token_hash,
       sessions.device_id,

@@ -3,11 +3,13 @@ import { sql, type RawBuilder } from 'kysely';
 import { selectCodeMatches } from '../../bundles/findBundleIdByCode';
 import { selectBundleHistories } from '../../bundles/loadBundleHistories';
 import type { Database } from '../../database/createDatabase';
+import { preparedMarker } from '../../database/preparedStatements';
 import { toUuidArray } from '../../database/sqlHelpers';
 import type { StoredState } from '../ingestTypes';
 import { getReferencedRecordIds } from '../rules/recordFields';
 import { loadStoredContents } from './loadStoredContents';
 
+type QueriedState = Omit<StoredState, 'contents'>;
 type UuidArray = RawBuilder<string[]>;
 
 /** The keys by which a batch refers to stored rows. */
@@ -41,6 +43,7 @@ function getBatchKeys(factoryId: string, records: QualityRecord[]): BatchKeys {
  */
 async function lockBundles(transaction: Database, keys: BatchKeys): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
+    ${preparedMarker}
     select id
     from bundles
     where factory_id = ${keys.factoryId} and id = any(array(
@@ -62,11 +65,11 @@ function toJsonArray<Items>(query: RawBuilder<unknown>): RawBuilder<Items> {
   return sql`(select coalesce(json_agg(items), '[]') from (${query}) as items)`;
 }
 
-function readStoredState(
+async function readStoredState(
   transaction: Database,
   { factoryId, recordIds, referencedIds, pieceIds, ticketIds, photoIds }: BatchKeys,
   bundleIds: string[],
-): Promise<Omit<StoredState, 'contents'>> {
+): Promise<QueriedState> {
   // Record, ticket and piece ids are unique across factories, so those lookups are not scoped.
   // Nothing that they find is sent to the client.
   const records = toJsonArray<StoredState['records']>(sql`
@@ -103,18 +106,18 @@ function readStoredState(
     select id from pieces where id = any(${pieceIds}) and factory_id <> ${factoryId}
   )`;
 
-  return transaction
-    .withoutPlugins()
-    .selectNoFrom([
-      selectBundleHistories(factoryId, bundleIds).as('bundles'),
-      records.as('records'),
-      failedRecords.as('failedRecords'),
-      measurements.as('measurements'),
-      storedPhotoIds.as('photoIds'),
-      usedTicketIds.as('usedTicketIds'),
-      foreignPieceIds.as('foreignPieceIds'),
-    ])
-    .executeTakeFirstOrThrow();
+  const { rows } = await sql<QueriedState>`
+    ${preparedMarker}
+    select
+      ${selectBundleHistories(factoryId, bundleIds)} as bundles,
+      ${records} as records,
+      ${failedRecords} as "failedRecords",
+      ${measurements} as measurements,
+      ${storedPhotoIds} as "photoIds",
+      ${usedTicketIds} as "usedTicketIds",
+      ${foreignPieceIds} as "foreignPieceIds"
+  `.execute(transaction.withoutPlugins());
+  return rows[0] as QueriedState;
 }
 
 /** Locks first and reads in a later statement, which sees what the previous lock holder wrote. */

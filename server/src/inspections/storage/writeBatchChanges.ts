@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/createDatabase';
+import { preparedMarker } from '../../database/preparedStatements';
 import { buildInsert, type Statement } from '../../database/sqlHelpers';
 import type { BatchChanges, StoredState, UploadContext } from '../ingestTypes';
 import { getChangedInspections } from '../rules/pieceDiffs';
@@ -60,5 +61,7 @@ export async function writeBatchChanges(
     (statement, index) => sql`${sql.id(`write_${index}`)} as (${statement})`,
   );
   if (clauses.length === 0) return;
-  await sql`with ${sql.join(clauses)} select`.execute(transaction.withoutPlugins());
+  await sql`${preparedMarker} with ${sql.join(clauses)} select`.execute(
+    transaction.withoutPlugins(),
+  );
 }
