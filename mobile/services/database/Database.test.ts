@@ -63,8 +63,11 @@ it('scans no large table to look up, save, upload or refresh a screen', async ()
 
   for (const [query, parameters] of spies.flatMap((spy) => spy.mock.calls)) {
     const plan = await connection.getAllAsync(`EXPLAIN QUERY PLAN ${query}`, parameters);
-    const tableScans = plan.filter(({ detail }) =>
-      /^SCAN (pieces|bundles|records|blocker|later|photos$)|AUTOMATIC/.test(detail),
+    // `failed_records` is a partial index, which holds no pending or acknowledged record.
+    const tableScans = plan.filter(
+      ({ detail }) =>
+        /^SCAN (pieces|bundles|records|blocker|later|photos$)|AUTOMATIC/.test(detail) &&
+        !detail.endsWith('USING INDEX failed_records'),
     );
     expect.soft(tableScans, query).toEqual([]);
   }
