@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -17,9 +17,8 @@ export function SyncBadge(): ReactElement {
   const navigation = useNavigation();
   const { formatTime, joinDetails } = useFormatters();
   const { isNarrow } = useLayout();
-  // Every mounted screen has a badge, and a save must not wait for them all to render.
-  const { pendingCount, failedCount, lastSyncAt } = useDeferredValue(useSyncSummary());
-  const { name, icon, tone } = useDeferredValue(useSyncState());
+  const { pendingCount, failedCount, lastSyncAt } = useSyncSummary();
+  const { name, icon, tone } = useSyncState();
   const { text: color, background } = TONES[tone];
 
   const countText =

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { startTransition } from 'react';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
@@ -41,7 +42,8 @@ export function useLabelPrinting(): LabelPrinting {
   function offerLabel(content: LabelContent): void {
     if (!isAvailable) return;
     const status = pairedPrinter && printsAutomatically ? 'queued' : 'offered';
-    addLabel(content, { status, confirmsWithToast: false });
+    // The confirmation of the save renders first.
+    startTransition(() => addLabel(content, { status, confirmsWithToast: false }));
   }
 
   function printLabel(content: LabelContent): void {

@@ -1,6 +1,5 @@
 import { qualityRecordSchema, type Catalog, type QualityRecord } from '@topstitch/domain';
 import { insertRecords, requeueFailedRecords } from '../database/outbox';
-import { countRecords, type RecordCounts } from '../database/recordQueries';
 import { BackgroundTask } from './BackgroundTask';
 import { logUnexpectedError } from './logUnexpectedError';
 import { resolveScannedText, type LookupResult } from './lookUpCode';
@@ -77,11 +76,11 @@ export class SyncEngine {
   async saveRecords(records: readonly QualityRecord[]): Promise<void> {
     const validRecords = records.map((record) => qualityRecordSchema.parse(record));
     // The disk may be full, so a failed commit frees storage and is retried once.
-    const counts = await this.commitRecords(validRecords).catch(async () => {
+    await this.commitRecords(validRecords).catch(async () => {
       await reclaimStorage(this.context);
       return this.commitRecords(validRecords);
     });
-    this.reporter.reportSummary(counts);
+    this.reporter.reportCounts().catch(logUnexpectedError);
     this.uploader.handleNewRecords();
   }
 
@@ -93,12 +92,9 @@ export class SyncEngine {
     });
   }
 
-  private commitRecords(records: QualityRecord[]): Promise<RecordCounts> {
+  private commitRecords(records: QualityRecord[]): Promise<void> {
     const { database, factoryId } = this.context;
-    return database.runTransaction(async (sql) => {
-      await insertRecords(sql, factoryId, records);
-      return countRecords(sql, factoryId);
-    });
+    return database.runTransaction((sql) => insertRecords(sql, factoryId, records));
   }
 
   private async resendFailedRecords(): Promise<void> {
