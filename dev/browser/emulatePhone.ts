@@ -1,4 +1,5 @@
 import { prepareZXingModule } from 'barcode-detector';
+import { enableScreens } from 'react-native-screens';
 import decoderUri from 'zxing-wasm/reader/zxing_reader.wasm';
 
 /** React Native reads a text alignment of `left` as the start edge of the parent's direction. */
@@ -17,6 +18,8 @@ export function emulatePhone(): void {
     if (!(event.target instanceof HTMLInputElement)) event.preventDefault();
   });
 
+  // A phone detaches inactive tabs; by default a browser keeps drawing them.
+  enableScreens();
   // expo-camera would load its decoder from a CDN.
   prepareZXingModule({ overrides: { locateFile: () => decoderUri } });
 }
