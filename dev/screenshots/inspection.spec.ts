@@ -105,7 +105,7 @@ emptyFactoryTest('measurement', async ({ openDevice }) => {
 
   await device.scanCode('B1-001');
   await device.pressButton('Pass & Measure', '5', '0', '.', '4');
-  await saveScreenshot(device, 'measurement-centimetres');
+  await saveScreenshot(device, 'measurement-centimeters');
   await device.pressButton('Next', '7', 'Save as passed');
   await saveScreenshot(device, 'measurement-implausible');
   await device.pressButton('No, correct it', 'Go back');

@@ -6,7 +6,7 @@ interface OutcomeAppearance {
   icon: IconName;
   tone: Extract<Tone, 'pass' | 'alter' | 'reject'>;
   fillColor: string;
-  /** Colour of text on `fillColor`. */
+  /** Color of text on `fillColor`. */
   contentColor: string;
 }
 

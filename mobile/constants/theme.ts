@@ -34,7 +34,7 @@ export const COLORS = {
   transparent: 'transparent',
 } as const;
 
-/** A text colour with the background on which it keeps a contrast of 4.5:1. */
+/** A text color with the background on which it keeps a contrast of 4.5:1. */
 export const TONES = {
   neutral: { text: COLORS.text, background: COLORS.input },
   accent: { text: COLORS.accentText, background: COLORS.accentTint },

@@ -23,7 +23,7 @@ export interface Zoom extends Point {
 
 export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 
-/** Returns the frame of an image that is fitted and centred in `viewport`, then zoomed. */
+/** Returns the frame of an image that is fitted and centered in `viewport`, then zoomed. */
 export function getImageFrame(viewport: Size, aspectRatio: number, zoom: Zoom): Frame {
   const width = Math.max(
     Math.min(viewport.width - 2 * IMAGE_MARGIN, (viewport.height - 2 * IMAGE_MARGIN) * aspectRatio),

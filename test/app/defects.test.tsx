@@ -17,7 +17,7 @@ import {
 } from './userActions';
 
 const SAVE_ALTER = /^Save and send to repair/;
-const [COLLAR_MARKER] = TEST_STYLES.centimetre.markers;
+const [COLLAR_MARKER] = TEST_STYLES.centimeter.markers;
 
 async function openDefectEntry(action = 'Alter') {
   const services = createTestServices();

@@ -39,7 +39,7 @@ export async function scanCode(code: string): Promise<void> {
 
 /** Taps the garment slightly beside the marker `label`. */
 export async function tapMarker(label: string): Promise<void> {
-  const { x, y } = TEST_STYLES.centimetre.markers.find(
+  const { x, y } = TEST_STYLES.centimeter.markers.find(
     (marker) => marker.label === label,
   ) as Marker;
   const layout = { width: GARMENT_SIZE, height: GARMENT_SIZE };

@@ -11,7 +11,7 @@ import type {
 } from '@topstitch/domain';
 import { TEST_DEFECT_TYPES, TEST_LINES, TEST_STYLES } from '@test/sync/testCatalog';
 
-const STYLE = TEST_STYLES.centimetre;
+const STYLE = TEST_STYLES.centimeter;
 const STYLE_FIELDS = { styleId: STYLE.id, styleCode: STYLE.code };
 /** 2 hours before the time at which screen tests start. */
 const REPORTED_AT = '2026-07-13T08:42:00.000Z';

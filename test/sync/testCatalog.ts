@@ -82,7 +82,7 @@ function buildStyle(code: string, name: string): Style {
 }
 
 export const TEST_STYLES = {
-  centimetre: buildStyle('TS-1180', 'Crew-neck T-shirt'),
+  centimeter: buildStyle('TS-1180', 'Crew-neck T-shirt'),
   inch: buildStyle('PL-2207', 'Piqué polo'),
 };
 
@@ -135,8 +135,8 @@ export const TEST_CATALOG: Catalog = {
   styles: Object.values(TEST_STYLES),
   defectTypes: Object.values(TEST_DEFECT_TYPES),
   measurementSpecs: [
-    buildSpec(TEST_STYLES.centimetre, 'Chest width', '50', '1'),
-    buildSpec(TEST_STYLES.centimetre, 'Body length', '70', '1.5'),
+    buildSpec(TEST_STYLES.centimeter, 'Chest width', '50', '1'),
+    buildSpec(TEST_STYLES.centimeter, 'Body length', '70', '1.5'),
     buildSpec(TEST_STYLES.inch, 'Chest width', '21', '0.5'),
     buildSpec(TEST_STYLES.inch, 'Shoulder width', '17.75', '0.25'),
   ],
@@ -153,7 +153,7 @@ export const TEST_CATALOG: Catalog = {
 export function buildBundle(code: string, overrides: Partial<Bundle> = {}): BundleState {
   const bundle: Bundle = buildRow({
     code,
-    styleId: TEST_STYLES.centimetre.id,
+    styleId: TEST_STYLES.centimeter.id,
     color: 'White',
     size: 'M',
     groupCode: 'G-11',

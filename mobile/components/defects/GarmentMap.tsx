@@ -26,7 +26,7 @@ interface GarmentMapProps {
   side: GarmentSide;
   /** Entries of one marker are summed, so a list of defects can be passed as it is. */
   counts: readonly MarkerCount[];
-  /** `entry` also shows markers with no defect; `heat` sizes and colours each pin by its count. */
+  /** `entry` also shows markers with no defect; `heat` sizes and colors each pin by its count. */
   variant: 'entry' | 'pins' | 'heat';
   /** The map grows beyond this to fill its parent. */
   minHeight: number;

@@ -4,7 +4,7 @@ import { MAX_FONT_SCALE, TYPEFACES, type FontWeight } from '@/constants/fonts';
 import { COLORS, FONT_SIZES } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 
-/** A taller line box keeps its height, so no glyph is clipped, but overlaps its neighbours. */
+/** A taller line box keeps its height, so no glyph is clipped, but overlaps its neighbors. */
 const MAX_LAYOUT_HEIGHT_RATIO = 1.7;
 
 interface AppTextProps extends TextProps {

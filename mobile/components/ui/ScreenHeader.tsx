@@ -13,7 +13,7 @@ import { Logo } from './Logo';
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
-  /** Colour of a status dot before the subtitle. */
+  /** Color of a status dot before the subtitle. */
   statusColor?: string;
   /** A tab shows the logo where a stacked screen shows the back button. */
   isTab?: boolean;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { COLORS, SPACING } from '@/constants/theme';
 import { AppText } from './AppText';
 
-/** The grey label above a group of cards. */
+/** The gray label above a group of cards. */
 export function SectionTitle({ title }: { title: string }): ReactElement {
   return (
     <AppText

@@ -12,7 +12,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   icon?: IconName;
   errorMessage?: string;
   trailing?: ReactNode;
-  /** Makes the field white, for use directly on the grey screen background. */
+  /** Makes the field white, for use directly on the gray screen background. */
   isOnBackground?: boolean;
   ref?: Ref<TextInput>;
 }

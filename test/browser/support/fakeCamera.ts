@@ -30,9 +30,9 @@ export function createCameraLaunchOptions(code: string): LaunchOptions {
   const luma = Uint8Array.from({ length: FRAME_SIZE ** 2 }, (_value, index) =>
     getPixelLuma(modules, index),
   );
-  const greyChroma = Buffer.alloc(luma.length / 2, 128);
+  const grayChroma = Buffer.alloc(luma.length / 2, 128);
   mkdirSync(path.dirname(videoPath), { recursive: true });
-  writeFileSync(videoPath, Buffer.concat([header, luma, greyChroma]));
+  writeFileSync(videoPath, Buffer.concat([header, luma, grayChroma]));
 
   const cameraArguments = [
     '--use-fake-ui-for-media-stream',

@@ -2,7 +2,7 @@ import type { DotSize, LabelBitmap, RgbaImage } from '../types';
 import type { LabelLayout, QrCodeLayout } from './labelLayout';
 
 export const DOTS_PER_BYTE = 8;
-/** Above mid-grey, so that the thin anti-aliased strokes of small text still print. */
+/** Above mid-gray, so that the thin anti-aliased strokes of small text still print. */
 const BLACK_THRESHOLD = 150;
 
 function setDot(bitmap: LabelBitmap, x: number, y: number): void {
