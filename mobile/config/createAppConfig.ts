@@ -3,9 +3,9 @@ import permissionPrompts from './permissionPrompts.json';
 import { withLegacyCameraStorage } from './withLegacyCameraStorage';
 import { withNavigationConfigChange } from './withNavigationConfigChange';
 
-const VERSION = '1.0.0';
+const VERSION = '1.1.0';
 /** Increment for each release: the stores and device managers compare this number. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 const NAVY = '#11224e';
 
 interface AppVariant {

@@ -8,7 +8,7 @@ export async function registerOpenApi(server: FastifyInstance): Promise<void> {
   await server.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Topstitch API', version: '1.0.0' },
+      info: { title: 'Topstitch API', version: '1.1.0' },
       components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
       security: [{ sessionToken: [] }],
     },
