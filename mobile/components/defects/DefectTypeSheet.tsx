@@ -93,6 +93,7 @@ export function DefectTypeSheet({
       <FlatList
         data={listedTypes}
         numColumns={2}
+        windowSize={3}
         initialNumToRender={isTablet ? 9 : 6}
         keyboardShouldPersistTaps="always"
         style={isTablet ? styles.tabletList : styles.list}
