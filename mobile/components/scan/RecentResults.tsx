@@ -1,7 +1,7 @@
 import { getRecordPhotoIds } from '@topstitch/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, Dialog, ErrorState, ListCard, Skeleton } from '@/components/ui';
+import { AppText, Button, Card, Dialog, ListCard, Notice, Skeleton } from '@/components/ui';
 import { BUTTON_HEIGHT, COLORS } from '@/constants/theme';
 import { useInspectionFlow } from '@/contexts/InspectionFlowContext';
 import { useTouchGuard } from '@/contexts/TouchGuardContext';
@@ -35,7 +35,13 @@ export function RecentResults(): ReactElement {
     else confirmUndo(record);
   }
 
-  if (isError) return <ErrorState onRetry={refetch} />;
+  if (isError) {
+    return (
+      <Notice title={t('common:loadError.title')} message={t('common:loadError.message')}>
+        <Button label={t('common:tryAgain')} variant="outline" isCompact onPress={refetch} />
+      </Notice>
+    );
+  }
   if (!recentRecords) return <Skeleton height={BUTTON_HEIGHT} />;
   if (recentRecords.length === 0) {
     return (
