@@ -158,3 +158,17 @@ emptyFactoryTest('defects and evidence', async ({ openDevice }) => {
   await waitUntilToastHidden(device);
   await saveScreenshot(device, 'evidence-camera-denied', 'Allow camera');
 });
+
+emptyFactoryTest('storage failures', async ({ openDevice }) => {
+  const device = await openDevice();
+  await device.scanCode('B1-001');
+  await device.pressButton('Pass & Measure', 'On spec');
+  await device.failDatabase();
+  await device.pressButton('Save as passed');
+  await saveScreenshot(device, 'save-failed', 'Not saved');
+  await waitUntilToastHidden(device);
+  await device.pressButton('Go back', 'Discard', 'Go back');
+  await device.openTab('Scan');
+  await device.scanCode('B1-002');
+  await saveScreenshot(device, 'scan-failed', 'That scan did not go through');
+});

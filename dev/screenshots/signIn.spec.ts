@@ -21,6 +21,13 @@ test('sign-in and its failures', async ({ openDevice, factoryCode }) => {
   await fillCredentials(device, factoryCode, DEMO_LOGINS.disabled.userId, DEMO_PASSWORD);
   await device.pressButton('Sign in');
   await saveScreenshot(device, 'sign-in-disabled', 'This account is disabled');
+  await failRequests(device, /\/auth\/login/, 'too_many_attempts');
+  await device.pressButton('Sign in');
+  await saveScreenshot(device, 'sign-in-throttled', 'Too many attempts');
+  await failRequests(device, /\/auth\/login/);
+  await device.pressButton('Sign in');
+  await saveScreenshot(device, 'sign-in-server-error', 'The factory server has a problem');
+  await device.page.unrouteAll();
   await device.setOffline(true);
   await device.pressButton('Sign in');
   await saveScreenshot(device, 'sign-in-offline', 'Connect once to sign in');

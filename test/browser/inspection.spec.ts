@@ -68,3 +68,20 @@ test('a reject keeps its photo across a restart and uploads it', async ({
     .poll(() => selectRows('inspections'))
     .toMatchObject([{ result: 'rejected', photoIds: [expect.any(String)] }]);
 });
+
+test('a save that SQLite failed stores one inspection when it is repeated', async ({
+  openDevice,
+  selectRows,
+}) => {
+  const device = await openDevice();
+  await device.scanCode('B1-001');
+  await device.pressButton('Pass & Measure');
+  const restoreDatabase = await device.failDatabase();
+  await device.pressButton('Save as passed');
+  await expect(device.getText('Not saved')).toBeVisible();
+  await restoreDatabase();
+
+  await device.pressSave('Save as passed');
+
+  await expect.poll(() => selectRows('inspections')).toMatchObject([{ result: 'passed' }]);
+});

@@ -107,6 +107,19 @@ export class Device {
     await this.page.context().setOffline(isOffline);
   }
 
+  /** Makes SQLite's worker fail every statement, until the returned function is called. */
+  async failDatabase(): Promise<() => Promise<void>> {
+    const original = await this.page.evaluateHandle(() => {
+      const postMessage = Reflect.get(Worker.prototype, 'postMessage');
+      Worker.prototype.postMessage = function (this: Worker, message: { type: string }) {
+        if (message.type === 'run') throw new Error('simulated I/O error');
+        postMessage.call(this, message);
+      };
+      return { postMessage };
+    });
+    return () => original.evaluate((methods) => void Object.assign(Worker.prototype, methods));
+  }
+
   /** Sets the system language, which the app follows because demo users have none of their own. */
   async setLanguage(language: string): Promise<void> {
     await this.page.evaluate((languageTag) => {
