@@ -4,11 +4,13 @@ import { EmptyState, ListCard } from '@/components/ui';
 import { useDefectLimit } from '@/hooks/inspection/useDefectLimit';
 import { useDraftState } from '@/hooks/inspection/useDraftState';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useServices } from '@/hooks/useServices';
 import { playHaptic } from '@/services/device/playHaptic';
 import { listFlaggedEntries, type Draft } from '@/store/draft/draft';
 import { pushStep, upsertDefect } from '@/store/draft/draftEdits';
+import { selectDraft } from '@/store/draft/draftSlice';
 import { editDraft } from '@/store/draft/draftThunks';
 import { DefectEditSheet } from './DefectEditSheet';
 import { DefectRow } from './DefectRow';
@@ -33,8 +35,9 @@ export function DefectEditor({ draft }: { draft: Draft }): ReactElement {
   const markers = garmentStyle?.markers.filter((marker) => !marker.isArchived) ?? [];
   const flaggedEntries = listFlaggedEntries(draft);
   const rowCount = flaggedEntries.length + draft.defects.length;
-  const editedDefect = draft.defects.find(
-    ({ id }) => sheet?.kind === 'edit' && id === sheet.defectId,
+  // A rotation can hide this editor, which freezes `draft`, while its sheet stays open.
+  const editedDefect = useAppSelector((state) =>
+    selectDraft(state)?.defects.find(({ id }) => sheet?.kind === 'edit' && id === sheet.defectId),
   );
   const closeSheet = (): void => setSheet(null);
 
