@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LineRankingCard } from '@/components/dashboard/LineRankingCard';
 import { StaleFiguresNotice } from '@/components/dashboard/StaleFiguresNotice';
-import { AppText, Button, HeroCard, Notice } from '@/components/ui';
+import { AppText, HeroCard, RetryNotice } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useDashboard } from '@/hooks/dashboard/useDashboard';
 import { useDashboardFilters } from '@/hooks/dashboard/useDashboardFilters';
@@ -47,13 +47,12 @@ export function FactoryOverview({ children }: PropsWithChildren): ReactElement {
         <StaleFiguresNotice error={error} generatedAt={dashboard.generatedAt} />
       )}
       {error && !dashboard && (
-        <Notice
+        <RetryNotice
           icon={isOffline ? 'cloud-offline' : 'warning'}
           title={t(isOffline ? 'dashboard:offline.title' : 'common:loadError.title')}
           message={t(isOffline ? 'dashboard:offline.message' : 'common:loadError.message')}
-        >
-          <Button isCompact variant="outline" label={t('common:tryAgain')} onPress={refetch} />
-        </Notice>
+          onRetry={refetch}
+        />
       )}
       {children}
       {dashboard && dashboard.totals.inspectedCount > 0 && (

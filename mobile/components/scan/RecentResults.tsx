@@ -1,7 +1,7 @@
 import { getRecordPhotoIds } from '@topstitch/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Card, Dialog, ListCard, Notice, Skeleton } from '@/components/ui';
+import { AppText, Card, Dialog, ListCard, RetryNotice, Skeleton } from '@/components/ui';
 import { BUTTON_HEIGHT, COLORS } from '@/constants/theme';
 import { useInspectionFlow } from '@/contexts/InspectionFlowContext';
 import { useTouchGuard } from '@/contexts/TouchGuardContext';
@@ -37,9 +37,11 @@ export function RecentResults(): ReactElement {
 
   if (isError) {
     return (
-      <Notice title={t('common:loadError.title')} message={t('common:loadError.message')}>
-        <Button label={t('common:tryAgain')} variant="outline" isCompact onPress={refetch} />
-      </Notice>
+      <RetryNotice
+        title={t('common:loadError.title')}
+        message={t('common:loadError.message')}
+        onRetry={refetch}
+      />
     );
   }
   if (!recentRecords) return <Skeleton height={BUTTON_HEIGHT} />;

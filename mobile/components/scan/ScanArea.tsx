@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '@/components/ui';
+import { Button, Notice, RetryNotice } from '@/components/ui';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
 import { useServices } from '@/hooks/useServices';
@@ -48,14 +48,12 @@ export function ScanArea(): ReactElement {
   if (hasMountError) {
     return (
       <ScannerReadyPanel>
-        <Notice icon="videocam-off" title={t('camera.failed')} message={t('camera.denied.message')}>
-          <Button
-            label={t('common:tryAgain')}
-            variant="outline"
-            isCompact
-            onPress={() => setHasMountError(false)}
-          />
-        </Notice>
+        <RetryNotice
+          icon="videocam-off"
+          title={t('camera.failed')}
+          message={t('camera.denied.message')}
+          onRetry={() => setHasMountError(false)}
+        />
       </ScannerReadyPanel>
     );
   }

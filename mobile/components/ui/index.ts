@@ -30,6 +30,7 @@ export * from './OptionRow';
 export * from './OptionSheet';
 export * from './ProgressBar';
 export * from './RankedBarList';
+export * from './RetryNotice';
 export * from './Screen';
 export * from './ScrollContent';
 export * from './SearchField';
