@@ -1,6 +1,6 @@
 import { MAX_COLUMN_WIDTH, SPACING } from './theme';
 
-/** Centres a padded content container on a tablet, in line with the screen's footer. */
+/** Centers a padded content container on a tablet, in line with the screen's footer. */
 export const SINGLE_COLUMN_STYLE = {
   width: '100%',
   maxWidth: MAX_COLUMN_WIDTH + 2 * SPACING.lg,

@@ -62,11 +62,11 @@ export function InspectionFlow(): ReactElement {
   useKeepAwakeWhileFocused(hasDraft);
 
   function goBack(): void {
-    const openDraft = selectDraft(store.getState());
-    if (!openDraft) return;
-    const { losesEntriesOnBack } = STEP_DEFINITIONS[getCurrentStep(openDraft)];
-    confirmDiscard(losesEntriesOnBack(openDraft), () =>
-      dispatch(openDraft.steps.length > 1 ? editDraft(popStep) : closeDraft()),
+    const currentDraft = selectDraft(store.getState());
+    if (!currentDraft) return;
+    const { losesEntriesOnBack } = STEP_DEFINITIONS[getCurrentStep(currentDraft)];
+    confirmDiscard(losesEntriesOnBack(currentDraft), () =>
+      dispatch(currentDraft.steps.length > 1 ? editDraft(popStep) : closeDraft()),
     );
   }
 
