@@ -1,5 +1,6 @@
 import { qualityRecordSchema, type Catalog, type QualityRecord } from '@topstitch/domain';
 import { insertRecords, requeueFailedRecords } from '../database/outbox';
+import { countRecords, type RecordCounts } from '../database/recordQueries';
 import { BackgroundTask } from './BackgroundTask';
 import { logUnexpectedError } from './logUnexpectedError';
 import { resolveScannedText, type LookupResult } from './lookUpCode';
@@ -72,15 +73,15 @@ export class SyncEngine {
     await this.runTasks();
   }
 
-  /** Resolves once all of `records` are on disk; rejects with none stored. */
+  /** Resolves once all of `records` are on disk and counted as pending; rejects with none stored. */
   async saveRecords(records: readonly QualityRecord[]): Promise<void> {
     const validRecords = records.map((record) => qualityRecordSchema.parse(record));
     // The disk may be full, so a failed commit frees storage and is retried once.
-    await this.commitRecords(validRecords).catch(async () => {
+    const counts = await this.commitRecords(validRecords).catch(async () => {
       await reclaimStorage(this.context);
       return this.commitRecords(validRecords);
     });
-    this.reporter.reportCounts().catch(logUnexpectedError);
+    this.reporter.reportSummary(counts);
     this.uploader.handleNewRecords();
   }
 
@@ -92,9 +93,12 @@ export class SyncEngine {
     });
   }
 
-  private commitRecords(records: QualityRecord[]): Promise<void> {
+  private commitRecords(records: QualityRecord[]): Promise<RecordCounts> {
     const { database, factoryId } = this.context;
-    return database.runTransaction((sql) => insertRecords(sql, factoryId, records));
+    return database.runTransaction(async (sql) => {
+      await insertRecords(sql, factoryId, records);
+      return countRecords(sql, factoryId);
+    });
   }
 
   private async resendFailedRecords(): Promise<void> {

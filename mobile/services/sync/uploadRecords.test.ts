@@ -19,6 +19,17 @@ it('uploads a record as soon as it is saved', async () => {
   expect(device.summary.pendingCount).toBe(0);
 });
 
+it('counts a record as pending by the time its save resolves', async () => {
+  const { device } = await createTestDevice();
+
+  const save = device.saveRecords(buildInspection());
+  // This read never ends, so it blocks every database operation that follows the save.
+  void device.readDatabase(() => new Promise(() => undefined));
+  await save;
+
+  expect(device.summary.pendingCount).toBe(1);
+});
+
 it('syncs the pending records and updates the sync time when the network returns', async () => {
   const { device, syncApi, deviceEvents } = await createTestDevice();
   syncApi.isOffline = true;
