@@ -54,11 +54,7 @@ test('a reject keeps its photo across a restart and uploads it', async ({
   selectRows,
 }) => {
   const device = await openDevice();
-  await device.scanCode('B1-001');
-  await device.pressButton('Reject');
-  await device.addDefect();
-  await device.pressButton(/^Continue to reject/);
-  await device.takePhoto();
+  await device.prepareReject('B1-001');
   await device.pressButton('View photo', 'Dismiss');
 
   await device.page.reload();

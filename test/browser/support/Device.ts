@@ -147,12 +147,17 @@ export class Device {
     await this.pressSave(/^Save and send to repair/);
   }
 
-  async rejectPiece(code: string): Promise<void> {
+  /** Stops on Reject Evidence, with one defect and one photo. */
+  async prepareReject(code: string): Promise<void> {
     await this.scanCode(code);
     await this.pressButton('Reject');
     await this.addDefect();
     await this.pressButton(/^Continue to reject/);
     await this.takePhoto();
+  }
+
+  async rejectPiece(code: string): Promise<void> {
+    await this.prepareReject(code);
     await this.pressSave('Save');
   }
 }
