@@ -8,7 +8,7 @@ type Dimensions = Omit<DimensionColumns, 'factoryId'>;
 
 export interface InspectionEntry extends Pick<
   Row<'inspections'>,
-  EntryColumn | 'hourStart' | 'result' | 'repairTicketId' | 'isBundleScan'
+  EntryColumn | 'hourStart' | 'result' | 'repairTicketId' | 'isBundleScan' | 'replacedRecordId'
 > {
   dimensions: Dimensions;
   defects: TicketDefect[];

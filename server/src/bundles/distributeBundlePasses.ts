@@ -1,5 +1,10 @@
-import type { PieceHistory } from './bundleHistory';
-import { getStageInspections, isAwaitingInspection, isBundlePass } from './pieceResults';
+import type { InspectionEntry, PieceHistory } from './bundleHistory';
+import { getStageInspections, isAwaitingInspection } from './pieceResults';
+
+/** Such a pass identifies no piece. An alter or a reject does, through its ticket or printed label. */
+function isBundlePass({ isBundleScan, result }: InspectionEntry): boolean {
+  return isBundleScan && result === 'passed';
+}
 
 /**
  * Devices that scan one bundle's label start at the same piece, although they inspect different

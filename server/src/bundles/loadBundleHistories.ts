@@ -22,6 +22,7 @@ const inspectionsOfPiece = sql`
     'id', id, 'inspectorId', inspector_id, 'createdAt', ${formatTimestamp('created_at')},
     'isVoided', is_voided, 'hourStart', ${formatTimestamp('hour_start')}, 'result', result,
     'repairTicketId', repair_ticket_id, 'isBundleScan', is_bundle_scan,
+    'replacedRecordId', replaced_record_id,
     'dimensions', json_build_object(
       'productionDate', production_date, 'lineId', line_id, 'shiftId', shift_id,
       'styleId', style_id, 'operation', operation, 'type', type

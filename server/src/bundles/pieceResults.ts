@@ -41,8 +41,3 @@ export function isAwaitingInspection(piece: PieceHistory, stage: InspectionStage
     getCountedRejects(piece).length === 0
   );
 }
-
-/** Such a pass identifies no piece. An alter or a reject does, through its ticket or printed label. */
-export function isBundlePass({ isBundleScan, result }: InspectionEntry): boolean {
-  return isBundleScan && result === 'passed';
-}

@@ -1,6 +1,7 @@
 import { Migrator, type Migration } from 'kysely';
 import type { Database } from './createDatabase';
 import { addBundleScanColumn } from './migrations/addBundleScanColumn';
+import { addReplacedRecordColumn } from './migrations/addReplacedRecordColumn';
 import { createAccountTables } from './migrations/createAccountTables';
 import { createCoveringIndexes } from './migrations/createCoveringIndexes';
 import { createFactoryTables } from './migrations/createFactoryTables';
@@ -17,6 +18,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0005_report_indexes': { up: createReportIndexes },
   '0006_covering_indexes': { up: createCoveringIndexes },
   '0007_bundle_scan_column': { up: addBundleScanColumn },
+  '0008_replaced_record_column': { up: addReplacedRecordColumn },
 };
 
 export function createMigrator(database: Database): Migrator {

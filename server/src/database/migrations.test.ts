@@ -21,11 +21,17 @@ it('reports the same figures after migrating a version 1.0.0 database', async ({
   expect(await getReport()).toEqual(expectedReport);
 });
 
-it('marks no inspection of a version 1.0.0 database as a bundle scan', async ({ database }) => {
+it('marks no inspection of a version 1.0.0 database as a bundle scan or a replacement', async ({
+  database,
+}) => {
   await restoreFirstRelease(database, DATE);
 
   await migrateToLatest(database);
 
-  const rows = await database.selectFrom('inspections').select('isBundleScan').distinct().execute();
-  expect(rows).toEqual([{ isBundleScan: false }]);
+  const rows = await database
+    .selectFrom('inspections')
+    .select(['isBundleScan', 'replacedRecordId'])
+    .distinct()
+    .execute();
+  expect(rows).toEqual([{ isBundleScan: false, replacedRecordId: null }]);
 });

@@ -48,6 +48,7 @@ interface InspectionsTable extends VoidableRecordColumns, DimensionColumns {
   defectCount: number;
   repairTicketId: string | null;
   isBundleScan: Generated<boolean>;
+  replacedRecordId: string | null;
 }
 
 interface ReinspectionsTable extends VoidableRecordColumns {

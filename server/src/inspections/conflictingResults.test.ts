@@ -18,16 +18,13 @@ function buildChange(user, replacedRecord, replacement) {
 
 /** Stores the inspector's reject, then uploads the second inspector's change of it to a pass. */
 async function uploadRefusedChange({ testServer, factory, inspectorClient }) {
-  const reject = buildInspection(factory, {
-    result: 'rejected',
-    createdAt: '2026-07-13T04:00:00Z',
-  });
+  const reject = buildInspection(factory, { result: 'rejected' });
   await inspectorClient.storeRecords(reject);
-  const pass = buildInspection(factory, { createdAt: '2026-07-13T05:00:00Z' });
+  const pass = buildInspection(factory, { isBundleScan: true });
   const change = buildChange(factory.secondInspector, reject, pass);
   const client = await testServer.signIn(factory.secondInspector);
   const { results } = await client.uploadBatch(change);
-  return { reject, results, resendChange: () => client.uploadBatch(change) };
+  return { client, reject, pass, results, resendChange: () => client.uploadBatch(change) };
 }
 
 describe('a replacement', () => {
@@ -82,12 +79,83 @@ describe('a replacement', () => {
       inspectorClient,
     });
     await supervisorClient.storeRecords(
-      ...buildChange(factory.supervisor, reject, buildInspection(factory)),
+      ...buildChange(factory.supervisor, reject, buildInspection(factory, { isBundleScan: true })),
     );
 
     await resendChange();
 
     expect(await storedRows.getTotals()).toMatchObject({ inspectedCount: 1 });
+  });
+
+  it('stays refused after the result is undone and the piece is inspected again', async ({
+    testServer,
+    factory,
+    inspectorClient,
+    storedRows,
+  }) => {
+    const { reject, resendChange } = await uploadRefusedChange({
+      testServer,
+      factory,
+      inspectorClient,
+    });
+    await inspectorClient.storeRecords(
+      buildVoid(reject),
+      buildInspection(factory, { isBundleScan: true }),
+    );
+
+    await resendChange();
+
+    expect(await storedRows.getTotals()).toMatchObject({ inspectedCount: 1 });
+  });
+
+  it('is refused when another device has replaced the same record', async ({
+    factory,
+    inspectorClient,
+    supervisorClient,
+  }) => {
+    const pass = buildInspection(factory);
+    const buildAlter = () => buildInspection(factory, { result: 'altered' });
+    await inspectorClient.storeRecords(pass, ...buildChange(factory.inspector, pass, buildAlter()));
+
+    const { results } = await supervisorClient.uploadBatch(
+      buildChange(factory.supervisor, pass, buildAlter()),
+    );
+
+    expect(results).toMatchObject([{ status: 200 }, CONFLICT]);
+  });
+
+  it("counts beside another device's later result under the same piece number", async ({
+    factory,
+    inspectorClient,
+    supervisorClient,
+    storedRows,
+  }) => {
+    const buildBundleResult = (result, time) =>
+      buildInspection(factory, { result, isBundleScan: true, createdAt: `2026-07-13T${time}:00Z` });
+    await supervisorClient.storeRecords({
+      ...buildBundleResult('altered', '06:00'),
+      inspectorId: factory.supervisor.id,
+    });
+    const pass = buildBundleResult('passed', '04:00');
+    const reject = buildBundleResult('rejected', '05:00');
+
+    await inspectorClient.uploadBatch([pass, ...buildChange(factory.inspector, pass, reject)]);
+
+    expect(await storedRows.getTotals()).toMatchObject({ inspectedCount: 2, rejectedCount: 1 });
+  });
+
+  it('of a refused replacement is refused', async ({
+    testServer,
+    factory,
+    inspectorClient,
+    storedRows,
+  }) => {
+    const { client, pass } = await uploadRefusedChange({ testServer, factory, inspectorClient });
+    const alter = buildInspection(factory, { result: 'altered' });
+
+    await client.uploadBatch(buildChange(factory.secondInspector, pass, alter));
+
+    expect(await storedRows.getTotals()).toMatchObject({ inspectedCount: 1, rejectedCount: 1 });
   });
 
   it('of a reinspection is refused with its void', async ({

@@ -46,6 +46,18 @@ describe('a retry', () => {
     expect(describeResponse(response)).toBe('200');
   });
 
+  it('accepts the retry of a record that was stored without isBundleScan', async ({
+    factory,
+    inspectorClient,
+  }) => {
+    const record = buildInspection(factory, { operation: 'Final check' });
+    await inspectorClient.storeRecords(record);
+
+    const response = await inspectorClient.post('/inspections', { ...record, isBundleScan: true });
+
+    expect(describeResponse(response)).toBe('200');
+  });
+
   it('refuses the same id with other content', async ({ factory, inspectorClient }) => {
     const record = buildInspection(factory);
     await inspectorClient.storeRecords(record);

@@ -104,12 +104,12 @@ export class BatchEvaluator {
       throw new ApiError('record_deleted', `record ${id} was deleted by a supervisor`);
     }
 
+    validateReplacement(record, this.pieces, this.failures);
     validateRecord(record, this.context.factoryCatalog);
     const resolvedRecord = {
       ...resolvePhotos(record, this.photoIds, this.context.unavailablePhotoIds),
       createdAt: getEffectiveTime(record, this.context.receivedAt),
     };
-    validateReplacement(resolvedRecord, this.pieces, this.failures);
     const pieceId = applyRecord(resolvedRecord, this.pieces, this.context.factoryCatalog).after.id;
     this.pieces.linkRecord(id, pieceId);
     this.contentHashesById.set(id, contentHash);

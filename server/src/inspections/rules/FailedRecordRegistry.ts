@@ -17,6 +17,11 @@ export class FailedRecordRegistry {
     return this.entriesById.get(recordId)?.state;
   }
 
+  /** Stays true once the failed record is voided or deleted. */
+  hasResultConflict(recordId: string): boolean {
+    return this.entriesById.get(recordId)?.errorCode === 'result_conflict';
+  }
+
   /** Returns the failed record that a reinspection or a void refers to. */
   findParent(record: QualityRecord): FailedRecordEntry | undefined {
     const parentRecordId = getParentRecordId(record);

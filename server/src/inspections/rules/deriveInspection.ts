@@ -69,6 +69,7 @@ export function deriveInspection(
     result: record.result,
     repairTicketId: null,
     isBundleScan: record.isBundleScan ?? false,
+    replacedRecordId: record.replacedRecordId ?? null,
     dimensions: {
       productionDate: getShiftOccurrence(shift, timeMs, utcOffsetMinutes).productionDate,
       lineId: record.lineId,

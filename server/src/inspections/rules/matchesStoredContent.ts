@@ -3,17 +3,22 @@ import type { StoredContent } from '../ingestTypes';
 import { hashRecord } from './hashRecord';
 import { getEffectiveTime } from './recordFields';
 
-/** These fields affect how a record is accepted, but no column keeps the value that was sent. */
-const UNSTORED_FIELDS = { catalogVersion: null, repairTicketId: null, replacedRecordId: null };
+/** These fields affect how a record is accepted, but its row may lack the value that was sent. */
+const IGNORED_FIELDS = {
+  catalogVersion: null,
+  isBundleScan: null,
+  repairTicketId: null,
+  replacedRecordId: null,
+};
 
 function hashStoredFields(record: QualityRecord, receivedAt: Date): string {
-  const fields = { ...record, ...UNSTORED_FIELDS, createdAt: getEffectiveTime(record, receivedAt) };
+  const fields = { ...record, ...IGNORED_FIELDS, createdAt: getEffectiveTime(record, receivedAt) };
   if (fields.recordType !== 'inspection') return hashRecord(fields);
 
   const measurements = fields.measurements.toSorted((first, second) =>
     first.specId.localeCompare(second.specId),
   );
-  return hashRecord({ ...fields, measurements, isBundleScan: Boolean(fields.isBundleScan) });
+  return hashRecord({ ...fields, measurements });
 }
 
 /** Recognizes the `record` of a response, whose hash differs because it has the derived values. */

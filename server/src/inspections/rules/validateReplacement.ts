@@ -1,19 +1,18 @@
 import type { QualityRecord } from '@topstitch/domain';
 import type { PieceHistory } from '../../bundles/bundleHistory';
-import { findEntry, getStageInspections, isBundlePass } from '../../bundles/pieceResults';
+import { findEntry, getStageInspections } from '../../bundles/pieceResults';
 import { ApiError } from '../../http/ApiError';
 import type { FailedRecordRegistry } from './FailedRecordRegistry';
 import type { PieceRegistry } from './PieceRegistry';
 
-function hasLaterResult(piece: PieceHistory, replacedRecordId: string, createdAt: string): boolean {
-  const replaced = piece.inspections.find(({ id }) => id === replacedRecordId);
-  const inspections = replaced ? getStageInspections(piece, replaced.dimensions) : [];
-  return inspections.some((entry) => entry.createdAt > createdAt && !isBundlePass(entry));
+function hasResultAtSameStage(piece: PieceHistory, inspectionId: string): boolean {
+  const inspection = piece.inspections.find(({ id }) => id === inspectionId);
+  return inspection !== undefined && getStageInspections(piece, inspection.dimensions).length > 0;
 }
 
 /**
- * Throws if `record` would count beside the record that it replaces, or beside a later result of
- * that piece and stage. A replaced record that the server never received does not prevent it.
+ * Throws if `record` would count beside the record that it replaces, or beside another correction
+ * of it. A replaced record that the server never received does not prevent it.
  */
 export function validateReplacement(
   record: QualityRecord,
@@ -21,15 +20,23 @@ export function validateReplacement(
   failures: FailedRecordRegistry,
 ): void {
   if (record.recordType === 'void' || !record.replacedRecordId) return;
-  const { replacedRecordId, createdAt } = record;
-  const piece = pieces.findPieceOfRecord(replacedRecordId)?.after;
+  const { replacedRecordId } = record;
 
-  const isCounted = piece && findEntry(piece, replacedRecordId)?.isVoided === false;
-  if (isCounted || failures.getState(replacedRecordId) === 'failed') {
-    throw new ApiError('result_conflict', `replacedRecordId ${replacedRecordId} is not voided`);
+  function throwConflict(reason: string): never {
+    throw new ApiError('result_conflict', `replacedRecordId ${replacedRecordId} ${reason}`);
   }
-  if (piece && hasLaterResult(piece, replacedRecordId, createdAt)) {
-    const message = `piece "${piece.code}" has a result later than createdAt ${createdAt}`;
-    throw new ApiError('result_conflict', message);
+
+  if (failures.getState(replacedRecordId) === 'failed') throwConflict('is not voided');
+  if (failures.hasResultConflict(replacedRecordId)) throwConflict('failed with result_conflict');
+
+  const piece = pieces.findPieceOfRecord(replacedRecordId)?.after;
+  if (!piece) return;
+  if (findEntry(piece, replacedRecordId)?.isVoided === false) throwConflict('is not voided');
+  if (piece.inspections.some((inspection) => inspection.replacedRecordId === replacedRecordId)) {
+    throwConflict('is already replaced');
+  }
+  // After a conflict the user is told that the record does not count, and may inspect the piece again.
+  if (failures.hasResultConflict(record.id) && hasResultAtSameStage(piece, replacedRecordId)) {
+    throwConflict(`belongs to piece "${piece.code}", which has another result`);
   }
 }

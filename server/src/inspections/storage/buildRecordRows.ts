@@ -46,6 +46,7 @@ function buildInspectionRow(
     photoIds,
     repairTicketId,
     isBundleScan,
+    replacedRecordId: inspection.replacedRecordId,
     isVoided,
     ...columns,
     ...dimensions,
