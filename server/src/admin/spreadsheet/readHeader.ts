@@ -29,6 +29,12 @@ function assertUsableHeader(match: HeaderMatch, header: SheetRow, layout: Column
   }
 }
 
+function isSingleColumnHeading(upperCells: Cell[], lowerCells: Cell[], index: number): boolean {
+  const spansNextColumn =
+    !isFilled(upperCells[index + 1] ?? '') && isFilled(lowerCells[index + 1] ?? '');
+  return isFilled(upperCells[index] ?? '') && !spansNextColumn;
+}
+
 /**
  * Reads two rows as one header, or returns undefined if they name no more columns together than the
  * upper does alone. "Tolerance" above "-" and "+" gives "Tolerance -" and "Tolerance +".
@@ -49,7 +55,12 @@ function joinHeaderRows(
     const heading = upperCells.slice(0, index + 1).findLast(isFilled) ?? '';
     const joinedCell = `${formatCell(heading)} ${formatCell(lowerCell)}`;
     const columnName = findColumnName(joinedCell);
-    cells[index] = columnName ? joinedCell : lowerCell;
+    // A heading such as "M" names its column alone, so the cell under it is only a note.
+    const isNote =
+      isSingleColumnHeading(upperCells, lowerCells, index) &&
+      ![heading, lowerCell].some(findColumnName);
+    if (columnName) cells[index] = joinedCell;
+    else if (!isNote) cells[index] = lowerCell;
     if (columnName && columnName !== findColumnName(heading)) hasNewColumn = true;
   }
   const isComplete = findHeader([cells], layout).missingColumnNames.length === 0;
