@@ -84,3 +84,14 @@ it('counts the shift tally from an index, without reading the records', async ()
   const [{ detail }] = await connection.getAllAsync(`EXPLAIN QUERY PLAN ${query}`, parameters);
   expect(detail).toContain('COVERING INDEX');
 });
+
+it('serializes the transactions of two runtimes that share a connection', async () => {
+  const connection = await new InMemorySqlite().openConnection();
+  const databases = [await prepareDatabase(connection), await prepareDatabase(connection)];
+
+  const results = await Promise.all(
+    databases.map((database, index) => database.runTransaction(async () => index)),
+  );
+
+  expect(results).toEqual([0, 1]);
+});

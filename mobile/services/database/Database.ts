@@ -40,8 +40,14 @@ export class Database {
   }
 }
 
+/** A connection outlives the app's runtime on Android, and must have only one operation queue. */
+const databasesByConnection = new WeakMap<SqlConnection, Database>();
+
 /** Configures `connection` and applies the migrations that it lacks, each in a transaction. */
 export async function prepareDatabase(connection: SqlConnection): Promise<Database> {
+  const preparedDatabase = databasesByConnection.get(connection);
+  if (preparedDatabase) return preparedDatabase;
+
   // With `synchronous = NORMAL`, a commit can be lost when the battery is pulled.
   await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
@@ -57,5 +63,6 @@ export async function prepareDatabase(connection: SqlConnection): Promise<Databa
       sql.execAsync(`${migration} PRAGMA user_version = ${index + 1}`),
     );
   }
+  databasesByConnection.set(connection, database);
   return database;
 }
