@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildInspection } from '../sync/recordBuilders';
 import { createTestServices } from './createTestServices';
-import { renderApp } from './renderApp';
+import { renderApp, restartApp } from './renderApp';
 import { advanceTime, alterPiece, pressButton, scanCode } from './userActions';
 
 it('passes a clean bundle of 20 with one scan and 2 taps', async () => {
@@ -83,4 +83,29 @@ it('shows the summary of a finished bundle', async () => {
   await scanCode('B1');
 
   expect(screen.getByText('Passed: 19 · Sent to repair: 1')).toBeOnTheScreen();
+});
+
+describe('a bundle scan that is restored after the shift has ended', () => {
+  async function saveRestoredDraft() {
+    jest.setSystemTime(new Date('2026-07-13T12:00Z'));
+    const services = await renderApp();
+    await scanCode('B1');
+    await pressButton('Pass & Measure', 'On spec');
+    jest.setSystemTime(new Date('2026-07-13T18:30Z'));
+    await restartApp(services);
+    await pressButton('Save as passed');
+    return services;
+  }
+
+  it('is uploaded as a bundle scan', async () => {
+    const { syncApi } = await saveRestoredDraft();
+
+    expect(syncApi.storedRecords).toMatchObject([{ isBundleScan: true }]);
+  });
+
+  it('does not continue to the next piece', async () => {
+    await saveRestoredDraft();
+
+    expect(screen.queryByRole('button', { name: 'Pass & Measure' })).toBeNull();
+  });
 });

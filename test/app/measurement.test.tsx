@@ -143,3 +143,12 @@ it('restores the entered values after an app kill', async () => {
 
   expect(await screen.findByText('50.5')).toBeOnTheScreen();
 });
+
+it('replaces a partly typed value that is typed again after an app kill', async () => {
+  const services = await openMeasurement('B1-001', '5', '0', '.');
+  await restartApp(services);
+
+  await pressButton('5', '0', '.', '2', 'Save as passed');
+
+  expect(services.syncApi.storedRecords[0].measurements).toMatchObject([{ value: '50.2' }]);
+});

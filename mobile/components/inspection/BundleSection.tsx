@@ -8,7 +8,7 @@ import { useDraftState } from '@/hooks/inspection/useDraftState';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useBundleState } from '@/hooks/useBundleState';
 import { useWorkContext } from '@/hooks/useWorkContext';
-import { hasEntries, type Draft } from '@/store/draft/draft';
+import { hasEntries, shouldContinueBundle, type Draft } from '@/store/draft/draft';
 import { buildPieceSubject } from '@/store/draft/draftSubjects';
 import { closeDraft, editDraft, openDraft } from '@/store/draft/draftThunks';
 import { listRemainingPieces } from '@/utils/pieceProgress';
@@ -64,7 +64,7 @@ export function BundleSection({ draft, bundle }: BundleSectionProps): ReactEleme
         currentPieceId={draft.piece?.id}
         onPress={() => setPickerOpen(true)}
       >
-        {draft.isBundleScan &&
+        {shouldContinueBundle(draft) &&
           remainingPieces.length > 1 &&
           remainingPieces[0]?.id === draft.piece?.id && (
             <Button

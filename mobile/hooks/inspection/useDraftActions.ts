@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useRuntime } from '@/hooks/useRuntime';
-import type { Draft, PhotoTarget } from '@/store/draft/draft';
+import { shouldContinueBundle, type Draft, type PhotoTarget } from '@/store/draft/draft';
 import { selectDraft } from '@/store/draft/draftSlice';
 import { buildNextSubject } from '@/store/draft/draftSubjects';
 import { closeDraft, openDraft } from '@/store/draft/draftThunks';
@@ -65,7 +65,7 @@ export function useDraftActions(enqueueTask: EnqueueTask): DraftActions {
 
   /** Moves on from a saved draft: to the next piece after a bundle scan, otherwise back to Scan. */
   async function advanceAfterSave(draft: Draft): Promise<void> {
-    const bundleId = draft.isBundleScan ? draft.bundle?.id : undefined;
+    const bundleId = shouldContinueBundle(draft) ? draft.bundle?.id : undefined;
     // The record is saved, so a failed read must end the bundle run, not report a failed save.
     const bundleState = bundleId
       ? await dispatch(loadBundleState(bundleId)).catch(() => null)

@@ -39,7 +39,7 @@ export interface DraftSubject {
   piece: Piece | null;
   bundle: Bundle | null;
   pieceState: PieceState;
-  /** After a bundle scan, saving moves on to the bundle's next piece. */
+  /** The user scanned the bundle's label, not the piece's. */
   isBundleScan: boolean;
   isPiecePickerOpen: boolean;
 }
@@ -62,6 +62,8 @@ export interface Draft extends DraftSubject {
   pendingPhotoTarget: PhotoTarget | null;
   /** Set by "Change result" and saved with the new result, so that backing out keeps the old one. */
   pendingVoid: VoidRecord | null;
+  /** True when the draft was restored after the end of its shift. */
+  hasShiftEnded?: boolean;
 }
 
 export function buildBlankEntry(spec: MeasurementSpec): MeasurementEntry {
@@ -78,6 +80,11 @@ export function getCurrentStep(draft: Draft): DraftStep {
 
 export function getFirstStep(pieceState: PieceState): DraftStep {
   return pieceState.openRepairTicket ? 'reinspection' : 'inspection';
+}
+
+/** Whether saving opens the bundle's next piece. After the shift that needs a scan, which asks about it. */
+export function shouldContinueBundle(draft: Draft): boolean {
+  return draft.isBundleScan && !draft.hasShiftEnded;
 }
 
 export function hasMeasurements(draft: Draft): boolean {

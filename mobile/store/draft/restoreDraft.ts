@@ -5,6 +5,7 @@ import type { AppThunk } from '../types';
 import { getFirstStep, hasEntries, type Draft } from './draft';
 import { selectDraft } from './draftSlice';
 import { closeDraft, editDraft } from './draftThunks';
+import { getMeasurementCursor, selectPoint } from './measurementEdits';
 
 /** Returns to the first step when another user gave the piece a result meanwhile. */
 function refreshPieceState(draft: Draft): AppThunk<Promise<void>> {
@@ -30,8 +31,9 @@ export function restoreDraft(): AppThunk<Promise<boolean>> {
       dispatch(closeDraft());
       return false;
     }
-    // The rest of the bundle then needs a new scan, which asks about the shift.
-    if (hasShiftEnded) dispatch(editDraft(() => ({ isBundleScan: false })));
+    dispatch(editDraft(() => ({ hasShiftEnded })));
+    // The next digit then replaces a partly typed value instead of being appended to it.
+    dispatch(editDraft(selectPoint(getMeasurementCursor(draft).index)));
     await dispatch(refreshPieceState(draft));
     return true;
   };
