@@ -194,6 +194,18 @@ describe('failures', () => {
     expect(screen.getByText('7.0%')).toBeOnTheScreen();
   });
 
+  it('keeps the figures and the filters when only the groups fail to load', async () => {
+    const { reportsApi } = await openReports({ unresolvedGroups });
+    const error = new ServerError(500, { code: 'internal_error', message: 'query failed' });
+    reportsApi.getUnresolvedGroups = () => Promise.reject(error);
+
+    await pressButton('Oldest first');
+
+    expect(screen.getByText('This did not load')).toBeOnTheScreen();
+    expect(screen.getByText('7.0%')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Filters' })).toBeOnTheScreen();
+  });
+
   it("shows a refused request's error beside the filters", async () => {
     await openReports({
       error: new ServerError(403, { code: 'forbidden', message: 'other line' }),

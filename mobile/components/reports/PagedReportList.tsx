@@ -65,6 +65,7 @@ export function PagedReportList<Page, Item>({
   if (result.isError && !result.isFetchNextPageError) {
     return (
       <ScrollContent>
+        {summary}
         <ReportErrorState error={result.error} onRetry={() => void result.refetch()} />
       </ScrollContent>
     );
