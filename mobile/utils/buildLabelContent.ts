@@ -1,6 +1,6 @@
+import type { LatestInspection } from '@topstitch/domain';
 import type { LabelContent } from '@/services/printing/label/labelContent';
 import type { DraftSubject } from '@/store/draft/draft';
-import { findRejection } from './pieceProgress';
 
 type LabelSource = Pick<LabelContent, 'lineId' | 'defects' | 'inspectorId' | 'createdAt'>;
 
@@ -22,13 +22,11 @@ export function buildLabelContent(
   };
 }
 
-/** Returns the label for the piece's current state, or null unless it is in repair or rejected. */
-export function findCurrentLabel(subject: DraftSubject): LabelContent | null {
-  const { openRepairTicket } = subject.pieceState;
-  if (openRepairTicket) return buildLabelContent('repair', subject, openRepairTicket);
-
-  const inspection = findRejection(subject.pieceState);
-  if (!inspection) return null;
+/** `inspection` is a reject, or an alter whose repair was rejected. */
+export function buildRejectLabel(
+  subject: DraftSubject,
+  inspection: LatestInspection,
+): LabelContent {
   const ticket = inspection.endedRepairTicket;
   // A bundle that version 1.0.0 cached has no `rejection`.
   const { lineId, defects } = ticket ?? inspection.rejection ?? { lineId: '', defects: [] };

@@ -53,7 +53,7 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
   }
 
   const actions = previousInspection ? (
-    <PreviousResultCard inspection={previousInspection} />
+    <PreviousResultCard subject={draft} inspection={previousInspection} />
   ) : (
     <OutcomeButtons
       labels={{

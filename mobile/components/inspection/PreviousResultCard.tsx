@@ -7,20 +7,24 @@ import { Button, Card, IconCircle, ListRow, Notice } from '@/components/ui';
 import { OUTCOME_APPEARANCES } from '@/constants/outcomes';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useAppSelector } from '@/hooks/useAppSelector';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useUser } from '@/hooks/useUser';
-import { selectDraft } from '@/store/draft/draftSlice';
+import type { DraftSubject } from '@/store/draft/draft';
 import { changeResult, closeDraft } from '@/store/draft/draftThunks';
+import { buildRejectLabel } from '@/utils/buildLabelContent';
 import { getInspectionOutcome } from '@/utils/outcomes';
 
+interface PreviousResultCardProps {
+  subject: DraftSubject;
+  inspection: LatestInspection;
+}
+
 /** Replaces the outcome buttons for a piece that has a result, so that a rescan never counts twice. */
-export function PreviousResultCard({ inspection }: { inspection: LatestInspection }): ReactElement {
+export function PreviousResultCard({ subject, inspection }: PreviousResultCardProps): ReactElement {
   const { t } = useTranslation(['inspection', 'common']);
   const dispatch = useAppDispatch();
   const user = useUser();
-  const draft = useAppSelector(selectDraft);
   const { inspectors } = useCatalogIndex();
   const { formatTime, joinDetails } = useFormatters();
   const outcome = getInspectionOutcome(inspection);
@@ -39,7 +43,11 @@ export function PreviousResultCard({ inspection }: { inspection: LatestInspectio
           inspectors.get(authorId)?.name,
           formatTime(ticket?.closedAt ?? inspection.createdAt),
         )}
-        trailing={outcome === 'rejected' && draft && <ReprintLabelButton subject={draft} />}
+        trailing={
+          outcome === 'rejected' && (
+            <ReprintLabelButton content={buildRejectLabel(subject, inspection)} />
+          )
+        }
       />
       {needsSupervisor && (
         <Notice icon="lock-closed" message={t('previousResult.needsSupervisor')} />

@@ -2,15 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
 import { useLabelPrinting } from '@/hooks/printing/useLabelPrinting';
-import type { DraftSubject } from '@/store/draft/draft';
-import { findCurrentLabel } from '@/utils/buildLabelContent';
+import type { LabelContent } from '@/services/printing/label/labelContent';
 
-/** Prints the label of a piece that is in repair or rejected, and renders nothing for any other. */
-export function ReprintLabelButton({ subject }: { subject: DraftSubject }): ReactElement | null {
+export function ReprintLabelButton({ content }: { content: LabelContent }): ReactElement | null {
   const { t } = useTranslation('repairs');
   const { isAvailable, printLabel } = useLabelPrinting();
-  const content = findCurrentLabel(subject);
-  if (!isAvailable || !content) return null;
+  if (!isAvailable) return null;
 
   return (
     <IconButton

@@ -10,6 +10,7 @@ import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useCatalogIndex } from '@/hooks/useCatalogIndex';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Draft } from '@/store/draft/draft';
+import { buildLabelContent } from '@/utils/buildLabelContent';
 
 interface ReportedDefectsCardProps {
   draft: Draft;
@@ -38,7 +39,7 @@ export function ReportedDefectsCard({ draft, ticket }: ReportedDefectsCardProps)
           {joinDetails(inspector?.name, formatTime(ticket.createdAt))}
         </AppText>
         <AgeBadge since={ticket.createdAt} />
-        <ReprintLabelButton subject={draft} />
+        <ReprintLabelButton content={buildLabelContent('repair', draft, ticket)} />
       </View>
       {ticket.defects.map((defect) => (
         <DefectSummaryRow key={defect.id} defect={defect} />
