@@ -10,6 +10,7 @@ interface Layout {
   isTablet: boolean;
   /** `isTablet` in landscape, for panes that need more width than half a portrait tablet has. */
   isWide: boolean;
+  isPortraitTablet: boolean;
   /** `isWide` with room for only a few rows under the header. */
   isLandscapePhone: boolean;
   isNarrow: boolean;
@@ -23,6 +24,7 @@ export function useLayout(): Layout {
   return {
     isTablet,
     isWide,
+    isPortraitTablet: isTablet && !isWide,
     isLandscapePhone: isWide && height <= LANDSCAPE_PHONE_MAX_HEIGHT,
     isNarrow: width <= NARROW_MAX_WIDTH,
     isShort: height <= SHORT_MAX_HEIGHT,

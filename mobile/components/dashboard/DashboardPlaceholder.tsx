@@ -15,7 +15,7 @@ interface DashboardPlaceholderProps {
 /** The loading, offline or error state of a view that has no cached figures. */
 export function DashboardPlaceholder({ error, onRetry }: DashboardPlaceholderProps): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
-  const { isTablet, isWide } = useLayout();
+  const { isPortraitTablet } = useLayout();
 
   if (error instanceof UnreachableError) {
     return (
@@ -33,7 +33,7 @@ export function DashboardPlaceholder({ error, onRetry }: DashboardPlaceholderPro
     <>
       <SectionPair>
         <Skeleton height={148} style={{ flexGrow: 1 }} />
-        <Grid columnCount={isTablet && !isWide ? 4 : 2}>
+        <Grid columnCount={isPortraitTablet ? 4 : 2}>
           {TILE_KEYS.map((key) => (
             <Skeleton key={key} height={96} />
           ))}

@@ -20,7 +20,7 @@ export function FigureTiles({ dashboard, filters }: FigureTilesProps): ReactElem
   const { t } = useTranslation(['dashboard', 'common']);
   const navigation = useNavigation();
   const { formatCount, formatPercent } = useFormatters();
-  const { isTablet, isWide } = useLayout();
+  const { isPortraitTablet } = useLayout();
   const { date, totals, openRepairCount } = dashboard;
   const rejectDetail = useRejectDetail(totals);
   const reportFilters: ReportFilters = {
@@ -32,7 +32,7 @@ export function FigureTiles({ dashboard, filters }: FigureTilesProps): ReactElem
   };
 
   return (
-    <Grid columnCount={isTablet && !isWide ? 4 : 2}>
+    <Grid columnCount={isPortraitTablet ? 4 : 2}>
       <FigureTile
         appearance={OUTCOME_APPEARANCES.passed}
         label={t('common:figures.passed')}

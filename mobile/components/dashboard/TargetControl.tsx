@@ -33,7 +33,7 @@ export function TargetControl({
   if (!shift) return null;
 
   const { lineTotals, targetCount } = dashboard;
-  // `lineTotals` is ranked by DHU, so its order can change under the finger.
+  // `lineTotals` is ranked by DHU, so its order can change during a tap.
   const lines = userLines.flatMap(({ id }) => lineTotals.filter(({ lineId }) => lineId === id));
   const editedLine = lines.find((line) => line.lineId === editedLineId);
   // Cached figures can be from an earlier day, so their date is not used.

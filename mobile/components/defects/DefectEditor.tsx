@@ -35,7 +35,7 @@ export function DefectEditor({ draft }: { draft: Draft }): ReactElement {
   const markers = garmentStyle?.markers.filter((marker) => !marker.isArchived) ?? [];
   const flaggedEntries = listFlaggedEntries(draft);
   const rowCount = flaggedEntries.length + draft.defects.length;
-  // A rotation can hide this editor, which freezes `draft`, while its sheet stays open.
+  // A rotation can hide this editor while its sheet stays open, and `draft` then stops updating.
   const editedDefect = useAppSelector((state) =>
     selectDraft(state)?.defects.find(({ id }) => sheet?.kind === 'edit' && id === sheet.defectId),
   );

@@ -15,8 +15,8 @@ interface FlaggedPointRowProps {
 export function FlaggedPointRow({ spec, text }: FlaggedPointRowProps): ReactElement {
   const { formatName, formatSpecWithUnit } = useFormatters();
   const evaluation = evaluateMeasurement(text, spec);
-  const reading = 'value' in evaluation && (
-    <View style={styles.reading}>
+  const measuredValue = 'value' in evaluation && (
+    <View style={styles.measuredValue}>
       <AppText kind="code" size="title" weight="bold" color={COLORS.reject}>
         {formatMeasurement(evaluation.value, spec.unit)}
       </AppText>
@@ -31,11 +31,11 @@ export function FlaggedPointRow({ spec, text }: FlaggedPointRowProps): ReactElem
       leading={<IconCircle icon="resize-outline" tone="reject" size={TOUCH_TARGET_SIZE} />}
       title={formatName(spec)}
       subtitle={formatSpecWithUnit(spec)}
-      trailing={reading}
+      trailing={measuredValue}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  reading: { alignItems: 'flex-end' },
+  measuredValue: { alignItems: 'flex-end' },
 });

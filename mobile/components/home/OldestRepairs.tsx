@@ -18,9 +18,9 @@ export function OldestRepairs({
 }): ReactElement | null {
   const { t } = useTranslation('home');
   const { openSubject } = useInspectionFlow();
-  const { isTablet, isWide } = useLayout();
+  const { isTablet, isPortraitTablet } = useLayout();
   const columnCount = isTablet ? 2 : 1;
-  const rowCount = isTablet && !isWide ? PORTRAIT_TABLET_ROW_COUNT : ROW_COUNT;
+  const rowCount = isPortraitTablet ? PORTRAIT_TABLET_ROW_COUNT : ROW_COUNT;
   if (repairs.length === 0) return null;
 
   return (

@@ -23,12 +23,12 @@ interface MeasurementRowProps {
 
 /** Each key press evaluates every point again, and changes only one. */
 function areRowPropsEqual(previous: MeasurementRowProps, next: MeasurementRowProps): boolean {
-  const getValues = ({ point, ...props }: MeasurementRowProps): object => ({
+  const getComparedProps = ({ point, ...props }: MeasurementRowProps): object => ({
     ...props,
     ...point,
     evaluation: point.evaluation.state,
   });
-  return shallowEqual(getValues(previous), getValues(next));
+  return shallowEqual(getComparedProps(previous), getComparedProps(next));
 }
 
 export const MeasurementRow = memo(function MeasurementRow({

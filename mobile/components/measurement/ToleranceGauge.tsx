@@ -13,7 +13,7 @@ import { calculateBandPosition } from '@/services/reports/measurementDrift';
 
 const GAUGE_HEIGHT = 20;
 const TRACK_HEIGHT = 6;
-/** The band covers the middle of the track, which leaves room for a reading outside it. */
+/** The band covers the middle of the track, so a value outside it can be drawn. */
 const BAND_WIDTH_PERCENT = 50;
 const MAX_BAND_POSITION = 1.86;
 const TRACK_PROPS = {

@@ -5,7 +5,7 @@ import { isDefectListFull } from '@/store/draft/draft';
 import { selectDraft } from '@/store/draft/draftSlice';
 import { useRuntime } from '../useRuntime';
 
-/** Returns a function that calls `addDefect`, or tells the user that the draft has no room for one. */
+/** Returns a function that calls `addDefect`, or shows a toast at `MAX_DEFECTS_PER_RECORD`. */
 export function useDefectLimit(): (addDefect: () => void) => void {
   const { t } = useTranslation('defects');
   const { store } = useRuntime();

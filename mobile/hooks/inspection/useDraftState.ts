@@ -3,7 +3,7 @@ import { selectDraft } from '@/store/draft/draftSlice';
 import { useAppSelector } from '../useAppSelector';
 import { useRuntime } from '../useRuntime';
 
-/** Like `useState`, but the value reads as null once the draft that was open has gone. */
+/** Like `useState`, but the value reads as null once its draft is closed or replaced. */
 export function useDraftState<Value>(): [Value | null, (value: Value | null) => void] {
   const { store } = useRuntime();
   const [entry, setEntry] = useState<{ recordId?: string; value: Value | null }>({ value: null });

@@ -9,7 +9,7 @@ export type SearchState =
 
 interface PrinterSearch {
   state: SearchState;
-  /** In order of discovery, so that a row does not move under the finger. */
+  /** In order of discovery, so that a row does not move during a tap. */
   devices: DiscoveredDevice[];
   startSearch: () => Promise<void>;
   stopSearch: () => void;

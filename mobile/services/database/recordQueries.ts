@@ -25,13 +25,13 @@ export interface UnsyncedRecord {
 }
 
 /** A record that failed with one of these codes has no effect, unlike one that a resend resolves. */
-const IS_REFUSED = `coalesce(error_code, '') IN ('supervisor_required', 'result_conflict')`;
+const HAS_NO_EFFECT = `coalesce(error_code, '') IN ('supervisor_required', 'result_conflict')`;
 
 /** Reads only `records.id`, so that an index can cover the outer query. */
-const IS_COUNTED = `records.id NOT IN (SELECT id FROM records WHERE state = 'failed' AND ${IS_REFUSED})
+const IS_COUNTED = `records.id NOT IN (SELECT id FROM records WHERE state = 'failed' AND ${HAS_NO_EFFECT})
   AND NOT EXISTS (
     SELECT 1 FROM records AS later
-    WHERE later.target_record_id = records.id AND later.record_type = 'void' AND NOT ${IS_REFUSED}
+    WHERE later.target_record_id = records.id AND later.record_type = 'void' AND NOT ${HAS_NO_EFFECT}
   )`;
 
 export async function countRecords(sql: SqlConnection, factoryId: string): Promise<RecordCounts> {
@@ -53,7 +53,7 @@ export function listUnacknowledgedRecords(
     sql,
     `SELECT body FROM records INDEXED BY records_by_piece
      WHERE piece_key IN ${JSON_LIST} AND state != 'acknowledged' AND factory_id = ?
-       AND NOT ${IS_REFUSED}
+       AND NOT ${HAS_NO_EFFECT}
      ORDER BY sequence`,
     [JSON.stringify(pieceKeys), factoryId],
   );

@@ -9,7 +9,7 @@ import {
 import { OperationList } from '../bundles/OperationList';
 import { planBundlePieces } from '../bundles/planBundlePieces';
 import { planBundles, type BundleRevision } from '../bundles/planBundles';
-import { reportCatalogGaps } from '../bundles/reportCatalogGaps';
+import { reportMissingCatalogRows } from '../bundles/reportMissingCatalogRows';
 import { reportCodeConflicts } from '../bundles/reportCodeConflicts';
 import { savePieces } from '../bundles/savePieces';
 import { validateBundleChanges } from '../bundles/validateBundleChanges';
@@ -69,7 +69,7 @@ async function importBundles(context: ImportContext): Promise<void> {
   await operations.saveNewOperations();
   reportRevisions(context, revisions, ['bundle'], toFileRow);
   const changedBundles = changes.map(({ imported }) => imported);
-  await reportCatalogGaps(context, changedBundles);
+  await reportMissingCatalogRows(context, changedBundles);
 }
 
 async function* exportBundles(context: FactoryContext): AsyncIterable<FileRow> {

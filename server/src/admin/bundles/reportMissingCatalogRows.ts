@@ -44,7 +44,7 @@ async function reportSizesWithoutSpecs(
 }
 
 /** Notes what the active `bundles` need from the catalog but do not find there. */
-export async function reportCatalogGaps(
+export async function reportMissingCatalogRows(
   context: ImportContext,
   bundles: readonly StoredBundle[],
 ): Promise<void> {
