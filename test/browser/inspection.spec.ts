@@ -27,7 +27,7 @@ test('a double tap on a defect type does not press the Save button beneath it', 
   await device.getControl('button', 'Open seam').click({ trial: true });
 
   await device.page.clock.install();
-  await device.page.clock.pauseAt(Date.now() + 1000);
+  await device.page.clock.pauseAt(Date.now() + 60_000);
   await device.page.mouse.click(x + 60, y + 28);
   await device.page.clock.runFor(150);
   await expect(saveButton).toBeEnabled();

@@ -20,6 +20,7 @@ test('a day on a shared device with bundle labels counts each garment once, unde
     await device.setOffline(true);
     await device.passPiece('B2');
     await device.pressButton('Go back', 'Undo B2-001');
+    await expect(device.getText('Result undone')).toBeVisible();
   });
 
   await test.step('close the repair when it comes back', async () => {
@@ -30,7 +31,7 @@ test('a day on a shared device with bundle labels counts each garment once, unde
 
   await test.step('sign in offline after the session expires, and work overtime', async () => {
     await device.page.clock.setSystemTime(Date.now() + SESSION_DURATION_MS + 60_000);
-    await device.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await device.emitForeground();
     await expect(device.getText(/Your session has ended/)).toBeVisible();
     await device.signIn(DEMO_LOGINS.inspector.userId);
     await device.scanCode('B2');

@@ -107,6 +107,10 @@ export class Device {
     await this.page.context().setOffline(isOffline);
   }
 
+  async emitForeground(): Promise<void> {
+    await this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  }
+
   /** Makes SQLite's worker fail every statement, until the returned function is called. */
   async failDatabase(): Promise<() => Promise<void>> {
     const original = await this.page.evaluateHandle(() => {
