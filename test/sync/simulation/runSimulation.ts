@@ -31,12 +31,15 @@ interface Simulation {
   pieces: TestPiece[];
   inspectors: SimulatedInspector[];
   random: SeededRandom;
+  /** Separate from `random`, whose number of draws depends on the timing of requests. */
+  roundRandom: SeededRandom;
   recordCount: number;
 }
 
 /**
  * Drives the app's data layer against the real server until `recordCount` records are saved, and
- * returns the broken invariants. `seed` fixes the random choices, but not the timing of requests.
+ * returns the broken invariants. `seed` fixes each round's fault. The records also depend on the
+ * timing of requests.
  */
 export async function runSimulation({
   seed,
@@ -67,7 +70,8 @@ export async function runSimulation({
       await device.signOut();
       await device.signIn(getFactoryCredentials(factory));
     }
-    const simulation = { server, factory, pieces, inspectors, random, recordCount };
+    const roundRandom = new SeededRandom(`rounds-${seed}`);
+    const simulation = { server, factory, pieces, inspectors, random, roundRandom, recordCount };
 
     faultProbability = FAULT_PROBABILITY;
     for (let round = 1; round <= ROUND_COUNT; round += 1) await runRound(simulation, round);
@@ -102,8 +106,8 @@ async function runRound(simulation: Simulation, round: number): Promise<void> {
 }
 
 async function injectFault(simulation: Simulation): Promise<void> {
-  const { server, inspectors, random } = simulation;
-  const inspector = random.pickItem(inspectors);
+  const { server, inspectors, roundRandom } = simulation;
+  const inspector = roundRandom.pickItem(inspectors);
   const faults: (() => unknown)[] = [
     () => inspector.setOffline(true),
     () => inspectors.forEach((entry) => entry.setOffline(false)),
@@ -112,7 +116,7 @@ async function injectFault(simulation: Simulation): Promise<void> {
     () => inspector.device.signOut(),
     () => (random.nextBoolean(0.3) ? server.restart() : expireSessions(server)),
   ];
-  await random.pickItem(faults)();
+  await roundRandom.pickItem(faults)();
 }
 
 async function expireSessions(server: RestartableServer): Promise<void> {
