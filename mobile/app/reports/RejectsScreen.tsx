@@ -25,8 +25,10 @@ export function RejectsScreen(): ReactElement {
   const subtitle = useFilterSummary(filters);
   useLiveReports(filters);
 
-  function renderSummary(): ReactElement {
+  function renderSummary(): ReactElement | null {
     const { data, error, refetch } = reportResult;
+    // The list shows its own error, and one is enough.
+    if (error && rejectsResult.isError) return null;
     if (error) return <ReportErrorState error={error} onRetry={() => void refetch()} />;
     if (!data) return <Skeleton height={360} />;
     return <RejectsCard report={data} selectedId={reason?.defectTypeId} onSelect={setReason} />;

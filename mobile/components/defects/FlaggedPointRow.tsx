@@ -20,7 +20,7 @@ export function FlaggedPointRow({ spec, text }: FlaggedPointRowProps): ReactElem
       <AppText kind="code" size="title" weight="bold" color={COLORS.reject}>
         {formatMeasurement(evaluation.value, spec.unit)}
       </AppText>
-      <AppText kind="code" size="caption" weight="semibold" color={COLORS.reject}>
+      <AppText kind="code" size="body" weight="semibold" color={COLORS.reject}>
         {formatDeviation(evaluation.deviation, spec.unit)}
       </AppText>
     </View>

@@ -119,6 +119,7 @@ export function PagedReportList<Page, Item>({
           }
           ListFooterComponent={result.hasNextPage ? <PagedListFooter result={result} /> : null}
           onEndReached={() => void loadNextPage(result)}
+          onEndReachedThreshold={1}
           {...refreshProps}
         />
       </View>

@@ -35,7 +35,12 @@ export function UnsyncedRecordList({ header }: UnsyncedRecordListProps): ReactEl
     ),
     error: <ErrorState onRetry={() => void records.refetch()} />,
     success: (
-      <EmptyState icon="cloud-done-outline" title={t('empty.title')} message={t('empty.message')} />
+      <EmptyState
+        isCompact
+        icon="cloud-done-outline"
+        title={t('empty.title')}
+        message={t('empty.message')}
+      />
     ),
   };
 

@@ -25,6 +25,13 @@ export function FilterChips({ filters, onOpenSheet }: FilterChipsProps): ReactEl
 
   return (
     <>
+      {!showsEveryFilter && (
+        <IconChip
+          icon="options-outline"
+          label={t('filters.title')}
+          onPress={() => onOpenSheet('overview')}
+        />
+      )}
       <FilterChip
         title={t('common:fields.date')}
         valueLabel={periodLabel}
@@ -39,13 +46,6 @@ export function FilterChips({ filters, onOpenSheet }: FilterChipsProps): ReactEl
           onPress={() => onOpenSheet(field)}
         />
       ))}
-      {!showsEveryFilter && (
-        <IconChip
-          icon="options-outline"
-          label={t('filters.title')}
-          onPress={() => onOpenSheet('overview')}
-        />
-      )}
     </>
   );
 }
