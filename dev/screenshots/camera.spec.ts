@@ -14,3 +14,13 @@ test('camera', async ({ openDevice }) => {
   await waitUntilToastHidden(device);
   await saveScreenshot(device, 'scan');
 });
+
+test('a camera that fails to start', async ({ openDevice }) => {
+  const device = await openDevice();
+  await device.page.context().grantPermissions(['camera']);
+  await device.page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('simulated failure'));
+  });
+  await device.openTab('Scan');
+  await saveScreenshot(device, 'scan-camera-failed', 'The camera did not start');
+});

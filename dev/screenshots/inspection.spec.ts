@@ -141,6 +141,7 @@ emptyFactoryTest('defects and evidence', async ({ openDevice }) => {
   await device.scanCode('B2-009');
   await device.pressButton('Reject');
   await device.tapMarker('Collar');
+  await waitUntilToastHidden(device);
   await saveScreenshot(device, 'defects-type-sheet');
   await device.page.getByPlaceholder('Search defects').fill('xyz');
   await saveScreenshot(device, 'defects-type-no-match', 'No match');

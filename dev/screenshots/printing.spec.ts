@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { updateFactory } from '@topstitch/server/admin/factories/updateFactory';
 import { importTable } from '@topstitch/server/admin/imports/importTable';
 import { pairFakePrinter, setFakePrinterState } from '../../test/printing/browserActions';
 import { REPOSITORY_DIRECTORY } from '../paths';
@@ -64,6 +65,18 @@ test('printer screen', async ({ openDevice }) => {
   await setFakePrinterState(device, 'Permission denied');
   await device.pressButton('Search again');
   await saveScreenshot(device, 'printer-denied');
+});
+
+test('printing is disabled while the printer screen is open', async ({
+  openDevice,
+  backend,
+  factoryCode,
+}) => {
+  const device = await openDevice();
+  await device.pressButton('Settings', /^Label printer/);
+  await updateFactory(backend.database, factoryCode, { labelPrintingEnabled: false });
+  await device.emitForeground();
+  await saveScreenshot(device, 'printer-disabled', 'Label printing is off');
 });
 
 test('label offers', async ({ openDevice, backend, factoryCode }) => {

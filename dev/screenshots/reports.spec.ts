@@ -93,3 +93,20 @@ emptyFactoryTest('a day with no defects', async ({ openDevice, backend, factoryC
   await device.setOffline(true);
   await saveScreenshot(device, 'reports-rejects-offline', 'Reports need a connection');
 });
+
+test('a list whose next page fails to load', async ({ openDevice }) => {
+  const device = await openDevice('manager');
+  await device.page.route(/\/rejects\?/, (route) =>
+    route.continue({ url: `${route.request().url()}&limit=8` }),
+  );
+  await failRequests(device, /\/reports\/.*cursor=/);
+  await device.openTab('Reports');
+  await chooseOption(device, /^Date:/, 'Last 7 days');
+  await device.pressButton(/^Rejects/);
+  await device
+    .getText(/^B\d+-\d+$/)
+    .nth(7)
+    .scrollIntoViewIfNeeded();
+  await device.getControl('button', 'Try again').scrollIntoViewIfNeeded();
+  await saveScreenshot(device, 'reports-next-page-error');
+});
