@@ -114,7 +114,7 @@ async function injectFault(simulation: Simulation): Promise<void> {
     () => inspector.killAppWhileSaving(pickPieceCode(simulation), { wipesState: false }),
     () => inspector.killAppWhileSaving(pickPieceCode(simulation), { wipesState: true }),
     () => inspector.device.signOut(),
-    () => (random.nextBoolean(0.3) ? server.restart() : expireSessions(server)),
+    () => (roundRandom.nextBoolean(0.3) ? server.restart() : expireSessions(server)),
   ];
   await roundRandom.pickItem(faults)();
 }
