@@ -3,12 +3,11 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { REPOSITORY_DIRECTORY } from '../../dev/paths';
+import packageJson from '../../package.json' with { type: 'json' };
 
 const SOURCE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'server/src');
-/** As in `npm start`. */
 const NODE_ARGUMENTS = [
-  '--max-old-space-size=1024',
-  '--max-semi-space-size=16',
+  ...packageJson.scripts.start.split(' ').filter((argument) => argument.startsWith('--max-')),
   `--import=${createRequire(import.meta.url).resolve('tsx')}`,
   path.join(SOURCE_DIRECTORY, 'main.ts'),
 ];
