@@ -11,6 +11,7 @@ interface SyncAppearance {
 const APPEARANCES: Record<SyncStateName, SyncAppearance> = {
   synced: { icon: 'cloud-done', tone: 'pass' },
   uploading: { icon: 'cloud-upload', tone: 'pass' },
+  downloading: { icon: 'cloud-download', tone: 'neutral' },
   offline: { icon: 'cloud-offline', tone: 'alter' },
   needsPassword: { icon: 'lock-closed', tone: 'alter' },
   serverProblem: { icon: 'warning', tone: 'alter' },

@@ -10,6 +10,7 @@ import {
 } from '@test/sync/testCatalog';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { selectCatalog } from '@/store/catalog/catalogSlice';
+import { selectSyncStateName, syncSummaryChanged } from '@/store/sync/syncSlice';
 import { loadBundleState } from '@/store/sync/syncThunks';
 import { storeReferencePage } from './storeReferencePage';
 import { loadStyleImage } from './styleImages';
@@ -64,6 +65,14 @@ describe('downloading', () => {
 
     expect(device.user).toEqual(TEST_USERS.inspector);
     expect(device.summary.download).toEqual({ bundleCount: 1, totalBundleCount: 2 });
+  });
+
+  it('is not in the synced state while the download is in progress', async () => {
+    const { device } = await createDeviceWithFirstPage();
+
+    device.dispatch(syncSummaryChanged({ isOnline: true }));
+
+    expect(selectSyncStateName(device.state)).toBe('downloading');
   });
 
   it('resumes the download after a restart', async () => {

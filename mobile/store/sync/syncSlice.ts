@@ -53,6 +53,7 @@ export type SyncStateName =
   | 'deviceProblem'
   | 'failed'
   | 'uploading'
+  | 'downloading'
   | 'synced';
 
 /** Returns the most urgent condition. */
@@ -61,5 +62,6 @@ export function selectSyncStateName({ sync, session }: RootState): SyncStateName
   if (session.status === 'needsPassword') return 'needsPassword';
   if (sync.pendingCount > 0 && sync.uploadProblem) return `${sync.uploadProblem}Problem`;
   if (sync.failedCount > 0) return 'failed';
-  return sync.pendingCount > 0 ? 'uploading' : 'synced';
+  if (sync.pendingCount > 0) return 'uploading';
+  return sync.download ? 'downloading' : 'synced';
 }

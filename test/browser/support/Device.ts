@@ -67,8 +67,10 @@ export class Device {
       .waitFor({ state: 'attached' });
   }
 
-  async waitUntilSynced(): Promise<void> {
-    await expect(this.getControl('button', /Up to date · 0 pending · Synced/)).toBeVisible();
+  async waitUntilSynced(timeout?: number): Promise<void> {
+    await expect(this.getControl('button', /Up to date · 0 pending · Synced/)).toBeVisible({
+      timeout,
+    });
   }
 
   /** Types `code` and Enter wherever the focus is, as a hardware scanner does. */
