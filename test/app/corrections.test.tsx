@@ -32,6 +32,16 @@ it.each([
   },
 );
 
+it('shows why a rescanned piece was rejected', async () => {
+  await renderApp();
+  await rejectPiece('B1-001');
+  await advanceTime(DUPLICATE_WINDOW_MS);
+
+  await scanCode('B1-001');
+
+  expect(screen.getByText('Skipped stitch ×1')).toBeOnTheScreen();
+});
+
 it('reopens the ticket when a Close is undone', async () => {
   await renderApp();
   await alterPiece('B1-001');

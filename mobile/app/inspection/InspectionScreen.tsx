@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DefectEditor } from '@/components/defects/DefectEditor';
 import { DefectSaveButton } from '@/components/defects/DefectSaveButton';
+import { DefectSummaryRow } from '@/components/defects/DefectSummaryRow';
 import { ActionPane } from '@/components/inspection/ActionPane';
 import { AnotherPieceButton } from '@/components/inspection/AnotherPieceButton';
 import { BundleSection } from '@/components/inspection/BundleSection';
@@ -13,7 +14,7 @@ import { PieceNotices } from '@/components/inspection/PieceNotices';
 import { PreviousResultCard } from '@/components/inspection/PreviousResultCard';
 import { LabelOfferBanner } from '@/components/printing/LabelOfferBanner';
 import { ReportedGarmentCard } from '@/components/repairs/ReportedGarmentCard';
-import { Screen, ScrollContent } from '@/components/ui';
+import { ListCard, Screen, ScrollContent } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useDiscardConfirmation } from '@/hooks/inspection/useDiscardConfirmation';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
@@ -32,7 +33,7 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
   const { t } = useTranslation(['inspection', 'common']);
   const dispatch = useAppDispatch();
   const { joinDetails } = useFormatters();
-  const { isTablet } = useLayout();
+  const { isTablet, isLandscapePhone } = useLayout();
   const { confirmDiscard, discardDialog } = useDiscardConfirmation();
   const workContext = useWorkContext();
   const catalogIndex = useCatalogIndex();
@@ -44,6 +45,8 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
     workContext,
   );
 
+  const previousDefects =
+    (previousInspection?.endedRepairTicket ?? previousInspection?.rejection)?.defects ?? [];
   const wouldPassLoseEntries = hasDefectsOrPhotos(draft);
 
   function chooseResult(result: InspectionResult): void {
@@ -79,20 +82,22 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
           style={isTablet && styles.piecePane}
         >
           {!previousInspection && <PieceNotices draft={draft} />}
+          {isLandscapePhone && <LabelOfferBanner />}
           <PieceCard subject={draft} />
-          <LabelOfferBanner />
+          {previousDefects.length > 0 && (
+            <ListCard>
+              {previousDefects.map((defect) => (
+                <DefectSummaryRow key={defect.id} defect={defect} />
+              ))}
+            </ListCard>
+          )}
+          {!isLandscapePhone && <LabelOfferBanner />}
           {draft.bundle && <BundleSection draft={draft} bundle={draft.bundle} />}
           {previousInspection && !draft.piece && <AnotherPieceButton code={draft.pieceCode} />}
         </ActionPane>
         {isTablet && previousInspection && garmentStyle?.imageUrl && (
           <ScrollContent key={draft.recordId} style={styles.garmentPane}>
-            <ReportedGarmentCard
-              garmentStyle={garmentStyle}
-              defects={
-                (previousInspection.endedRepairTicket ?? previousInspection.rejection)?.defects ??
-                []
-              }
-            />
+            <ReportedGarmentCard garmentStyle={garmentStyle} defects={previousDefects} />
           </ScrollContent>
         )}
         {isTablet && !previousInspection && (
