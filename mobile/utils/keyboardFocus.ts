@@ -1,14 +1,14 @@
 /** A scanner sends its keys faster than this. */
 const SCANNER_KEY_TIMEOUT_MS = 120;
 
-let focusedFieldCount = 0;
+let lockCount = 0;
 let scanDeadlineMs = 0;
 
 /** Stops scanner inputs from taking the focus until the returned function is called. */
 export function lockKeyboardFocus(): () => void {
-  focusedFieldCount += 1;
+  lockCount += 1;
   return () => {
-    focusedFieldCount -= 1;
+    lockCount -= 1;
   };
 }
 
@@ -18,5 +18,5 @@ export function setScanInProgress(isInProgress: boolean): void {
 }
 
 export function isKeyboardFocusLocked(): boolean {
-  return focusedFieldCount > 0 || performance.now() < scanDeadlineMs;
+  return lockCount > 0 || performance.now() < scanDeadlineMs;
 }

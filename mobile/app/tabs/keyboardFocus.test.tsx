@@ -3,6 +3,7 @@ import { CameraView } from 'expo-camera';
 import { Keyboard } from 'react-native';
 import { renderApp } from '@test/app/renderApp';
 import { advanceTime, alterPiece, openTab, pressButton } from '@test/app/userActions';
+import { isKeyboardFocusLocked } from '@/utils/keyboardFocus';
 
 it('keeps the keyboard closed after a piece that the camera opened', async () => {
   await renderApp();
@@ -26,4 +27,16 @@ it("releases the search field's focus when the user leaves the Repair Queue", as
   await openTab('Home');
 
   expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+it('keeps the scanner input from taking the focus only while a photo is open', async () => {
+  await renderApp();
+  await alterPiece('B1-001');
+  await openTab('Repairs');
+  await pressButton(/B1-001/, 'Add a photo', 'View photo');
+  expect(isKeyboardFocusLocked()).toBe(true);
+
+  await pressButton('Dismiss');
+
+  expect(isKeyboardFocusLocked()).toBe(false);
 });

@@ -22,7 +22,7 @@ export function EvidenceCaptureArea({ photoIds }: { photoIds: string[] }): React
           title={t('photos.title')}
           detail={t('photos.position', { position: photoIds.length, total: MAX_PHOTO_COUNT })}
         />
-        <Image source={latestSource} style={styles.preview} />
+        <Image contentFit="contain" source={latestSource} style={styles.preview} />
         <DraftPhotoStrip
           defectId={null}
           photoIds={photoIds}

@@ -28,9 +28,9 @@ export function PagedPhotoViewer({
       onRequestClose={onRequestClose}
     >
       <GestureHandlerRootView style={[styles.viewer, { direction }]}>
-        <ZoomablePhoto key={index} source={images[index]} />
         <HeaderComponent imageIndex={index} />
-        <View style={styles.pageButtons}>
+        <View style={styles.photoArea}>
+          <ZoomablePhoto key={index} source={images[index]} />
           <View>
             {index > 0 && (
               <IconButton
@@ -58,13 +58,13 @@ export function PagedPhotoViewer({
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: COLORS.black },
-  pageButtons: {
+  photoArea: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     padding: SPACING.sm,
-    pointerEvents: 'box-none',
+    overflow: 'hidden',
   },
   pageButton: { backgroundColor: COLORS.backdrop },
 });

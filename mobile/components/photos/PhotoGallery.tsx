@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { COLORS, SPACING } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { usePhotoSources } from '@/hooks/usePhotoSources';
 import { useServices } from '@/hooks/useServices';
+import { lockKeyboardFocus } from '@/utils/keyboardFocus';
 
 export interface GalleryPhoto {
   photoId: string;
@@ -37,6 +38,9 @@ export function PhotoGallery({
     photos.map((photo) => photo.photoId),
     'full',
   );
+  // A scanner input that competed for the focus could leave it on Delete, which Enter would press.
+  useEffect(() => lockKeyboardFocus(), []);
+
   const barStyle = { direction, marginHorizontal: Math.max(insets.left, insets.right) };
 
   const renderHeader = ({ imageIndex }: { imageIndex: number }): ReactElement => (

@@ -1,17 +1,22 @@
 import { Image, type ImageSource } from 'expo-image';
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useZoomGesture } from '@/hooks/useZoomGesture';
 
-/** A photo that fills the window and follows a pinch. */
+/** A photo that fills its parent and follows a pinch. */
 export function ZoomablePhoto({ source }: { source: ImageSource | undefined }): ReactElement {
-  const { zoom, zoomGesture } = useZoomGesture(useWindowDimensions());
+  const [viewport, setViewport] = useState({ width: 0, height: 0 });
+  const { zoom, zoomGesture } = useZoomGesture(viewport);
   const transform = [{ translateX: zoom.x }, { translateY: zoom.y }, { scale: zoom.scale }];
 
   return (
     <GestureDetector gesture={zoomGesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <View
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+        style={StyleSheet.absoluteFill}
+      >
         <Image
           source={source}
           contentFit="contain"
