@@ -11,7 +11,8 @@ import type { ReportParamList } from './reportScreens';
 export function UnresolvedDefectsScreen(): ReactElement {
   const { t } = useTranslation('reports');
   const { filters } = useRoute<RouteProp<ReportParamList, 'UnresolvedDefects'>>().params;
-  const subtitle = useFilterSummary(filters);
+  // The list includes the open tickets of earlier days.
+  const subtitle = useFilterSummary(filters, { hasPeriod: false });
   useLiveReports(filters);
 
   return (

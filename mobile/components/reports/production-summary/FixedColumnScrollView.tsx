@@ -48,7 +48,7 @@ export function FixedColumnScrollView({
   useEffect(() => {
     scrollDistance.set(0);
     scrollRef.current?.scrollTo({ x: startOffset, animated: false });
-  }, [scrollDistance, startOffset]);
+  }, [scrollDistance, startOffset, hiddenWidth]);
 
   return (
     <LeftToRightView style={styles.viewport}>

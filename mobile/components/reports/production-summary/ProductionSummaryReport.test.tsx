@@ -17,6 +17,7 @@ async function openSummary({ rowsByGrouping = {}, error = null } = {}) {
   const services = createTestServices();
   services.dashboardApi.summaryRowsByGrouping = { line: LINE_ROWS, ...rowsByGrouping };
   services.dashboardApi.error = error;
+  services.reportsApi.figures = { totals: buildTotals({ passedCount: 250, defectCount: 35 }) };
   await renderApp({ user: TEST_USERS.manager, services });
   await openTab('Reports');
   await openTab('Production Summary');

@@ -34,6 +34,7 @@ export function ProductionSummaryReport({
   const contentStyle = useContentStyle();
   const [groupBy, setGroupBy] = useState<SummaryDimension[]>(['line']);
   const { data: summary, error, refetch } = useProductionSummary({ ...filters, groupBy });
+  const hasNoTable = error !== null || summary?.rows.length === 0;
   const exportButton = (
     <ExportButton
       report="production-summary"
@@ -54,7 +55,7 @@ export function ProductionSummaryReport({
   }
 
   function renderContent(): ReactElement {
-    if (error || summary?.rows.length === 0) {
+    if (hasNoTable) {
       return (
         <ScrollView contentContainerStyle={styles.emptyState}>{renderEmptyState()}</ScrollView>
       );
@@ -70,7 +71,7 @@ export function ProductionSummaryReport({
 
   return (
     <View style={[contentStyle, styles.report]}>
-      <ReportToolbar action={isShort && exportButton}>
+      <ReportToolbar action={isShort && !hasNoTable && exportButton}>
         {filterChips}
         <GroupByChip groupBy={groupBy} onChange={setGroupBy} />
       </ReportToolbar>

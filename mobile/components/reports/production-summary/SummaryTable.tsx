@@ -7,7 +7,6 @@ import { COLORS, SPACING } from '@/constants/theme';
 import { useSummaryColumns } from '@/hooks/reports/production-summary/useSummaryColumns';
 import { useReportPullToRefresh } from '@/hooks/reports/useReportPullToRefresh';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useLayout } from '@/hooks/useLayout';
 import {
   getDefaultSort,
   getNextSort,
@@ -30,7 +29,6 @@ function getRowKey({ date, floorId, lineId, shiftId, styleId, operation }: Summa
 export function SummaryTable({ summary, groupBy }: SummaryTableProps): ReactElement {
   const { t } = useTranslation('summary');
   const { joinDetails } = useFormatters();
-  const { isLandscapePhone } = useLayout();
   const refreshProps = useReportPullToRefresh();
   const [width, setWidth] = useState(useWindowDimensions().width);
   const [sort, setSort] = useState(() => getDefaultSort(groupBy));
@@ -77,14 +75,12 @@ export function SummaryTable({ summary, groupBy }: SummaryTableProps): ReactElem
           />
         </FixedColumnScrollView>
       </Card>
-      {!isLandscapePhone && (
-        <AppText size="caption" color={COLORS.textSecondary} isCentered>
-          {joinDetails(
-            t('rowCount', { count: rows.length }),
-            columns.hiddenColumnCount > 0 && t('swipeHint'),
-          )}
-        </AppText>
-      )}
+      <AppText size="caption" color={COLORS.textSecondary} isCentered>
+        {joinDetails(
+          t('rowCount', { count: rows.length }),
+          columns.hiddenColumnCount > 0 && t('swipeHint'),
+        )}
+      </AppText>
     </View>
   );
 }

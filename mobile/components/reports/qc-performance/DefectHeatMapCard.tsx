@@ -32,7 +32,8 @@ export function DefectHeatMapCard({
 }: DefectHeatMapCardProps): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
   const { formatName, joinDetails } = useFormatters();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isLandscapePhone } = useLayout();
+  const portraitMapHeight = isNarrow ? 250 : 290;
   const [selection, setSelection] = useState<HeatMapSelection>({});
   const [isStyleSheetOpen, setIsStyleSheetOpen] = useState(false);
   const rankedStyles = rankStylesByDefectCount(useCatalog().styles, counts);
@@ -73,7 +74,7 @@ export function DefectHeatMapCard({
       <GarmentMap
         {...garmentProps}
         variant="heat"
-        minHeight={isNarrow ? 250 : 290}
+        minHeight={isLandscapePhone ? 200 : portraitMapHeight}
         onMarkerPress={(marker) => setSelection({ ...selection, markerId: marker.id })}
       />
       <View style={styles.footer}>

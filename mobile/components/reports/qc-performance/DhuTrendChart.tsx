@@ -44,9 +44,13 @@ export function DhuTrendChart({ trend }: { trend: DhuTrend }): ReactElement {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.chart}
     >
-      <AppText size="caption" color={COLORS.textOnDarkSecondary} style={styles.peakLabel}>
-        {peakLabel}
-      </AppText>
+      <LeftToRightView
+        style={{ alignItems: peakIndex < lastIndex / 2 ? 'flex-start' : 'flex-end' }}
+      >
+        <AppText size="caption" color={COLORS.textOnDarkSecondary}>
+          {peakLabel}
+        </AppText>
+      </LeftToRightView>
       <Svg width="100%" height={CHART_HEIGHT}>
         <Polygon points={areaPoints} fill={COLORS.navyRaised} fillOpacity={0.7} />
         <Polyline
@@ -77,6 +81,5 @@ export function DhuTrendChart({ trend }: { trend: DhuTrend }): ReactElement {
 
 const styles = StyleSheet.create({
   chart: { flexGrow: 1, flexBasis: 124 },
-  peakLabel: { alignSelf: 'flex-end' },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
 });

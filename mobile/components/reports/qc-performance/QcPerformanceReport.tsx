@@ -41,8 +41,11 @@ export function QcPerformanceReport({
     isPlaceholderData,
     refetch,
   } = useQcPerformance(filters, defectTypeId);
+  const isEmpty = report?.totals.inspectedCount === 0 && report.unresolvedTotals.pieceCount === 0;
   const toolbar = (
-    <ReportToolbar action={<ExportButton report="qc-performance" filters={filters} />}>
+    <ReportToolbar
+      action={!error && !isEmpty && <ExportButton report="qc-performance" filters={filters} />}
+    >
       {filterChips}
     </ReportToolbar>
   );
@@ -59,7 +62,7 @@ export function QcPerformanceReport({
   const noInspectionsState = report?.totals.inspectedCount === 0 && (
     <NoInspectionsState filters={filters} onClearFilters={onClearFilters} />
   );
-  if (noInspectionsState && report.unresolvedTotals.pieceCount === 0) {
+  if (isEmpty) {
     return (
       <ScrollContent>
         {toolbar}

@@ -23,6 +23,8 @@ export function UnresolvedGroupList({
   const navigation = useNavigation();
   const [sort, setSort] = useState<GroupSort>('age');
   const result = useUnresolvedGroups({ ...filters, defectTypeId: defectTypeFilter?.id, sort });
+  const firstPage = result.data?.pages[0];
+  const hasHeading = Boolean(summary || firstPage?.unresolvedGroupCount);
 
   return (
     <PagedReportList
@@ -38,12 +40,14 @@ export function UnresolvedGroupList({
       )}
       summary={summary}
       heading={
-        <UnresolvedGroupsHeading
-          firstPage={result.data?.pages[0]}
-          sort={sort}
-          onSortChange={setSort}
-          defectTypeChip={defectTypeFilter?.chip}
-        />
+        hasHeading && (
+          <UnresolvedGroupsHeading
+            firstPage={firstPage}
+            sort={sort}
+            onSortChange={setSort}
+            defectTypeChip={defectTypeFilter?.chip}
+          />
+        )
       }
       emptyState={<NoGroupsState onClearDefectType={defectTypeFilter?.onClear} />}
     />
