@@ -19,9 +19,9 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
-  const { isWide, isShort } = useLayout();
+  const { isTablet, isWide, isShort } = useLayout();
   const hasRecentAccounts = useAppSelector(selectRecentAccounts).length > 0;
-  const isCompact = !isWide && (hasRecentAccounts || isShort);
+  const isCompact = !isTablet && (hasRecentAccounts || isShort);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
     boxShadow: SHADOWS.raised,
   },
-  compactCard: { gap: SPACING.md, padding: SPACING.lg },
+  compactCard: { gap: SPACING.sm, padding: SPACING.lg },
   language: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.lg },
   panes: { flexDirection: 'row' },
   pane: { flexBasis: 0 },

@@ -33,7 +33,7 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
   const { t } = useTranslation(['inspection', 'common']);
   const dispatch = useAppDispatch();
   const { joinDetails } = useFormatters();
-  const { isTablet, isLandscapePhone } = useLayout();
+  const { isTablet } = useLayout();
   const { confirmDiscard, discardDialog } = useDiscardConfirmation();
   const workContext = useWorkContext();
   const catalogIndex = useCatalogIndex();
@@ -82,7 +82,6 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
           style={isTablet && styles.piecePane}
         >
           {!previousInspection && <PieceNotices draft={draft} />}
-          {isLandscapePhone && <LabelOfferBanner />}
           <PieceCard subject={draft} />
           {previousDefects.length > 0 && (
             <ListCard>
@@ -91,7 +90,7 @@ export function InspectionScreen({ draft, onBack }: StepScreenProps): ReactEleme
               ))}
             </ListCard>
           )}
-          {!isLandscapePhone && <LabelOfferBanner />}
+          <LabelOfferBanner />
           {draft.bundle && <BundleSection draft={draft} bundle={draft.bundle} />}
           {previousInspection && !draft.piece && <AnotherPieceButton code={draft.pieceCode} />}
         </ActionPane>

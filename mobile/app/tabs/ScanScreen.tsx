@@ -25,7 +25,7 @@ export function ScanScreen(): ReactElement {
   useKeepAwakeWhileFocused();
 
   return (
-    <Screen isTab title={t('common:tabs.Scan')} subtitle={joinDetails(user.name, line?.name)}>
+    <Screen isTab title={t('common:tabs.Scan')} subtitle={joinDetails(line?.name, user.name)}>
       <View style={[styles.panes, isWide && styles.widePanes]}>
         <View style={styles.scanArea}>
           <ScanArea />

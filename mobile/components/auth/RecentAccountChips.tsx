@@ -19,13 +19,16 @@ export function RecentAccountChips({
   onSelect,
 }: RecentAccountChipsProps): ReactElement {
   const { t } = useTranslation('auth');
-  const maxChipCount = useLayout().isShort ? 2 : 4;
+  const { isShort } = useLayout();
+  const maxChipCount = isShort ? 2 : 4;
 
   return (
     <View style={styles.section}>
-      <AppText size="label" color={COLORS.textSecondary}>
-        {t('recentUsers')}
-      </AppText>
+      {!isShort && (
+        <AppText size="label" color={COLORS.textSecondary}>
+          {t('recentUsers')}
+        </AppText>
+      )}
       <View style={styles.chips}>
         {accounts.slice(0, maxChipCount).map((account) => (
           <Chip

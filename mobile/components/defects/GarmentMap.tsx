@@ -55,6 +55,8 @@ export function GarmentMap({
   const imageUri = useStyleImageUri(imageUrl);
   const aspectRatio = isFront ? garmentStyle.imageAspectRatio : garmentStyle.backImageAspectRatio;
   const imageFrame = getImageFrame(viewport, aspectRatio, zoom);
+  const spaceBelowImage = viewport.height - imageFrame.y - imageFrame.height;
+  const sideLabelOffset = Math.max(spaceBelowImage - SPACING.xl, 0);
 
   const getCount = (marker: Marker): number =>
     sumDefectCounts(counts.filter(({ markerId }) => markerId === marker.id));
@@ -109,7 +111,7 @@ export function GarmentMap({
             />
           ))}
         </Svg>
-        <LeftToRightView style={styles.wearerSides}>
+        <LeftToRightView style={[styles.wearerSides, { bottom: sideLabelOffset }]}>
           {WEARER_SIDES[side].map((wearerSide) => (
             <AppText key={wearerSide} size="caption" color={COLORS.textSecondary}>
               {t(`garment.${wearerSide}`)}

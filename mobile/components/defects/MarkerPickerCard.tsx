@@ -26,13 +26,19 @@ export function MarkerPickerCard({
   onOpenList,
 }: MarkerPickerCardProps): ReactElement {
   const { t } = useTranslation('defects');
-  const { isShort, isLandscapePhone } = useLayout();
+  const { isShort, isLandscapePhone, isPortraitTablet } = useLayout();
   const [chosenSide, setSide] = useDraftState<GarmentSide>();
   const side = chosenSide ?? 'front';
   const stackedMapHeight = isShort ? 268 : 300;
 
   return (
-    <Card style={[styles.card, isLandscapePhone && styles.landscapeCard]}>
+    <Card
+      style={[
+        styles.card,
+        isLandscapePhone && styles.landscapeCard,
+        isPortraitTablet && styles.fixedCard,
+      ]}
+    >
       <View style={[styles.toolbar, isLandscapePhone && styles.landscapeToolbar]}>
         <View style={styles.sideControl}>
           <GarmentSideControl
@@ -71,6 +77,8 @@ export function MarkerPickerCard({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: SPACING.md },
+  // A card that shrank with each added defect would move the markers.
+  fixedCard: { flexGrow: 0, minHeight: 560 },
   toolbar: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
   landscapeCard: {
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '@/components/ui';
 import { OUTCOME_APPEARANCES } from '@/constants/outcomes';
 import { COLORS, RADIUS, SPACING } from '@/constants/theme';
@@ -47,20 +47,21 @@ export function OutcomeButton({
       ]}
     >
       <Icon name={icon} size={isShort ? 24 : 34} color={contentColor} />
-      <AppText
-        size={LABEL_SIZES[isMain ? 'main' : 'half'][isShort ? 'short' : 'tall']}
-        weight="bold"
-        color={contentColor}
-        isCentered
-        style={styles.label}
-      >
-        {label}
-      </AppText>
-      {hint && !isShort ? (
-        <AppText size="label" color={contentColor} isCentered>
-          {hint}
+      <View style={styles.texts}>
+        <AppText
+          size={LABEL_SIZES[isMain ? 'main' : 'half'][isShort ? 'short' : 'tall']}
+          weight="bold"
+          color={contentColor}
+          isCentered={!isShort}
+        >
+          {label}
         </AppText>
-      ) : null}
+        {hint ? (
+          <AppText size="label" color={contentColor} isCentered={!isShort}>
+            {hint}
+          </AppText>
+        ) : null}
+      </View>
     </Touchable>
   );
 }
@@ -76,5 +77,5 @@ const styles = StyleSheet.create({
   halfWidth: { flex: 1 },
   row: { flexDirection: 'row' },
   selected: { outlineStyle: 'solid', outlineWidth: 3, outlineOffset: 2, outlineColor: COLORS.navy },
-  label: { flexShrink: 1 },
+  texts: { flexShrink: 1 },
 });

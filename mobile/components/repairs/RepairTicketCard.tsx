@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: SPACING.md,
     padding: SPACING.md,
   },

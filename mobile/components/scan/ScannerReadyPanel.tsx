@@ -19,7 +19,7 @@ export function ScannerReadyPanel({ children }: PropsWithChildren): ReactElement
           size="title"
           weight="bold"
           color={COLORS.textOnDark}
-          isCentered
+          isCentered={!isShort}
           style={styles.title}
         >
           {t('scanner.title')}

@@ -28,7 +28,7 @@ export function DeleteRecordDialog({ record, onClose }: DeleteRecordDialogProps)
       icon="trash-outline"
       tone="reject"
       title={t('delete.title')}
-      message={t('delete.message')}
+      message={error ? undefined : t('delete.message')}
       actions={[
         { label: t('delete.confirm'), variant: 'danger', isLoading: isPending, onPress: mutate },
         { label: t('common:cancel'), variant: 'outline', onPress: onClose },

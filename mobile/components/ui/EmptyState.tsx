@@ -23,15 +23,20 @@ export function EmptyState({
   action,
   isCompact,
 }: EmptyStateProps): ReactElement {
-  const iconCircleSize = useLayout().isShort || isCompact ? 72 : 116;
+  const { isShort, isLandscapePhone } = useLayout();
+  const iconCircleSize = isShort || isCompact ? 72 : 116;
+  // On a phone in landscape, the emblem would push the action out of view.
+  const hasEmblem = !isLandscapePhone || !action;
 
   return (
     <View style={styles.container}>
-      <View style={styles.emblem}>
-        <View style={[styles.stitch, { width: iconCircleSize, height: iconCircleSize }]}>
-          <Icon name={icon} size={iconCircleSize * 0.45} />
+      {hasEmblem && (
+        <View style={styles.emblem}>
+          <View style={[styles.stitch, { width: iconCircleSize, height: iconCircleSize }]}>
+            <Icon name={icon} size={iconCircleSize * 0.45} />
+          </View>
         </View>
-      </View>
+      )}
       <AppText role="heading" size="title" weight="bold" isCentered>
         {title}
       </AppText>
