@@ -82,7 +82,7 @@ export function getFirstStep(pieceState: PieceState): DraftStep {
   return pieceState.openRepairTicket ? 'reinspection' : 'inspection';
 }
 
-/** Whether saving opens the bundle's next piece. After the shift that needs a scan, which asks about it. */
+/** Whether saving opens the bundle's next piece. Only a new scan shows the shift-change prompt. */
 export function shouldContinueBundle(draft: Draft): boolean {
   return draft.isBundleScan && !draft.hasShiftEnded;
 }
