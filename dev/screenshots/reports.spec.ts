@@ -110,3 +110,17 @@ test('a list whose next page fails to load', async ({ openDevice }) => {
   await device.getControl('button', 'Try again').scrollIntoViewIfNeeded();
   await saveScreenshot(device, 'reports-next-page-error');
 });
+
+test('a list that fails under its summary', async ({ openDevice }) => {
+  const device = await openDevice('manager');
+  await failRequests(device, /\/unresolved-groups\?/);
+  await device.openTab('Reports');
+  await device.page.locator('svg image').waitFor();
+  await device.getControl('button', 'Try again').scrollIntoViewIfNeeded();
+  await saveScreenshot(device, 'reports-unresolved-error');
+
+  await device.page.unrouteAll();
+  await device.pressButton('Try again', /^Oil stain · Front body/);
+  await device.setOffline(true);
+  await saveScreenshot(device, 'reports-unresolved-group-offline', 'Reports need a connection');
+});

@@ -62,13 +62,13 @@ export function PagedReportList<Page, Item>({
     },
   }));
 
-  if (result.isError && !result.isFetchNextPageError) {
-    return (
-      <ScrollContent>
-        {summary}
-        <ReportErrorState error={result.error} onRetry={() => void result.refetch()} />
-      </ScrollContent>
-    );
+  const hasFailed = result.isError && !result.isFetchNextPageError;
+
+  function renderEmptyList(): ReactElement {
+    if (hasFailed) {
+      return <ReportErrorState error={result.error} onRetry={() => void result.refetch()} />;
+    }
+    return result.isPending || result.isPlaceholderData ? <SkeletonList /> : emptyState;
   }
 
   // An item whose sort key changed between two requests can be on two pages.
@@ -109,15 +109,15 @@ export function PagedReportList<Page, Item>({
         <FlatList
           ref={listRef}
           testID="report-list"
-          data={items}
+          data={hasFailed ? [] : items}
           keyExtractor={getKey}
           renderItem={({ item }) => renderItem(item)}
           contentContainerStyle={[contentStyle, !summary && SINGLE_COLUMN_STYLE]}
           ListHeaderComponent={listHeader}
-          ListEmptyComponent={
-            result.isPending || result.isPlaceholderData ? <SkeletonList /> : emptyState
+          ListEmptyComponent={renderEmptyList()}
+          ListFooterComponent={
+            result.hasNextPage && !hasFailed ? <PagedListFooter result={result} /> : null
           }
-          ListFooterComponent={result.hasNextPage ? <PagedListFooter result={result} /> : null}
           onEndReached={() => void loadNextPage(result)}
           onEndReachedThreshold={1}
           {...refreshProps}
