@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { it } from '@test/server/factoryFixtures';
+import { it as factoryIt } from '@test/server/factoryFixtures';
 import { buildInspection, buildReinspection, buildVoid } from '@test/server/recordBuilders';
 import { describeResponse } from '@test/server/TestClient';
 import { describe, expect } from 'vitest';
@@ -16,16 +16,24 @@ function buildChange(user, replacedRecord, replacement) {
   ];
 }
 
-/** Stores the inspector's reject, then uploads the second inspector's change of it to a pass. */
-async function uploadRefusedChange({ testServer, factory, inspectorClient }) {
-  const reject = buildInspection(factory, { result: 'rejected' });
-  await inspectorClient.storeRecords(reject);
-  const pass = buildInspection(factory, { isBundleScan: true });
-  const change = buildChange(factory.secondInspector, reject, pass);
-  const client = await testServer.signIn(factory.secondInspector);
-  const { results } = await client.uploadBatch(change);
-  return { client, reject, pass, results, resendChange: () => client.uploadBatch(change) };
-}
+const it = factoryIt.extend({
+  /** Stores the inspector's reject, then uploads the second inspector's change of it to a pass. */
+  async refusedChange({ testServer, factory, inspectorClient }, provide) {
+    const reject = buildInspection(factory, { result: 'rejected' });
+    await inspectorClient.storeRecords(reject);
+    const pass = buildInspection(factory, { isBundleScan: true });
+    const change = buildChange(factory.secondInspector, reject, pass);
+    const client = await testServer.signIn(factory.secondInspector);
+    const { results } = await client.uploadBatch(change);
+    await provide({
+      client,
+      reject,
+      pass,
+      results,
+      resendChange: () => client.uploadBatch(change),
+    });
+  },
+});
 
 describe('a replacement', () => {
   it('counts in place of the voided record', async ({ factory, inspectorClient, storedRows }) => {
@@ -39,21 +47,20 @@ describe('a replacement', () => {
     expect(await storedRows.getTotals()).toMatchObject({ passedCount: 1, rejectedCount: 0 });
   });
 
-  it('is refused with its void', async ({ testServer, factory, inspectorClient, storedRows }) => {
-    const { results } = await uploadRefusedChange({ testServer, factory, inspectorClient });
+  it('is refused with its void', async ({ storedRows, refusedChange }) => {
+    const { results } = refusedChange;
 
     expect(results).toMatchObject([REFUSED_VOID, CONFLICT]);
     expect(await storedRows.getTotals()).toMatchObject({ passedCount: 0, rejectedCount: 1 });
   });
 
   it('counts once its void is accepted on a resend', async ({
-    testServer,
     database,
     factory,
-    inspectorClient,
     storedRows,
+    refusedChange,
   }) => {
-    const { resendChange } = await uploadRefusedChange({ testServer, factory, inspectorClient });
+    const { resendChange } = refusedChange;
     await database
       .updateTable('users')
       .set({ role: 'supervisor' })
@@ -67,17 +74,12 @@ describe('a replacement', () => {
   });
 
   it('stays refused after a supervisor changes the result', async ({
-    testServer,
     factory,
-    inspectorClient,
     supervisorClient,
     storedRows,
+    refusedChange,
   }) => {
-    const { reject, resendChange } = await uploadRefusedChange({
-      testServer,
-      factory,
-      inspectorClient,
-    });
+    const { reject, resendChange } = refusedChange;
     await supervisorClient.storeRecords(
       ...buildChange(factory.supervisor, reject, buildInspection(factory, { isBundleScan: true })),
     );
@@ -88,16 +90,12 @@ describe('a replacement', () => {
   });
 
   it('stays refused after the result is undone and the piece is inspected again', async ({
-    testServer,
     factory,
     inspectorClient,
     storedRows,
+    refusedChange,
   }) => {
-    const { reject, resendChange } = await uploadRefusedChange({
-      testServer,
-      factory,
-      inspectorClient,
-    });
+    const { reject, resendChange } = refusedChange;
     await inspectorClient.storeRecords(
       buildVoid(reject),
       buildInspection(factory, { isBundleScan: true }),
@@ -144,13 +142,8 @@ describe('a replacement', () => {
     expect(await storedRows.getTotals()).toMatchObject({ inspectedCount: 2, rejectedCount: 1 });
   });
 
-  it('of a refused replacement is refused', async ({
-    testServer,
-    factory,
-    inspectorClient,
-    storedRows,
-  }) => {
-    const { client, pass } = await uploadRefusedChange({ testServer, factory, inspectorClient });
+  it('of a refused replacement is refused', async ({ factory, storedRows, refusedChange }) => {
+    const { client, pass } = refusedChange;
     const alter = buildInspection(factory, { result: 'altered' });
 
     await client.uploadBatch(buildChange(factory.secondInspector, pass, alter));
